@@ -1,0 +1,123 @@
+import * as z from 'zod/mini'
+import type { ChargeDecision } from '../budget/decideCharge'
+import {
+  MAX_BATCH_APPROVALS,
+  MAX_COMMENT_CHARACTERS,
+  MAX_NAME_CHARACTERS,
+  MAX_ORDER_LINES,
+  MAX_PURPOSE_CHARACTERS,
+} from '../limits'
+import type { Budget } from '../model/budget'
+import { PASS_OVER_REASONS, type OrderStatus } from '../model/orders'
+import type { Fen } from '../money/fen'
+import { callable } from './define'
+import { amountField, dayField, idField, quantityField, requiredTextField, textField, wholeNumberField } from './fields'
+import type { Outcome } from './refusal'
+
+// The length is checked before the items, so that a huge list is refused without being read.
+export function linesField<Line extends z.ZodMiniType>(line: Line): z.ZodMiniType<z.output<Line>[], z.input<Line>[]> {
+  const list = z.array(z.any()).check(z.minLength(1, 'no_lines'), z.maxLength(MAX_ORDER_LINES, 'too_many_lines'))
+  return z.pipe(list, z.array(line))
+}
+
+const requestedLine = z.strictObject({
+  productId: idField,
+  offerId: idField,
+  quantity: quantityField,
+  /** The price that the buyer saw. The server charges its own, and refuses if they differ. */
+  unitPrice: amountField(),
+  passOverReason: z.optional(z.nullable(z.enum(PASS_OVER_REASONS))),
+})
+export type RequestedLine = z.output<typeof requestedLine>
+
+const charge = {
+  budgetId: z.string('no_active_budget').check(z.refine((id) => idField.safeParse(id).success, 'no_active_budget')),
+  lines: linesField(requestedLine),
+}
+
+export const lineQuantitiesField = linesField(z.strictObject({ lineId: idField, quantity: quantityField }))
+const reasonField = requiredTextField(MAX_COMMENT_CHARACTERS, 'comment_required')
+const anOrder = { orderId: idField }
+const aFulfilment = { orderId: idField, supplierId: idField }
+const orderIds = z.array(idField).check(z.minLength(1), z.maxLength(MAX_BATCH_APPROVALS))
+
+export interface BudgetCheck {
+  total: Fen
+  available: Fen
+  budgetVersion: number
+  decision: ChargeDecision
+  /** Who would be asked, when the decision needs approval. */
+  approverNames: string[]
+}
+
+export interface OrderResult {
+  orderId: string
+  number: string
+  status: OrderStatus
+}
+
+export type BudgetBalance = Pick<Budget, 'id' | 'name' | 'allocated' | 'committed' | 'spent' | 'warnPercent'>
+
+// Whoever receives a leaver's order holds the buyer role; a stand-in or fallback approver holds the approver role.
+const BUYER = ['buyer'] as const
+const DECIDER = ['approver', 'budget_admin'] as const
+const SELLER = ['supplier', 'catalog_admin'] as const
+
+export const ordersCallables = {
+  checkBudget: callable<BudgetCheck>()(BUYER, z.strictObject(charge)),
+  submitOrder: callable<OrderResult>()(
+    BUYER,
+    z.strictObject({
+      ...charge,
+      budgetVersion: wholeNumberField(0, Number.MAX_SAFE_INTEGER),
+      deliverySiteId: idField,
+      requiredBy: dayField,
+      purpose: z._default(textField(MAX_PURPOSE_CHARACTERS), ''),
+      /** Takes the lines out of the cart in the same transaction. False for Buy now. */
+      fromCart: z._default(z.boolean(), false),
+    }),
+  ),
+  decideApproval: callable<OrderResult>()(
+    DECIDER,
+    z
+      .strictObject({
+        ...anOrder,
+        decision: z.enum(['approved', 'rejected']),
+        comment: z._default(textField(MAX_COMMENT_CHARACTERS), ''),
+      })
+      .check(
+        z.refine(({ decision, comment }) => decision === 'approved' || comment !== '', {
+          error: 'comment_required',
+          path: ['comment'],
+        }),
+      ),
+  ),
+  approveOrders: callable<Record<string, Outcome<OrderResult>>>()(DECIDER, z.strictObject({ orderIds })),
+  /** For those asked to decide another department's order, whose budget they cannot otherwise read. */
+  readApprovalBudgets: callable<BudgetBalance[]>()(DECIDER, z.strictObject({ orderIds })),
+  cancelOrder: callable<OrderResult>()(BUYER, z.strictObject(anOrder)),
+  deleteOrder: callable<OrderResult>()(BUYER, z.strictObject(anOrder)),
+  /** Without lines, everything that is on its way. */
+  confirmReceipt: callable<OrderResult>()(
+    BUYER,
+    z.strictObject({ ...anOrder, lines: z.optional(lineQuantitiesField) }),
+  ),
+  /** Gives up on what has not arrived, from one supplier or from all. */
+  closeUndelivered: callable<OrderResult>()(
+    ['buyer', 'budget_admin'],
+    z.strictObject({ ...anOrder, supplierId: z.optional(idField), reason: reasonField }),
+  ),
+  acceptOrder: callable()(SELLER, z.strictObject(aFulfilment)),
+  /** Declines everything not yet shipped. */
+  declineOrder: callable()(SELLER, z.strictObject({ ...aFulfilment, reason: reasonField })),
+  /** Without lines, everything not yet shipped. */
+  shipOrder: callable()(
+    SELLER,
+    z.strictObject({
+      ...aFulfilment,
+      lines: z.optional(lineQuantitiesField),
+      carrier: requiredTextField(MAX_NAME_CHARACTERS),
+      trackingNumber: z._default(textField(MAX_NAME_CHARACTERS), ''),
+    }),
+  ),
+}

@@ -1,0 +1,37 @@
+export const generalRefusals = {
+  retry: {
+    en: 'No answer from the server. Check your connection and try again; nothing will be done twice.',
+    zh: '服务器没有响应。请检查网络后重试，不会重复处理。',
+  },
+  signed_out: { en: 'You are signed out. Sign in and try again.', zh: '登录已失效，请重新登录后再试。' },
+  no_profile: {
+    en: 'Account not set up. Ask your administrator for an invitation.',
+    zh: '账号尚未开通，请联系管理员邀请您。',
+  },
+  deactivated: {
+    en: 'This account has been deactivated. Ask your administrator.',
+    zh: '该账号已停用，请联系管理员。',
+  },
+  not_allowed: {
+    en: 'Your account may not do this. Ask your administrator if you need to.',
+    zh: '您的账号没有此权限，如有需要请联系管理员。',
+  },
+  not_found: { en: 'This record does not exist. Go back and reload the list.', zh: '记录不存在，请返回并刷新列表。' },
+  invalid_input: {
+    en: 'Something entered is not valid. Check it and try again.',
+    zh: '填写的内容有误，请检查后重试。',
+  },
+  required: { en: 'Fill this in.', zh: '请填写此项。' },
+  too_long: { en: 'Shorten this to {max} characters or fewer.', zh: '请缩短到 {max} 字以内。' },
+  invalid_amount: {
+    en: 'Enter an amount in yuan, such as 1,200.50, up to ¥10,000,000,000.',
+    zh: '请输入以元为单位的金额，如 1,200.50，最高 ¥10,000,000,000。',
+  },
+  invalid_quantity: { en: 'Enter a whole number from 1 to 1,000,000.', zh: '请输入 1 到 1,000,000 之间的整数。' },
+  invalid_date: { en: 'Choose a valid date.', zh: '请选择有效的日期。' },
+  stale_version: {
+    en: 'Someone changed this a moment ago. Check the new figures and try again.',
+    zh: '数据刚刚被他人更新，请核对最新内容后重试。',
+  },
+  attempt_reused: { en: 'This request was mixed up with another. Try again.', zh: '请求与另一次操作冲突，请重试。' },
+}

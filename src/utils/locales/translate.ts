@@ -1,0 +1,29 @@
+import { compile, createCoreContext, translate as format, type CoreContext } from '@intlify/core-base'
+import type { Locale, Localized } from '../model/stored'
+import { messagesIn, type TextArea, type TextParams } from './text'
+
+const contexts = new WeakMap<TextArea, CoreContext>()
+
+/** Wording for code that runs outside a screen: the server, commands and exports. */
+export function translate<Key extends string>(
+  area: TextArea<Key>,
+  locale: Locale,
+  key: NoInfer<Key>,
+  params: TextParams = {},
+): string {
+  let context = contexts.get(area)
+  if (!context) {
+    const messages: Record<string, Record<string, string>> = { zh: messagesIn(area, 'zh'), en: messagesIn(area, 'en') }
+    context = createCoreContext({ messages, messageCompiler: compile, warnHtmlMessage: false }) as CoreContext
+    contexts.set(area, context)
+  }
+  return format(context, key as string, params, { locale }) as string
+}
+
+export function inBothLanguages<Key extends string>(
+  area: TextArea<Key>,
+  key: NoInfer<Key>,
+  params: TextParams = {},
+): Localized {
+  return { zh: translate(area, 'zh', key, params), en: translate(area, 'en', key, params) }
+}

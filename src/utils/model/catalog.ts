@@ -1,0 +1,128 @@
+import type { Fen } from '../money/fen'
+import type { Instant } from '../time/calendar'
+import type { Locale, Stored } from './stored'
+
+export const PROCUREMENT_TYPES = ['open_market', 'internal'] as const
+export type ProcurementType = (typeof PROCUREMENT_TYPES)[number]
+
+export const SCENARIO_CODES = ['office', 'mro', 'specialty'] as const
+export type ScenarioCode = (typeof SCENARIO_CODES)[number]
+
+/** `scenarios/{enterpriseId}_{code}` */
+export interface Scenario extends Stored {
+  code: ScenarioCode
+  nameZh: string
+  nameEn: string
+  /** The categories in use, for the list's filter: each `Product.category` with its English name, or ''. */
+  categories: Record<ProcurementType, Record<string, string>>
+}
+
+/** `suppliers/{id}` */
+export interface Supplier extends Stored {
+  name: string
+  kind: ProcurementType
+  active: boolean
+  deliveries: number
+  onTimeDeliveries: number
+}
+
+/** What a product remembers of an active offer, so that lists and submit need no query for its rivals. */
+export interface Quote {
+  offerId: string
+  supplierId: string
+  supplierName: string
+  unitPrice: Fen
+  deliveryDays: number
+  minQty: number
+  inStock: boolean
+}
+
+/** Derived from a product's offers by `summarizeQuotes`, in the transaction that changes them. */
+export interface QuoteSummary {
+  quotes: Quote[]
+  /** Null while nothing is in stock. */
+  lowestPrice: Fen | null
+  offerCount: number
+}
+
+/** `products/{id}`. Each `…En` field is '' when there is no separate English wording. */
+export interface Product extends Stored, QuoteSummary {
+  scenarioId: string
+  procurementType: ProcurementType
+  /** What people type in a pasted list. Upper case, unique in the enterprise. */
+  code: string
+  name: string
+  nameEn: string
+  /** What "sort by name" orders by in each language: pinyin for Chinese. */
+  sortNames: Record<Locale, string>
+  spec: string
+  specEn: string
+  unit: string
+  unitEn: string
+  category: string
+  categoryEn: string
+  brand: string
+  model: string
+  barcode: string
+  imageUrls: string[]
+  active: boolean
+  /** For open-market goods: the same goods in an internal store. */
+  internalProductId: string | null
+  lastPaid: { unitPrice: Fen; supplierName: string; at: Instant } | null
+}
+
+export interface PricePoint {
+  unitPrice: Fen
+  at: Instant
+}
+
+/** `offers/{id}`. It repeats the product's name because a supplier may not read products, which hold rivals' prices. */
+export interface Offer extends Stored {
+  productId: string
+  productName: string
+  supplierId: string
+  supplierName: string
+  unitPrice: Fen
+  deliveryDays: number
+  stock: number
+  minQty: number
+  active: boolean
+  /** A rise that the supplier asked for and no catalogue administrator has accepted yet. */
+  proposedPrice: Fen | null
+  /** The latest prices, oldest first, ending with today's. The audit trail holds all of them. */
+  priceHistory: PricePoint[]
+  updatedAt: Instant
+}
+
+/** `cartLines/{userId}_{offerId}`, written by its owner. */
+export interface CartLine extends Stored {
+  userId: string
+  productId: string
+  offerId: string
+  quantity: number
+  procurementType: ProcurementType
+  /** The price when it was added, or last confirmed. */
+  unitPrice: Fen
+  addedAt: Instant
+}
+
+export function scenarioIdOf(enterpriseId: string, code: ScenarioCode): string {
+  return `${enterpriseId}_${code}`
+}
+
+export function scenarioCodeOf(scenarioId: string): ScenarioCode {
+  return scenarioId.slice(scenarioId.lastIndexOf('_') + 1) as ScenarioCode
+}
+
+export function cartLineIdOf(userId: string, offerId: string): string {
+  return `${userId}_${offerId}`
+}
+
+/** A field that has an English twin, such as `name` and `nameEn`, in the reader's language. */
+export function wordingOf<Field extends string>(
+  item: NoInfer<Record<Field | `${Field}En`, string>>,
+  field: Field,
+  locale: Locale,
+): string {
+  return (locale === 'en' && item[`${field}En`]) || item[field]
+}

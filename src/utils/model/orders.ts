@@ -1,0 +1,220 @@
+import type { Fen } from '../money/fen'
+import type { Day, Instant } from '../time/calendar'
+import type { ProcurementType, Quote, ScenarioCode } from './catalog'
+import type { DeliverySite } from './people'
+import type { Stamp, Stored } from './stored'
+
+export const ORDER_STATUSES = [
+  'pending_approval',
+  'approved',
+  'placed',
+  'shipped',
+  'received',
+  'rejected',
+  'cancelled',
+  'closed',
+] as const
+export type OrderStatus = (typeof ORDER_STATUSES)[number]
+
+export const PASS_OVER_REASONS = ['faster', 'stock', 'quality', 'service'] as const
+export type PassOverReason = (typeof PASS_OVER_REASONS)[number]
+
+export type SiteSnapshot = Pick<DeliverySite, 'name' | 'detail' | 'contactName' | 'contactPhone'>
+
+export interface Decider {
+  userId: string
+  name: string
+  /** Set while this person stands in for an approver. */
+  onBehalfOf: { userId: string; name: string } | null
+}
+
+/** Whom a pending order waits for. */
+export interface ApprovalRoute {
+  step: 'department' | 'finance'
+  deciders: Decider[]
+  since: Instant
+  /** How many further levels up the chain were called in because nobody answered. */
+  escalations: number
+  remindedAt: Instant | null
+}
+
+export type GoodsSummary = Pick<OrderLine, 'productName' | 'productNameEn' | 'quantity' | 'imageUrl'>
+
+/** `orders/{id}` */
+export interface Order extends Stored {
+  number: string
+  buyerId: string
+  buyerName: string
+  /** Who tracks and receives it: the buyer, until they leave. */
+  receiverId: string
+  departmentId: string
+  departmentName: string
+  /** The budget that holds the open amount. */
+  budgetId: string
+  budgetName: string
+  procurementType: ProcurementType
+  status: OrderStatus
+  total: Fen
+  /** Still committed: neither received nor released. */
+  openAmount: Fen
+  /** Received, less refunds. */
+  spentAmount: Fen
+  /** Shipped and not yet received. */
+  inTransitAmount: Fen
+  deliverySiteId: string
+  site: SiteSnapshot
+  requiredBy: Day
+  purpose: string
+  createdAt: Instant
+  deletedByBuyer: boolean
+  autoApproved: boolean
+  overspend: boolean
+  /** Some line is not the lowest of its compared offers. */
+  passedOverLowest: boolean
+  /** The numbers of the other orders with which this one passes the approval limit. Empty when not flagged. */
+  splitWith: string[]
+  /** Null unless pending. */
+  route: ApprovalRoute | null
+  /** The ids in `route.deciders`, for queries. */
+  deciderIds: string[]
+  /** Those who have decided a step. They keep sight of the order, and none decides a second step. */
+  decidedByIds: string[]
+  /** The first lines, for lists. */
+  goods: GoodsSummary[]
+  lineCount: number
+  eventCount: number
+  supplierIds: string[]
+  productIds: string[]
+  offerIds: string[]
+  categories: string[]
+}
+
+export type ComparedOffer = Pick<Quote, 'offerId' | 'supplierName' | 'unitPrice' | 'deliveryDays'>
+
+/** `orders/{orderId}/lines/{id}`: a snapshot that never changes. Suppliers cannot read it. */
+export interface OrderLine extends Stored {
+  orderId: string
+  offerId: string
+  productId: string
+  productName: string
+  productNameEn: string
+  unit: string
+  unitEn: string
+  imageUrl: string
+  scenario: ScenarioCode
+  supplierId: string
+  supplierName: string
+  unitPrice: Fen
+  quantity: number
+  lineTotal: Fen
+  deliveryDays: number
+  /** The comparison panel at the moment of submitting. */
+  comparedOffers: ComparedOffer[]
+  passOverReason: PassOverReason | null
+  /** How far the price lies below the mean of the compared offers. */
+  unitSaving: Fen
+}
+
+/** `orders/{orderId}/approvals/{step}` */
+export interface Approval extends Stored {
+  orderId: string
+  step: ApprovalRoute['step']
+  approverId: string
+  approverName: string
+  onBehalfOf: Decider['onBehalfOf']
+  decision: 'approved' | 'rejected'
+  comment: string
+  at: Instant
+}
+
+export type OrderEventKind =
+  | 'submitted'
+  | 'auto_approved'
+  | 'approved'
+  | 'sent_to_finance'
+  | 'rejected'
+  | 'cancelled'
+  | 'accepted'
+  | 'declined'
+  | 'shipped'
+  | 'received'
+  | 'closed'
+  | 'deleted'
+  | 'rerouted'
+  | 'reminded'
+  | 'escalated'
+  | 'receiver_changed'
+  | 'carried'
+  | 'return_requested'
+  | 'return_accepted'
+  | 'return_refused'
+  | 'return_completed'
+
+/** `orders/{orderId}/events/{id}`: the timeline. Append-only. */
+export interface OrderEvent extends Stored, Stamp {
+  orderId: string
+  sequence: number
+  kind: OrderEventKind
+  statusAfter: OrderStatus
+  /** A comment, a reason, or a carrier and tracking number. */
+  note: string
+  amount: Fen | null
+  supplierId: string | null
+  supplierName: string | null
+  /** The approver or supplier for whom the actor stood in. */
+  onBehalfOfName: string | null
+}
+
+export interface LineQuantity {
+  lineId: string
+  quantity: number
+}
+
+export interface FulfilmentItem extends Pick<
+  OrderLine,
+  'offerId' | 'productName' | 'productNameEn' | 'unit' | 'unitEn' | 'unitPrice' | 'quantity'
+> {
+  lineId: string
+  shipped: number
+  received: number
+  /** Declined or given up on, and released from the budget. */
+  closed: number
+  returned: number
+}
+
+export interface Shipment extends Stamp {
+  carrier: string
+  trackingNumber: string
+  lines: LineQuantity[]
+}
+
+export type FulfilmentState = 'to_accept' | 'to_ship' | 'in_transit' | 'delivered' | 'declined' | 'cancelled' | 'closed'
+
+/** `fulfilments/{orderId}_{supplierId}`: one supplier's part. It exists only once the order is approved. */
+export interface Fulfilment extends Stored {
+  orderId: string
+  orderNumber: string
+  supplierId: string
+  supplierName: string
+  buyerName: string
+  site: SiteSnapshot
+  requiredBy: Day
+  deliveryDays: number
+  state: FulfilmentState
+  total: Fen
+  items: FulfilmentItem[]
+  shipments: Shipment[]
+  /** The day of acceptance plus the longest delivery time offered. */
+  promisedBy: Day | null
+  declineReason: string
+  createdAt: Instant
+}
+
+export function fulfilmentIdOf(orderId: string, supplierId: string): string {
+  return `${orderId}_${supplierId}`
+}
+
+/** Padded, so that documents listed by id come in order. */
+export function sequenceId(sequence: number): string {
+  return String(sequence).padStart(4, '0')
+}

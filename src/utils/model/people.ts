@@ -1,0 +1,83 @@
+import type { Fen } from '../money/fen'
+import type { Day } from '../time/calendar'
+import type { Locale, Stored } from './stored'
+
+export const ROLES = [
+  'buyer',
+  'approver',
+  'budget_admin',
+  'supplier',
+  'catalog_admin',
+  'agent',
+  'org_admin',
+  'auditor',
+] as const
+export type Role = (typeof ROLES)[number]
+
+/** Every setting is off while null or false. */
+export interface ApprovalSettings {
+  fallbackApproverId: string | null
+  remindAfterHours: number | null
+  escalateAfterHours: number | null
+  financeStepAbove: Fen | null
+  financeStepOnOverspend: boolean
+}
+
+/** `enterprises/{id}` */
+export interface Enterprise extends Stored {
+  name: string
+  code: string
+  timeZone: string
+  /** The OpenID Connect provider, such as "oidc.acme". */
+  providerId: string
+  approval: ApprovalSettings
+  isDemo: boolean
+  formatVersion: number
+}
+
+/** `signInOptions/{code}`: the only data readable before sign-in. */
+export type SignInOption = Stored & Pick<Enterprise, 'name' | 'providerId'>
+
+/** Both days are included. */
+export interface Delegation {
+  toUserId: string
+  toName: string
+  from: Day
+  to: Day
+}
+
+/** `users/{uid}` */
+export interface User extends Stored {
+  authSubject: string
+  name: string
+  email: string
+  /** Null for a supplier's staff. */
+  departmentId: string | null
+  roles: Role[]
+  locale: Locale
+  active: boolean
+  supplierId: string | null
+  /** Mirrors `Department.approverUserIds`, so that security rules need one read. */
+  approvesFor: string[]
+  delegation: Delegation | null
+}
+
+/** `departments/{id}` */
+export interface Department extends Stored {
+  name: string
+  parentId: string | null
+  approverUserIds: string[]
+}
+
+/** `deliverySites/{id}` */
+export interface DeliverySite extends Stored {
+  name: string
+  detail: string
+  contactName: string
+  contactPhone: string
+  active: boolean
+}
+
+export function hasRole(user: Pick<User, 'roles'>, ...roles: readonly Role[]): boolean {
+  return roles.some((role) => user.roles.includes(role))
+}

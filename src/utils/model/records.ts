@@ -1,0 +1,34 @@
+import type { Instant } from '../time/calendar'
+import type { Localized, Stamp, Stored } from './stored'
+
+/** `users/{uid}/inbox/{id}`. Creating one also sends it as a push notification. */
+export interface Notice extends Stored {
+  title: Localized
+  body: Localized
+  /** The app's path that a tap opens. */
+  link: string
+  read: boolean
+  at: Instant
+}
+
+export const AUDIT_SUBJECTS = ['budget', 'person', 'price', 'catalog', 'organisation', 'settings', 'invoice'] as const
+export type AuditSubject = (typeof AUDIT_SUBJECTS)[number]
+
+export type AuditValue = string | number | boolean | null
+
+export interface AuditChange {
+  field: string
+  before: AuditValue
+  after: AuditValue
+}
+
+/** `auditTrail/{id}`. Append-only. */
+export interface AuditEntry extends Stored, Stamp {
+  subject: AuditSubject
+  targetId: string
+  targetName: string
+  changes: AuditChange[]
+  reason: string
+  /** Lower-case words of the actor's and target's names, for search. */
+  keywords: string[]
+}

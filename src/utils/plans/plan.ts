@@ -1,0 +1,53 @@
+import type { Enterprise, User } from '../model/people'
+import type { Stamp } from '../model/stored'
+import type { Day, Instant } from '../time/calendar'
+
+/** What a planner knows besides its facts. The time and ids come in here, which keeps planners pure. */
+export interface PlanContext {
+  actor: User
+  enterprise: Enterprise
+  now: Instant
+  /** `now` in the enterprise's time zone. */
+  today: Day
+  newId: () => string
+}
+
+/** Inside a `merge`, adds to a number without reading it. */
+export class Increment {
+  constructor(readonly by: number) {}
+}
+
+export type Write =
+  { op: 'create' | 'set' | 'update' | 'merge'; path: string; data: object } | { op: 'delete'; path: string }
+
+/** What a mutation decided. The server writes all of it in one transaction, or none. */
+export interface Plan<Result> {
+  writes: Write[]
+  result: Result
+}
+
+/** Fails the transaction if the document exists: for anything append-only. */
+export function create<Document extends { id: string }>(collection: string, data: Document): Write {
+  return { op: 'create', path: `${collection}/${data.id}`, data }
+}
+
+export function set<Document extends { id: string }>(collection: string, data: Document): Write {
+  return { op: 'set', path: `${collection}/${data.id}`, data }
+}
+
+export function update<Document>(collection: string, id: string, data: Partial<Document> & object): Write {
+  return { op: 'update', path: `${collection}/${id}`, data }
+}
+
+/** Creates the document or merges into its nested maps. */
+export function merge(collection: string, id: string, data: object): Write {
+  return { op: 'merge', path: `${collection}/${id}`, data }
+}
+
+export function remove(collection: string, id: string): Write {
+  return { op: 'delete', path: `${collection}/${id}` }
+}
+
+export function stampOf({ actor, now }: PlanContext): Stamp {
+  return { actorId: actor.id, actorName: actor.name, at: now }
+}
