@@ -1,0 +1,47 @@
+import js from '@eslint/js'
+import prettier from 'eslint-config-prettier'
+import vue from 'eslint-plugin-vue'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+import ts from 'typescript-eslint'
+import { importTable } from './scripts/lint/importTable.js'
+
+export default defineConfig(
+  globalIgnores(['dist', '.cache', '.local', 'android', 'ios', 'test-results', 'playwright-report']),
+  js.configs.recommended,
+  ts.configs.recommended,
+  vue.configs['flat/recommended'],
+  prettier,
+  {
+    languageOptions: { globals: { ...globals.browser, ...globals.node } },
+    plugins: { layout: { rules: { 'import-table': importTable } } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-irregular-whitespace': ['error', { skipRegExps: true, skipTemplates: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.vue'],
+    languageOptions: { parserOptions: { parser: ts.parser } },
+    rules: {
+      // vue-tsc checks names, and knows types as well.
+      'no-undef': 'off',
+      // It does not see reads in the template.
+      'no-useless-assignment': 'off',
+      'vue/no-v-html': 'error',
+      // Ionic's web components take native slots.
+      'vue/no-deprecated-slot-attribute': 'off',
+      'vue/require-default-prop': 'off',
+    },
+  },
+  {
+    files: ['{src,functions,scripts}/**/*.{ts,vue}'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'layout/import-table': 'error',
+    },
+  },
+  { files: ['tests/**', '**/*.test.ts'], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+)

@@ -1,0 +1,45 @@
+import { existsSync, readFileSync } from 'node:fs'
+import * as z from 'zod/mini'
+import { projectPath } from './paths.ts'
+
+export const DEFAULT_REGION = 'asia-east2'
+
+export const MISSING_DEPLOY_CONFIG =
+  "deploy.config.json is missing. Copy deploy.config.example.json to it and fill in your Firebase project's values (see docs/deployment.md)."
+
+const filledIn = z.string('is missing').check(z.regex(/^[\w.:-]+$/, 'must be filled in, with no spaces, slashes or <>'))
+
+const schema = z.object({
+  region: z._default(filledIn, DEFAULT_REGION),
+  firebase: z.object(
+    { projectId: filledIn, apiKey: filledIn, appId: filledIn, authDomain: filledIn, messagingSenderId: filledIn },
+    'is missing',
+  ),
+})
+
+export type DeployConfig = z.infer<typeof schema>
+
+/** Reads deploy.config.json, or the file that PROCUREMENT_DEPLOY_CONFIG names. Null when there is none. */
+export function readDeployConfig(): DeployConfig | null {
+  const file = process.env.PROCUREMENT_DEPLOY_CONFIG ?? projectPath('deploy.config.json')
+  if (!existsSync(file)) return null
+  const parsed = schema.safeParse(parseJson(file))
+  if (parsed.success) return parsed.data
+  throw new Error(
+    `${file}: ${parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('; ')}.`,
+  )
+}
+
+export function requireDeployConfig(): DeployConfig {
+  const config = readDeployConfig()
+  if (!config) throw new Error(MISSING_DEPLOY_CONFIG)
+  return config
+}
+
+function parseJson(file: string): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(readFileSync(file)))
+  } catch (cause) {
+    throw new Error(`${file} is not valid JSON: ${(cause as Error).message}`, { cause })
+  }
+}
