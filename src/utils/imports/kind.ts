@@ -1,0 +1,29 @@
+import type { CallableName } from '../callables'
+import type { Refusal } from '../callables/refusal'
+import type { Role } from '../model/people'
+import type { Localized } from '../model/stored'
+import type { RecordFormat } from '../tables/readRecords'
+import type { Numbered } from '../tables/types'
+
+/** What the server did with one row or, in a dry run, would do. */
+export type RowOutcome = Numbered<{
+  status: 'new' | 'changed' | 'unchanged' | 'refused'
+  refusal?: Refusal
+  /** What changes, or anything else worth telling. */
+  note?: Localized
+}>
+
+/** Everything that the import screen and the import command need to know about one kind of file. */
+export interface ImportKind<Key extends string = string, Row extends object = object> extends RecordFormat<Key, Row> {
+  name: 'catalog' | 'budgets' | 'people'
+  /** Names the template. */
+  title: Localized
+  /** The command acts as someone with this role. */
+  role: Role
+  /** Takes `{ rows, dryRun }` and returns a `RowOutcome` for each row. Sending rows again must change nothing. */
+  callable: CallableName
+  /** Rows in one call. */
+  chunkSize: number
+  /** A row in one line, for the preview. */
+  describe(row: Row): string
+}

@@ -1,0 +1,72 @@
+import type { Localized } from '../model/stored'
+import type { Fen } from '../money/fen'
+import type { Day } from '../time/calendar'
+import { dayOrderOf, type DayOrder } from '../time/parseDay'
+import { ColumnReader, tidyCell } from './columnReader'
+import { Unreadable } from './problem'
+import type { Table } from './table'
+import type { Choice, Column, Columns, Mapping } from './types'
+
+const MAX_TEXT_CHARACTERS = 100
+
+/** One row's cells by column. A cell that cannot be read refuses the row, and so does an empty one that is asked for. */
+export interface Cells<Key extends string> {
+  /** Whether the file has this column at all. */
+  inFile(key: Key): boolean
+  /** Whether this row has a value there. Ask before reading a column that is optional. */
+  has(key: Key): boolean
+  /** '' when an optional column is empty. */
+  text(key: Key, maxCharacters?: number): string
+  amount(key: Key): Fen
+  wholeNumber(key: Key, min: number, max: number): number
+  day(key: Key): Day
+  choice<Value>(key: Key, choices: readonly Choice<Value>[]): Value
+  refuse(reason: Localized): never
+}
+
+export function cellsReader<Key extends string>(
+  table: Table<Key>,
+  columns: Columns<Key>,
+  mapping: Mapping<Key>,
+): (row: string[]) => Cells<Key> {
+  const cellOf = (row: string[], key: Key): string => {
+    const source = mapping[key]
+    return source === undefined ? '' : tidyCell(typeof source === 'number' ? (row[source] ?? '') : source.fixed)
+  }
+  // A period's end, "31/12/2027", settles how its start is written, so all columns are looked at together.
+  let dayOrder: DayOrder | null | undefined
+  const orderOfDays = (): DayOrder | null =>
+    dayOrder === undefined ? (dayOrder = dayOrderOf(table.body.flatMap(({ cells }) => cells))) : dayOrder
+
+  const readers = {} as Record<Key, ColumnReader>
+  for (const [key, { label }] of Object.entries(columns) as [Key, Column][]) {
+    const source = mapping[key]
+    const heading = typeof source === 'number' ? (table.headings[source] ?? '') : ''
+    readers[key] = new ColumnReader(
+      label,
+      heading,
+      () => table.body.map(({ cells }) => cellOf(cells, key)),
+      orderOfDays,
+    )
+  }
+
+  return (row) => {
+    const filled = (key: Key): string => cellOf(row, key) || readers[key].refuse('empty', '')
+    return {
+      inFile: (key) => mapping[key] !== undefined,
+      has: (key) => !ColumnReader.isEmpty(cellOf(row, key)),
+      text(key, maxCharacters = MAX_TEXT_CHARACTERS) {
+        const cell = cellOf(row, key)
+        if (!ColumnReader.isEmpty(cell)) return readers[key].text(cell, maxCharacters)
+        return columns[key].required ? readers[key].refuse('empty', '') : ''
+      },
+      amount: (key) => readers[key].amount(filled(key)),
+      wholeNumber: (key, min, max) => readers[key].wholeNumber(filled(key), min, max),
+      day: (key) => readers[key].day(filled(key)),
+      choice: (key, choices) => readers[key].choice(filled(key), choices),
+      refuse(reason) {
+        throw new Unreadable(reason)
+      },
+    }
+  }
+}

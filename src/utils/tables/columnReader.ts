@@ -1,0 +1,108 @@
+import type { Localized } from '../model/stored'
+import type { Fen } from '../money/fen'
+import { parseYuan } from '../money/parseYuan'
+import type { Day } from '../time/calendar'
+import { parseDay, type DayOrder } from '../time/parseDay'
+import { plainDecimal } from './decimal'
+import { wordKey } from './headings'
+import { listed, unreadable, type ProblemCode, type ProblemParams } from './problem'
+import type { Choice } from './types'
+
+const SHOWN_CHARACTERS = 40
+const NOTHING = /^(?:[-–—/\\]+|n\/?a|#n\/a|null|none|nan|无|暂无)$/i
+const PER_UNIT = /\s*(?:[/／]\s*(?:\p{sc=Han}{1,2}|[a-z]{1,6})|each|ea)$/iu
+const DECIMAL_DOT = /\d\.(?:\d{1,2}|\d{4,})(?!\d)|(?:\d{4}|\b0)\.\d/
+const DECIMAL_COMMA = /\d,\d{1,2}(?!\d)/
+const COUNTED_IN =
+  /(?<=[\d万])\s*(?:\+|%|(?![万千百十周月年]|个?[月星小])\p{sc=Han}{1,4}|(?:working |business )?days?|d|pcs?|units?)$/iu
+const OTHER_CURRENCY = /[$€£]|\b(?:usd|eur|gbp|hkd|jpy)\b|美元|欧元|港[元币]|日元/i
+
+export const YES_OR_NO: readonly Choice<boolean>[] = [
+  { value: true, label: { en: 'Yes', zh: '是' }, aliases: ['y', '1', 'on', '开', '开启', '启用', '√', '✓'] },
+  { value: false, label: { en: 'No', zh: '否' }, aliases: ['n', '0', 'off', '关', '关闭', '停用', '不', '×', '✗'] },
+]
+
+/** One line of text, without what copying and exporting leave behind. */
+export function tidyCell(cell: string): string {
+  return cell
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .toWellFormed()
+    .normalize('NFC')
+}
+
+const withoutExponent = (text: string): string => (/\de[+-]?\d+$|\.\d{12}/i.test(text) ? plainDecimal(text) : text)
+
+/** Reads one column's cells. What one cell leaves open, such as "1.200" or "03/04/2027", the others may settle. */
+export class ColumnReader {
+  #dotIsDecimal?: boolean
+
+  constructor(
+    private readonly label: Localized,
+    private readonly heading: string,
+    private readonly allCells: () => string[],
+    private readonly dayOrder: () => DayOrder | null,
+  ) {}
+
+  refuse(code: ProblemCode, cell: string, params: ProblemParams = {}): never {
+    const value = cell.length > SHOWN_CHARACTERS ? `${cell.slice(0, SHOWN_CHARACTERS).toWellFormed()}…` : cell
+    unreadable(code, { column: this.label, value, ...params })
+  }
+
+  /** "-" and "n/a" are how people leave a cell empty. */
+  static isEmpty(cell: string): boolean {
+    return cell === '' || NOTHING.test(cell)
+  }
+
+  text(cell: string, max: number): string {
+    if (cell.length > max && [...cell].length > max) this.refuse('too_long', cell, { max })
+    return /\ufffd{3}/.test(cell) ? this.refuse('garbled', cell) : cell
+  }
+
+  amount(cell: string): Fen {
+    if (OTHER_CURRENCY.test(this.heading)) this.refuse('other_currency', this.heading)
+    let text = withoutExponent(cell.replace(/^'/, '').replace(PER_UNIT, ''))
+    if (/万元|[(（]万[)）]/.test(this.heading) && /\d$/.test(text)) text += '万'
+    if (/[(（](?:分|fen|cents?)[)）]/i.test(this.heading)) text = plainDecimal(`${text}e-2`)
+    const read = parseYuan(text, { dotIsDecimal: this.#provesDecimalDot(cell) })
+    return read.ok ? read.value : this.refuse(read.cause === 'ambiguous' ? 'ambiguous_amount' : read.cause, cell)
+  }
+
+  /** Also reads "1,500", "12.0" and "3天". */
+  wholeNumber(cell: string, min: number, max: number): number {
+    const bare = cell.normalize('NFKC').replace(COUNTED_IN, '')
+    const read = parseYuan(withoutExponent(bare), { dotIsDecimal: this.#provesDecimalDot(cell) })
+    const count = read.ok && read.value % 100 === 0 ? read.value / 100 : NaN
+    return count >= min && count <= max ? count : this.refuse('not_a_whole_number', cell, { min, max })
+  }
+
+  day(cell: string): Day {
+    const read = parseDay(cell, this.dayOrder())
+    return read.ok ? read.value : this.refuse(read.cause === 'ambiguous' ? 'ambiguous_day' : read.cause, cell)
+  }
+
+  choice<Value>(cell: string, choices: readonly Choice<Value>[]): Value {
+    const chosen = findChoice(cell, choices)
+    return chosen
+      ? chosen.value
+      : this.refuse('not_a_choice', cell, { choices: listed(choices.map(({ label }) => label)) })
+  }
+
+  /** Looked into only when a cell has three digits after a dot. */
+  #provesDecimalDot(cell: string): boolean {
+    if (!/\d\.\d{3}(?!\d)/.test(cell)) return false
+    const shows = (pattern: RegExp): boolean => this.allCells().some((other) => pattern.test(other))
+    this.#dotIsDecimal ??= shows(DECIMAL_DOT) && !shows(DECIMAL_COMMA)
+    return this.#dotIsDecimal
+  }
+}
+
+export function findChoice<Value>(cell: string, choices: readonly Choice<Value>[]): Choice<Value> | undefined {
+  const keyOf = (text: string): string => wordKey(text) || text
+  const key = keyOf(cell)
+  return choices.find(({ value, label, aliases = [] }) =>
+    [String(value), label.zh, label.en, ...aliases].some((name) => keyOf(name) === key),
+  )
+}

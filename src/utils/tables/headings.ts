@@ -1,0 +1,74 @@
+import { HEADING_SEARCH_ROWS } from './limits'
+import { isBlank } from './rows'
+import type { Column, Columns, Mapping } from './types'
+
+const MAX_HEADING_CHARACTERS = 80
+// A heading that only ends like an alias ranks below every exact one.
+const LOOSE = 1000
+
+/** Letters and digits only, so that "Unit_Price" and "unit price" are one word. */
+export function wordKey(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '')
+}
+
+/** "单价（元）" also reads as "单价", and "品名 Name" as either half. */
+function readingsOf(heading: string): string[] {
+  if (heading.length > MAX_HEADING_CHARACTERS) return []
+  const whole = heading.normalize('NFKC').toLowerCase()
+  const bare = whole
+    .replace(/[([【][^)\]】]*[)\]】]?/g, '')
+    .replace(/(?:[\s/_,-]+(?:in )?(?:cny|rmb|yuan|usd)|万?元)\s*$/, '')
+  const isBilingual = /\p{sc=Han}{2}/u.test(bare) && /[a-z]{4}/.test(bare)
+  const halves = isBilingual ? [bare.replace(/\P{sc=Han}/gu, ''), bare.replace(/\p{sc=Han}/gu, '')] : []
+  return [whole, bare, ...halves].map(wordKey)
+}
+
+const namesByColumn = new WeakMap<Column, string[]>()
+
+/** Lower is better; null is no match. */
+function rankOf(key: string, column: Column, readings: string[]): number | null {
+  let names = namesByColumn.get(column)
+  if (!names)
+    namesByColumn.set(column, (names = [column.label.zh, column.label.en, ...(column.aliases ?? []), key].map(wordKey)))
+  const exact = names.findIndex((name) => readings.includes(name))
+  // Of "单价" and "单价（批发）", the plain one wins.
+  if (exact >= 0) return exact * 2 + (names[exact] === readings[0] ? 0 : 1)
+  return column.required && names.some((name) => readings[1]?.endsWith(name)) ? LOOSE : null
+}
+
+/** Which heading is which column. Where two fit a column equally, neither is taken: a person must choose. */
+export function recognise<Key extends string>(headings: readonly string[], columns: Columns<Key>): Mapping<Key> {
+  const fits = headings.flatMap((heading, position) => {
+    const readings = heading === '' ? [] : readingsOf(heading)
+    return (Object.entries(columns) as [Key, Column][]).flatMap(([key, column]) => {
+      const rank = readings.length === 0 || column.unless?.test(heading) ? null : rankOf(key, column, readings)
+      return rank === null ? [] : [{ key, position, rank }]
+    })
+  })
+
+  const mapping: Mapping<Key> = {}
+  let open = fits.sort((a, b) => a.rank - b.rank)
+  while (open[0]) {
+    const { key, position, rank } = open[0]
+    const isClear = open.filter((fit) => fit.key === key && fit.rank === rank).length === 1
+    if (isClear) mapping[key] = position
+    open = open.filter((fit) => fit.key !== key && !(isClear && fit.position === position))
+  }
+  return mapping
+}
+
+/** The row with most known headings. With none known, the first of the fullest rows. */
+export function findHeadings(rows: readonly string[][], columns: Columns): { index: number; recognised: number } {
+  const candidates = rows.slice(0, HEADING_SEARCH_ROWS).flatMap((row, index) => {
+    if (isBlank(row)) return []
+    const filled = row.filter((cell) => cell.trim() !== '').length
+    return [{ index, filled, recognised: Object.keys(recognise(row, columns)).length }]
+  })
+  // One known word proves nothing: a note such as "供应商 | 晨光" has one too.
+  const evidence = ({ recognised }: { recognised: number }): number => (recognised > 1 ? recognised : 0)
+  const best = candidates.sort((a, b) => evidence(b) - evidence(a) || (evidence(a) ? 0 : b.filled - a.filled))[0]
+  return best ?? { index: 0, recognised: 0 }
+}

@@ -1,0 +1,111 @@
+import { tableText } from '../locales/tables'
+import type { Localized } from '../model/stored'
+import { cellsReader, type Cells } from './cells'
+import { wordKey } from './headings'
+import { listed, Unreadable, unreadable, worded, type ProblemCode } from './problem'
+import { isBlank, usualWidth } from './rows'
+import { findTable, readSheets, type Table } from './table'
+import type { Column, Columns, Mapping, Numbered, Reading } from './types'
+
+/** What the rows of one kind of file mean. */
+export interface RecordFormat<Key extends string, Row extends object> {
+  columns: Columns<Key>
+  readRow(cells: Cells<Key>): Row
+  /** Rows with one identity are one record: an exact repeat is skipped, and rows that disagree are all refused. */
+  identityOf?(row: Row): string
+  /** How `other` disagrees with `row`, or null if in nothing that matters. By default any difference does. */
+  conflictOf?(row: Row, other: Numbered<Row>): Localized | null
+}
+
+const TOTAL =
+  /^(?:[合总小共累]\s*计|汇总|总和|(?:grand |sub-?)?totals?|sum)(?:金额)?\s*[:：]?\s*(?:[(（].*|共?\s*[\d¥￥].*)?$|^共\s*\d+\s*[条行项]/i
+const NOTE =
+  /^(?:(?:备注|注|说明|注意|制表人?|审核人?|联系人|联系电话|报价[人日有]\S{0,2}|导出时间|notes?|remarks?)\s*[:：]|```|#\s)/i
+const FIGURE = /^[^\p{L}]*[元条件个项]?$/u
+
+/** Rows that people put in or under a table and that hold no record. */
+function asideOf(cells: string[], headings: string[]): ProblemCode | null {
+  const [first = '', ...rest] = cells.map((cell) => cell.trim()).filter(Boolean)
+  if (TOTAL.test(first) && rest.every((cell) => FIGURE.test(cell))) return 'total_row'
+  if (NOTE.test(first) && rest.every((cell) => NOTE.test(cell))) return 'note_row'
+  const isHeading = (cell: string, position: number): boolean => cell.trim() === (headings[position] ?? '')
+  if (cells.every(isHeading)) return 'heading_row'
+  const isUnit = (cell: string): boolean =>
+    /^[([（].{1,12}[)\]）]$/.test(cell) || ['元', 'cny', 'rmb'].includes(wordKey(cell))
+  return first.length < 15 && [first, ...rest].every(isUnit) ? 'heading_row' : null
+}
+
+export function missingColumns<Key extends string>(columns: Columns<Key>, mapping: Mapping<Key>): Column[] {
+  const entries = Object.entries(columns) as [Key, Column][]
+  return entries.filter(([key, { required }]) => required && mapping[key] === undefined).map(([, column]) => column)
+}
+
+function settleRepeats<Row extends object>(reading: Reading<Row>, format: RecordFormat<string, Row>): Reading<Row> {
+  const { identityOf, conflictOf = anyDifference } = format
+  if (!identityOf) return reading
+  const groups = new Map<string, Numbered<Row>[]>()
+  for (const row of reading.rows) {
+    const identity = identityOf(row)
+    if (!groups.get(identity)?.push(row)) groups.set(identity, [row])
+  }
+
+  const settled: Reading<Row> = { ...reading, rows: [] }
+  for (const group of groups.values()) {
+    const [first, ...later] = group as [Numbered<Row>, ...Numbered<Row>[]]
+    const dissenter = later.find((row) => conflictOf(first, row))
+    if (dissenter) {
+      for (const row of group)
+        settled.errors.push({ row: row.row, reason: (conflictOf(row, first) ?? conflictOf(row, dissenter))! })
+    } else {
+      settled.rows.push(first)
+      for (const { row } of later)
+        settled.skipped.push({ row, reason: worded(tableText, 'repeat', { row: first.row }) })
+    }
+  }
+  for (const notes of [settled.skipped, settled.errors]) notes.sort((a, b) => a.row - b.row)
+  return settled
+}
+
+function anyDifference(row: object, other: Numbered<object>): Localized | null {
+  const agree = JSON.stringify({ ...row, row: 0 }) === JSON.stringify({ ...other, row: 0 })
+  return agree ? null : worded(tableText, 'conflict', { row: other.row })
+}
+
+/** Sorts every row of a table into records, rows to skip and rows to refuse. */
+export function readRecords<Key extends string, Row extends object>(
+  table: Table<Key>,
+  format: RecordFormat<Key, Row>,
+  mapping: Mapping<Key> = table.mapping,
+): Reading<Row> {
+  const { headings, headingRow, body } = table
+  const missing = missingColumns(format.columns, mapping).map(({ label }) => label)
+  if (missing.length > 0) {
+    const shown = headings.filter(Boolean).join(', ').slice(0, 300)
+    unreadable('missing_columns', { columns: listed(missing), row: headingRow, headings: shown })
+  }
+
+  const cellsOf = cellsReader(table, format.columns, mapping)
+  const width = Math.max(headings.length, usualWidth(body.map(({ cells }) => cells)))
+  const reading: Reading<Row> = { rows: [], skipped: [], errors: [] }
+  for (const { row, cells } of body) {
+    try {
+      const aside = asideOf(cells, headings)
+      if (aside) reading.skipped.push({ row, reason: worded(tableText, aside) })
+      // An unquoted "1,200.50" pushes cells to the right, and would otherwise be read as ¥1.
+      else if (cells.length > width || !isBlank(cells.slice(headings.length))) unreadable('extra_cells')
+      else reading.rows.push({ row, ...format.readRow(cellsOf(cells)) })
+    } catch (error) {
+      if (!(error instanceof Unreadable)) throw error
+      reading.errors.push({ row, reason: error.reason })
+    }
+  }
+  return settleRepeats(reading, format as RecordFormat<string, Row>)
+}
+
+/** A whole file in one step, with the columns that its headings name. Throws `Unreadable` if it is no such table. */
+export async function readFile<Key extends string, Row extends object>(
+  bytes: Uint8Array,
+  format: RecordFormat<Key, Row>,
+): Promise<Reading<Row>> {
+  return readRecords(findTable(await readSheets(bytes, format.columns), format.columns), format)
+}

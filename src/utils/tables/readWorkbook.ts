@@ -1,0 +1,63 @@
+import { strFromU8, unzipSync } from 'fflate'
+import readExcelFile from 'read-excel-file/universal'
+import { plainDecimal } from './decimal'
+import { HEADING_SEARCH_ROWS, MAX_CELLS, MAX_DATA_ROWS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits'
+import { unreadable } from './problem'
+import { columnPosition, tooManyRows } from './rows'
+import type { Sheet } from './types'
+
+const attribute = (tag: string, name: string): string => new RegExp(`[ :]${name}="([^"]*)"`).exec(tag)?.[1] ?? ''
+
+/** Each sheet's XML, in the workbook's order. The reader library tells nothing of size, hiding or merged cells. */
+function unpackSheets(bytes: Uint8Array): { xml: string; hidden: boolean }[] {
+  let unpacked = 0
+  unzipSync(bytes, { filter: ({ originalSize }) => ((unpacked += originalSize), false) })
+  if (unpacked > MAX_UNPACKED_MEGABYTES * MEGABYTE) unreadable('unpacks_too_large', { max: MAX_UNPACKED_MEGABYTES })
+
+  const parts = unzipSync(bytes, { filter: ({ name }) => /workbook\.xml|worksheets\//.test(name) })
+  const textOf = (path: string): string => strFromU8(parts[`xl/${path.replace(/^\/?xl\//, '')}`] ?? new Uint8Array())
+  const links = textOf('_rels/workbook.xml.rels').match(/<(?:\w+:)?Relationship [^<>]*>/g) ?? []
+  return (textOf('workbook.xml').match(/<(?:\w+:)?sheet [^<]*>/g) ?? []).map((tag) => ({
+    xml: textOf(attribute(links.find((link) => attribute(link, 'Id') === attribute(tag, 'id')) ?? '', 'Target')),
+    hidden: /hidden/i.test(attribute(tag, 'state')),
+  }))
+}
+
+/** The cells that reading a sheet would lay out, found before any is. */
+function extentOf(xml: string): number {
+  let [filledRows, lastRow, width] = [0, 0, 0]
+  for (const [, letters = '', row] of xml.matchAll(/<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>(?!<\/)/g)) {
+    if (Number(row) > lastRow && ++filledRows > MAX_DATA_ROWS + HEADING_SEARCH_ROWS) tooManyRows()
+    lastRow = Math.max(lastRow, Number(row))
+    width = Math.max(width, columnPosition(letters) + 1)
+  }
+  return lastRow * width
+}
+
+/** A supplier's name merged down over its rows belongs to each of them. */
+function fillMergedCells(rows: string[][], xml: string): void {
+  for (const [, letters = '', first, last] of xml.matchAll(/mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g)) {
+    const position = columnPosition(letters)
+    const value = rows[Number(first) - 1]?.[position]
+    if (value) for (const row of rows.slice(Number(first), Number(last))) row[position] ||= value
+  }
+}
+
+function textOfCell(cell: unknown): string {
+  return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '')
+}
+
+/** The visible sheets of an .xlsx file, with every cell as text. */
+export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  const parts = unpackSheets(bytes)
+  const cells = parts.reduce((sum, { xml }) => sum + extentOf(xml), 0)
+  if (cells > MAX_CELLS) unreadable('too_many_cells', { max: MAX_CELLS.toLocaleString('en') })
+
+  const sheets = await readExcelFile(new Uint8Array(bytes).buffer, { parseNumber: plainDecimal })
+  return sheets.flatMap(({ sheet, data }, index) => {
+    if (parts[index]?.hidden) return []
+    const rows = data.map((row) => row.map(textOfCell))
+    fillMergedCells(rows, parts[index]?.xml ?? '')
+    return [{ name: sheet, rows }]
+  })
+}

@@ -1,0 +1,59 @@
+import { findHeadings, recognise } from './headings'
+import { MAX_DATA_ROWS, MAX_FILE_MEGABYTES, MEGABYTE } from './limits'
+import { Unreadable, unreadable } from './problem'
+import { readDelimited } from './readDelimited'
+import { readWorkbook } from './readWorkbook'
+import { isBlank, tooManyRows } from './rows'
+import type { Columns, Mapping, Numbered, Sheet } from './types'
+
+export interface Table<Key extends string = string> {
+  sheetName: string
+  headingRow: number
+  headings: string[]
+  /** The columns that were recognised. */
+  mapping: Mapping<Key>
+  /** Every row below the headings that is not empty. */
+  body: Numbered<{ cells: string[] }>[]
+}
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04]
+const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0]
+
+/** Call it with a file's size before reading the file. */
+export function checkFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_MEGABYTES * MEGABYTE) unreadable('file_too_large', { max: MAX_FILE_MEGABYTES })
+}
+
+/** The sheets that hold anything. The content decides the format, since exports often carry the wrong extension. */
+export async function readSheets(bytes: Uint8Array, columns: Columns): Promise<Sheet[]> {
+  checkFileSize(bytes.length)
+  const startsWith = (signature: number[]): boolean => signature.every((byte, index) => bytes[index] === byte)
+  if (startsWith(COMPOUND_FILE)) unreadable('old_workbook')
+
+  const sheets = startsWith(ZIP)
+    ? await readWorkbook(bytes).catch((error: unknown) => {
+        if (error instanceof Unreadable) throw error
+        return unreadable('unreadable')
+      })
+    : [{ name: '', rows: readDelimited(bytes, columns) }]
+  const filled = sheets.filter((sheet) => !sheet.rows.every(isBlank))
+  return filled.length > 0 ? filled : unreadable('empty_file')
+}
+
+/** The table on the named sheet, or else the longest of those whose headings fit best. */
+export function findTable<Key extends string>(sheets: Sheet[], columns: Columns<Key>, sheetName?: string): Table<Key> {
+  const tables = sheets
+    .filter(({ name }) => sheetName === undefined || name === sheetName)
+    .map(({ name, rows }): Table<Key> => {
+      const { index } = findHeadings(rows, columns)
+      const headings = (rows[index] ?? []).map((heading) => heading.trim())
+      const body = rows.flatMap((cells, at) => (at <= index || isBlank(cells) ? [] : [{ row: at + 1, cells }]))
+      return { sheetName: name, headingRow: index + 1, headings, mapping: recognise(headings, columns), body }
+    })
+  const fitOf = ({ mapping, body }: Table<Key>): number =>
+    body.length === 0 ? -1 : (Object.keys(mapping) as Key[]).filter((key) => columns[key].required).length
+
+  const [best] = tables.sort((a, b) => fitOf(b) - fitOf(a) || b.body.length - a.body.length)
+  if (!best) unreadable('no_such_sheet', { name: sheetName ?? '', names: sheets.map(({ name }) => name).join(', ') })
+  return best.body.length > MAX_DATA_ROWS ? tooManyRows() : best
+}

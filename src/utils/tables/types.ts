@@ -1,0 +1,44 @@
+import type { Localized } from '../model/stored'
+
+export interface Choice<Value = unknown> {
+  value: Value
+  label: Localized
+  /** Other words for it. Letter case, spaces and punctuation do not matter. */
+  aliases?: readonly string[]
+}
+
+export interface Column {
+  /** The template's heading. It is recognised in both languages, ahead of the aliases. */
+  label: Localized
+  /** Other headings, the most fitting first. Letter case, spaces, punctuation and "(元)" do not matter. */
+  aliases?: readonly string[]
+  /** Headings that never mean this column, although they resemble it. */
+  unless?: RegExp
+  required?: boolean
+  /** Whether one value can be given for every row of a file that lacks the column, and from which choices. */
+  fixable?: true | readonly Choice[]
+  /** Shown in the template's guide. */
+  hint?: Localized
+}
+
+export type Columns<Key extends string = string> = Record<Key, Column>
+
+/** `rows[0]` is the spreadsheet's row 1. Empty rows are kept, so that positions stay row numbers. */
+export interface Sheet {
+  name: string
+  rows: string[][]
+}
+
+/** For each column, its position in the file, or one value for every row. */
+export type Mapping<Key extends string = string> = Partial<Record<Key, number | { fixed: string }>>
+
+/** `row` is the number that the spreadsheet shows. */
+export type Numbered<Row> = Row & { row: number }
+export type RowNote = Numbered<{ reason: Localized }>
+
+/** Each data row is in exactly one list. */
+export interface Reading<Row> {
+  rows: Numbered<Row>[]
+  skipped: RowNote[]
+  errors: RowNote[]
+}
