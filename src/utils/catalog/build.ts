@@ -1,0 +1,88 @@
+import { pinyin } from 'pinyin-pro'
+import { scenarioCodeOf, scenarioIdOf, type Product, type Supplier } from '../model/catalog'
+import type { ManagedOffer, ManagedProduct, ManagedSupplier, OfferTerms, ProductDetails } from '../model/listings'
+import type { Stored } from '../model/stored'
+import type { Instant } from '../time/calendar'
+import { summarizeQuotes } from './quotes'
+
+const SORT_NAME_CHARACTERS = 40
+
+/** Lower case, with Chinese spelt in pinyin, and without the brackets that shop titles open with. */
+export function sortNameOf(name: string): string {
+  const start = name
+    .normalize('NFKC')
+    .replace(/^[^\p{L}\p{N}]+/u, '')
+    .slice(0, SORT_NAME_CHARACTERS)
+    .toWellFormed()
+  return start
+    .replace(/\p{sc=Han}+/gu, (han) => `${pinyin(han, { toneType: 'none', v: true })} `)
+    .toLowerCase()
+    .trim()
+}
+
+export function detailsOf(product: Product): ProductDetails {
+  const { procurementType, name, nameEn, spec, specEn, unit, unitEn, category, categoryEn } = product
+  const { brand, model, barcode, imageUrls } = product
+  const wording = { name, nameEn, spec, specEn, unit, unitEn, category, categoryEn }
+  return { scenario: scenarioCodeOf(product.scenarioId), procurementType, ...wording, brand, model, barcode, imageUrls }
+}
+
+/** The stored fields that follow from a product's details. */
+export function describedBy(
+  enterpriseId: string,
+  { scenario, ...details }: ProductDetails,
+): Omit<ProductDetails, 'scenario'> & Pick<Product, 'scenarioId' | 'sortNames'> {
+  const sortName = sortNameOf(details.name)
+  const sortNames = { zh: sortName, en: details.nameEn ? sortNameOf(details.nameEn) : sortName }
+  return { ...details, scenarioId: scenarioIdOf(enterpriseId, scenario), sortNames }
+}
+
+/** A product with no offers yet. Spread `withOffers(product, offers)` over it to add them. */
+export function buildProduct(
+  { id, enterpriseId, code }: Stored & { code: string },
+  details: ProductDetails,
+): ManagedProduct {
+  return {
+    id,
+    enterpriseId,
+    code: code.toUpperCase(),
+    ...describedBy(enterpriseId, details),
+    ...summarizeQuotes([]),
+    active: true,
+    internalProductId: null,
+    lastPaid: null,
+    joinedInto: null,
+  }
+}
+
+export function buildOffer(
+  id: string,
+  product: Product,
+  supplier: Supplier,
+  terms: OfferTerms,
+  now: Instant,
+): ManagedOffer {
+  const { unitPrice, deliveryDays, stock, minQty } = terms
+  return {
+    id,
+    enterpriseId: product.enterpriseId,
+    productId: product.id,
+    productName: product.name,
+    supplierId: supplier.id,
+    supplierName: supplier.name,
+    unitPrice,
+    deliveryDays,
+    stock,
+    minQty,
+    active: true,
+    proposedPrice: null,
+    priceHistory: [{ unitPrice, at: now }],
+    updatedAt: now,
+    listing: null,
+    archivedWithSupplier: false,
+  }
+}
+
+export function buildSupplier(supplier: Stored & Pick<Supplier, 'name' | 'kind'>): ManagedSupplier {
+  return { ...supplier, active: true, deliveries: 0, onTimeDeliveries: 0, spreadingAfter: null }
+}

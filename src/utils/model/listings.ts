@@ -1,0 +1,94 @@
+import type { MatchReason } from '../catalog/matching/types'
+import type { Fen } from '../money/fen'
+import type { Instant } from '../time/calendar'
+import type { Offer, Product, ScenarioCode, Supplier } from './catalog'
+import type { Stored } from './stored'
+
+export const IDENTIFYING_FIELDS = ['name', 'spec', 'brand', 'model', 'unit', 'barcode', 'sku'] as const
+
+/** A supplier's own words for its goods, as its price list last gave them. Null where no file had the column. */
+export interface SupplierListing {
+  name: string
+  spec: string | null
+  brand: string | null
+  model: string | null
+  unit: string | null
+  barcode: string | null
+  /** The supplier's own item number. */
+  sku: string | null
+  category: string | null
+  imageUrl: string | null
+  scenario: ScenarioCode | null
+}
+
+/** What an administrator says of a product. The rest of the document is derived. */
+export type ProductDetails = { scenario: ScenarioCode } & Pick<
+  Product,
+  | 'procurementType'
+  | 'name'
+  | 'nameEn'
+  | 'spec'
+  | 'specEn'
+  | 'unit'
+  | 'unitEn'
+  | 'category'
+  | 'categoryEn'
+  | 'brand'
+  | 'model'
+  | 'barcode'
+  | 'imageUrls'
+>
+
+export type OfferTerms = Pick<Offer, 'unitPrice' | 'deliveryDays' | 'stock' | 'minQty'>
+
+// The three documents below carry a few fields that only the catalogue's upkeep reads.
+
+export interface ManagedProduct extends Product {
+  /** Set while it is archived because its offers were joined to another product. */
+  joinedInto: string | null
+}
+
+export interface ManagedOffer extends Offer {
+  /** Null until a price list names this offer. */
+  listing: SupplierListing | null
+  /** It comes back when its supplier is restored. */
+  archivedWithSupplier: boolean
+}
+
+export interface ManagedSupplier extends Supplier {
+  /** While a new name or an archiving is still on its way to the offers: the last offer reached, or ''. */
+  spreadingAfter: string | null
+}
+
+export interface MatchSide extends ProductDetails {
+  productId: string
+  supplierNames: string[]
+  unitPrice: Fen | null
+}
+
+export const MATCH_STATES = ['pending', 'joined', 'apart'] as const
+
+/** `matches/{id}`: two descriptions that may be the same goods, and what became of them. */
+export interface CatalogMatch extends Stored {
+  /** A `join` moves offers. A `link` points open-market goods at the same goods in an internal store. */
+  kind: 'join' | 'link'
+  state: (typeof MATCH_STATES)[number]
+  /** After an unasked join this product does not exist, until the join is undone. */
+  source: MatchSide
+  target: MatchSide
+  /** Both sides' ids, for queries. */
+  productIds: string[]
+  score: number
+  reasons: MatchReason[]
+  /** What joining moved and relinked, so that it can be undone. */
+  offerIds: string[]
+  relinked: { productId: string; before: string | null }[]
+  /** Null while pending, and when joined unasked. */
+  decidedBy: string | null
+  at: Instant
+}
+
+/** `productCodes/{enterpriseId}`: the sequence behind codes such as P000123. */
+export interface ProductCodes extends Stored {
+  count: number
+}
