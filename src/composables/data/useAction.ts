@@ -1,0 +1,62 @@
+import { computed, ref, shallowRef, type Ref } from 'vue'
+import { call } from '@/services/callables'
+import { newId } from '@/services/ids'
+import type { CallableName, InputOf, ResultOf } from '@/utils/callables'
+import type { Outcome, Refusal } from '@/utils/callables/refusal'
+import type { Reason } from '@/utils/locales/refusals'
+import { useConnection } from '../session/useConnection'
+import { useFeedback } from '../useFeedback'
+
+export interface RunOptions {
+  /** The refusals that the caller shows itself. The others get a toast. */
+  quiet?: boolean | readonly Reason[] | ((refusal: Refusal) => boolean)
+  attemptId?: string
+}
+
+export interface Action<Name extends CallableName> {
+  run: (input: InputOf<Name>, options?: RunOptions) => Promise<Outcome<ResultOf<Name>>>
+  busy: Readonly<Ref<boolean>>
+  enabled: Readonly<Ref<boolean>>
+  refusal: Ref<Refusal | null>
+}
+
+/** The ids of requests that got no answer, by request. They outlast the page, since people retry after going back. */
+const unanswered = new Map<string, string>()
+
+function isQuiet(refusal: Refusal, quiet: RunOptions['quiet'] = false): boolean {
+  if (typeof quiet === 'boolean') return quiet
+  return typeof quiet === 'function' ? quiet(refusal) : quiet.includes(refusal.reason)
+}
+
+/** One callable, as a button needs it. */
+export function useAction<Name extends CallableName>(name: Name): Action<Name> {
+  const { online } = useConnection()
+  const { toast } = useFeedback()
+  const busy = ref(false)
+  const refusal = shallowRef<Refusal | null>(null)
+
+  async function send(input: InputOf<Name>, givenId?: string): Promise<Outcome<ResultOf<Name>>> {
+    if (!online.value) return { ok: false, refusal: { reason: 'offline' } }
+    const request = JSON.stringify([name, input])
+    const attemptId = givenId ?? unanswered.get(request) ?? newId()
+    const outcome = await call(name, input, attemptId)
+    if (!outcome.ok && outcome.refusal.reason === 'retry') unanswered.set(request, attemptId)
+    else unanswered.delete(request)
+    return outcome
+  }
+
+  const run: Action<Name>['run'] = async (input, { quiet, attemptId } = {}) => {
+    if (busy.value) return { ok: false, refusal: { reason: 'in_progress' } }
+    busy.value = true
+    refusal.value = null
+    const outcome = await send(input, attemptId)
+    busy.value = false
+    if (!outcome.ok) {
+      refusal.value = outcome.refusal
+      if (!isQuiet(outcome.refusal, quiet)) toast(outcome.refusal)
+    }
+    return outcome
+  }
+
+  return { run, busy, enabled: computed(() => online.value && !busy.value), refusal }
+}

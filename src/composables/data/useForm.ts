@@ -1,0 +1,113 @@
+import { computed, reactive, ref, shallowReactive, watch, type Ref } from 'vue'
+import type * as z from 'zod/mini'
+import type { CallableName, InputOf, ResultOf } from '@/utils/callables'
+import { checkInput } from '@/utils/callables/fields'
+import type { Outcome, Refusal } from '@/utils/callables/refusal'
+import { useFeedback } from '../useFeedback'
+import type { Action } from './useAction'
+
+export interface FormOptions<Values> {
+  /** Under this key, what was typed outlasts the page until a submit succeeds. */
+  draft?: string
+  /** Turns the fields into the schema's input, where the two differ. */
+  toInput?: (values: Values) => unknown
+}
+
+export interface Form<Values, Checked> {
+  readonly values: Values
+  /** By the input's path, such as "allocated" or "lines.0.quantity". */
+  readonly errors: Partial<Record<string, Refusal>>
+  readonly dirty: boolean
+  reset: (values?: Values) => void
+  validate: () => Checked | null
+  submit: <Name extends CallableName>(action: Pick<Action<Name>, 'run'>) => Promise<Outcome<ResultOf<Name>>>
+}
+
+const drafts = new Map<string, string>()
+
+const rootOf = (field: string): string => field.split('.')[0]!
+
+/** Fields checked by the same schema as the server uses, with each refusal beside its field. */
+export function useForm<Schema extends z.ZodMiniType, Values extends object>(
+  schema: Schema,
+  initial: () => Values,
+  { draft, toInput = (values) => values }: FormOptions<Values> = {},
+): Form<Values, z.output<Schema>> {
+  const { toast } = useFeedback()
+  const pristine = ref(JSON.stringify(initial()))
+  const values = reactive(JSON.parse((draft && drafts.get(draft)) || pristine.value)) as Values
+  const errors = shallowReactive<Partial<Record<string, Refusal>>>({})
+  const typed = computed(() => JSON.stringify(values))
+  const dirty: Ref<boolean> = computed(() => typed.value !== pristine.value)
+
+  function clearErrors(matches: (field: string) => boolean = () => true): void {
+    for (const field of Object.keys(errors).filter(matches)) Reflect.deleteProperty(errors, field)
+  }
+
+  function keepDraft(): void {
+    if (draft && dirty.value) drafts.set(draft, typed.value)
+    else if (draft) drafts.delete(draft)
+  }
+
+  watch(
+    typed,
+    (now, before) => {
+      const [next, previous] = [JSON.parse(now), JSON.parse(before)]
+      clearErrors((field) => JSON.stringify(next[rootOf(field)]) !== JSON.stringify(previous[rootOf(field)]))
+      keepDraft()
+    },
+    { flush: 'sync' },
+  )
+
+  /** Returns whether a field of this form is there to show it. */
+  function place(refusal: Refusal): boolean {
+    if (!refusal.field) return false
+    errors[refusal.field] ??= refusal
+    return rootOf(refusal.field) in values
+  }
+
+  function reset(next: Values = initial()): void {
+    pristine.value = JSON.stringify(next)
+    Object.assign(values, JSON.parse(pristine.value))
+    clearErrors()
+    keepDraft()
+  }
+
+  function check(): Outcome<z.output<Schema>> {
+    clearErrors()
+    const checked = checkInput(schema, toInput(values))
+    if (checked.ok) return checked
+    if (!checked.refusals.map(place).includes(true)) toast(checked.refusals[0])
+    return { ok: false, refusal: checked.refusals[0] }
+  }
+
+  function validate(): z.output<Schema> | null {
+    const checked = check()
+    return checked.ok ? checked.value : null
+  }
+
+  async function submit<Name extends CallableName>(
+    action: Pick<Action<Name>, 'run'>,
+  ): Promise<Outcome<ResultOf<Name>>> {
+    const checked = check()
+    if (!checked.ok) return checked
+    const sent = typed.value
+    const outcome = await action.run(toInput(values) as InputOf<Name>, { quiet: place })
+    if (outcome.ok) {
+      pristine.value = sent
+      keepDraft()
+    }
+    return outcome
+  }
+
+  return {
+    values,
+    errors,
+    get dirty() {
+      return dirty.value
+    },
+    reset,
+    validate,
+    submit,
+  }
+}

@@ -1,0 +1,104 @@
+import { computed, onScopeDispose, shallowRef, watch, type Ref } from 'vue'
+import { listen, type Snapshot, type Source } from '@/services/database'
+import type { LoadState } from '@/utils/data/query'
+import { usePageVisible } from '../navigation/usePageVisible'
+import { useConnection } from '../session/useConnection'
+
+export interface Live {
+  state: Readonly<Ref<LoadState>>
+  /** The server has not confirmed what is shown. */
+  fromCache: Readonly<Ref<boolean>>
+  retry: () => void
+}
+
+export interface LiveRows<Row> extends Live {
+  items: Readonly<Ref<Row[]>>
+}
+
+interface Listener<Row> {
+  /** Null until there is something to go by: an empty cache does not show that the server has nothing. */
+  snapshot: Ref<Snapshot<Row> | null>
+  failed: Ref<boolean>
+  stop: (() => void) | null
+}
+
+interface Listeners<Row> extends LiveRows<Row> {
+  snapshots: Readonly<Ref<(Snapshot<Row> | null)[]>>
+}
+
+function start<Row>(listener: Listener<Row>, source: Source): void {
+  const { snapshot, failed } = listener
+  failed.value = false
+  listener.stop = listen<Row>(
+    source,
+    (next) => {
+      if (snapshot.value || !next.fromCache || next.rows.length > 0) snapshot.value = next
+    },
+    (failure) => {
+      // Rules cannot tell a missing document from someone else's, and neither should a screen.
+      if (failure === 'forbidden' && typeof source === 'string') {
+        snapshot.value = { rows: [], fromCache: false, pendingIds: [] }
+      } else failed.value = true
+    },
+  )
+}
+
+function stop(listener: Listener<unknown>): void {
+  listener.stop?.()
+  listener.stop = null
+}
+
+/**
+ * One listener for each source while the page is on screen, and their rows in order. A listener whose source stays
+ * is left alone. While a new one waits, the earlier rows stay as long as `subject` does, so that a list does not blink.
+ */
+export function useListeners<Row>(sources: () => Source[], subject: () => unknown): Listeners<Row> {
+  const { online } = useConnection()
+  const visible = usePageVisible()
+  const listeners = shallowRef(new Map<string, Listener<Row>>())
+  // Sources are plain data, so equal text means an equal query.
+  const wanted = computed(() => JSON.stringify(sources()))
+
+  function reconcile(): void {
+    const next = new Map<string, Listener<Row>>()
+    for (const source of JSON.parse(wanted.value) as Source[]) {
+      const key = JSON.stringify(source)
+      const listener = next.get(key) ??
+        listeners.value.get(key) ?? { snapshot: shallowRef(null), failed: shallowRef(false), stop: null }
+      if (!visible.value) stop(listener)
+      else if (!listener.stop) start(listener, source)
+      next.set(key, listener)
+    }
+    for (const [key, listener] of listeners.value) if (!next.has(key)) stop(listener)
+    listeners.value = next
+  }
+
+  function retry(): void {
+    listeners.value.forEach(stop)
+    reconcile()
+  }
+
+  const failed = computed(() => [...listeners.value.values()].some((listener) => listener.failed.value))
+  // Synchronous, so that nothing ever sees one source's rows under another's name.
+  watch([wanted, visible], reconcile, { immediate: true, flush: 'sync' })
+  watch(online, (back) => back && failed.value && retry())
+  onScopeDispose(() => listeners.value.forEach(stop))
+
+  const snapshots = computed(() => [...listeners.value.values()].map((listener) => listener.snapshot.value))
+  const waiting = computed(() => snapshots.value.includes(null))
+  const shown = computed<{ subject: unknown; rows: Row[] }>((previous) => {
+    if (waiting.value && online.value)
+      return previous?.subject === subject() ? previous : { subject: subject(), rows: [] }
+    return { subject: subject(), rows: snapshots.value.flatMap((snapshot) => snapshot?.rows ?? []) }
+  })
+  const items = computed(() => shown.value.rows)
+  const state = computed((): LoadState => {
+    if (failed.value) return 'error'
+    if (items.value.length > 0) return 'ready'
+    if (!waiting.value) return 'empty'
+    return online.value ? 'loading' : 'offline'
+  })
+  const fromCache = computed(() => snapshots.value.some((snapshot) => snapshot?.fromCache ?? true))
+
+  return { items, snapshots, state, fromCache, retry }
+}

@@ -1,0 +1,16 @@
+import { computed } from 'vue'
+import { useConnection } from '../session/useConnection'
+import { useListeners, type LiveRows } from './useListeners'
+
+/** The documents that exist, in the order asked for. The state is `loading` until each has been heard from. */
+export function useLiveDocuments<Row>(paths: () => string[] | null): LiveRows<Row> {
+  const { online } = useConnection()
+  const live = useListeners<Row>(
+    () => paths() ?? [],
+    () => null,
+  )
+  // Otherwise a document that is still on its way would pass for one that does not exist.
+  const incomplete = computed(() => live.state.value === 'ready' && online.value && live.snapshots.value.includes(null))
+  const state = computed(() => (incomplete.value ? 'loading' : live.state.value))
+  return { items: live.items, state, fromCache: live.fromCache, retry: live.retry }
+}

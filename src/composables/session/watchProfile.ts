@@ -1,0 +1,68 @@
+import { getDocument, listen } from '@/services/database'
+import type { Enterprise, User } from '@/utils/model/people'
+import { reportBackend } from './useConnection'
+
+/** A listener also falls back on the cache for a moment while it renews its connection. */
+const PROBE_AFTER_MS = 1000
+
+export interface ProfileEvents {
+  onProfile: (user: User, enterprise: Enterprise) => void
+  onProblem: (problem: 'no_profile' | 'deactivated' | 'failed') => void
+}
+
+/**
+ * Follows someone's profile and enterprise, and returns the function that stops. The profile's listener is always
+ * open, so it is also how the app knows whether the backend answers.
+ */
+export function watchProfile(uid: string, { onProfile, onProblem }: ProfileEvents): () => void {
+  const path = `users/${uid}`
+  let user: User | undefined
+  let enterprise: Enterprise | undefined
+  let stopEnterprise: (() => void) | undefined
+  let answered = false
+  let probeTimer: ReturnType<typeof setTimeout> | undefined
+
+  // This read shares the listener's target, and rejects exactly when Firestore gives up on the connection.
+  const probe = (): Promise<unknown> => getDocument(path, { fromServer: true }).catch(() => reportBackend(answered))
+
+  const publish = (): void => {
+    if (user?.active && enterprise) onProfile(user, enterprise)
+  }
+
+  const followEnterprise = (id: string): (() => void) =>
+    listen<Enterprise>(
+      `enterprises/${id}`,
+      ({ rows }) => {
+        enterprise = rows[0]
+        publish()
+      },
+      () => {
+        // A deactivated person loses sight of the enterprise, and gets it back by listening anew.
+        stopEnterprise = undefined
+        if (user?.active) onProblem('failed')
+      },
+    )
+
+  const stopUser = listen<User>(
+    path,
+    ({ rows, fromCache }) => {
+      answered = !fromCache
+      clearTimeout(probeTimer)
+      if (answered) reportBackend(true)
+      else probeTimer = setTimeout(probe, PROBE_AFTER_MS)
+
+      user = rows[0]
+      if (!user) return onProblem(fromCache ? 'failed' : 'no_profile')
+      if (!user.active) return onProblem('deactivated')
+      stopEnterprise ??= followEnterprise(user.enterpriseId)
+      publish()
+    },
+    () => onProblem('failed'),
+  )
+
+  return () => {
+    clearTimeout(probeTimer)
+    stopUser()
+    stopEnterprise?.()
+  }
+}

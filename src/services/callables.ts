@@ -1,0 +1,35 @@
+import { promiseTimeout } from '@vueuse/core'
+import type { CallableName, InputOf, ResultOf } from '@/utils/callables'
+import type { Outcome, Refusal } from '@/utils/callables/refusal'
+import { CALL_TIMEOUT_MS } from '@/utils/limits'
+import { backend } from './backend'
+import { newId } from './ids'
+
+/** Any error without a reason leaves open whether the work was done, which the attempt id makes safe to retry. */
+function refusalOf(error: unknown): Refusal {
+  const { code, details } = error as { code?: string; details?: Refusal }
+  if (details?.reason) return details
+  return { reason: code === 'functions/unauthenticated' ? 'signed_out' : 'retry' }
+}
+
+export function loadCallables(): Promise<typeof import('./firebase/functions')> {
+  return import('./firebase/functions')
+}
+
+/** Never rejects, and answers within the time limit. */
+export async function call<Name extends CallableName>(
+  name: Name,
+  input: InputOf<Name>,
+  attemptId: string = newId(),
+): Promise<Outcome<ResultOf<Name>>> {
+  try {
+    const answer = loadCallables().then(({ send }) => send({ name, input, attemptId }))
+    // The SDK's own limit starts only after it has fetched a token, which can itself hang.
+    const value = await Promise.race([answer, promiseTimeout(CALL_TIMEOUT_MS, true)])
+    return { ok: true, value: value as ResultOf<Name> }
+  } catch (error) {
+    const refusal = refusalOf(error)
+    if (refusal.reason === 'signed_out') void backend().then(({ auth }) => auth.verifyIdentity())
+    return { ok: false, refusal }
+  }
+}

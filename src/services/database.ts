@@ -1,0 +1,67 @@
+import type { QuerySpec } from '@/utils/data/query'
+import type { Write } from '@/utils/plans/plan'
+import { backend } from './backend'
+import type { Snapshot, Source } from './firebase/firestore'
+
+export type { Snapshot, Source }
+
+export type ListenFailure = 'forbidden' | 'failed'
+
+/** Returns the function that stops listening. After a failure no more snapshots come. */
+export function listen<Row>(
+  source: Source,
+  onSnapshot: (snapshot: Snapshot<Row>) => void,
+  onFailure: (failure: ListenFailure) => void,
+): () => void {
+  let stopped = false
+  let stop: (() => void) | undefined
+  const onError = (error: { code?: string }): void => {
+    if (stopped) return
+    // A missing index is reported only here, with the link that creates it.
+    if (error.code !== 'permission-denied') console.warn(error)
+    onFailure(error.code === 'permission-denied' ? 'forbidden' : 'failed')
+  }
+  backend()
+    .then(({ firestore }) => {
+      if (!stopped) stop = firestore.listen(source, onSnapshot, onError)
+    })
+    .catch(onError)
+  return () => {
+    stopped = true
+    stop?.()
+  }
+}
+
+/** Offline, the cache answers, unless `fromServer` is set. It rejects for a document that was never cached. */
+export async function getDocument<Row>(path: string, { fromServer = false } = {}): Promise<Row | null> {
+  return (await backend()).firestore.getDocument(path, fromServer)
+}
+
+export async function getDocuments<Row>(spec: QuerySpec, { fromServer = false } = {}): Promise<Row[]> {
+  return (await backend()).firestore.getDocuments(spec, fromServer)
+}
+
+/** Listeners see the writes at once. The promise settles when the server has answered, so not while offline. */
+export async function writeDocuments(writes: readonly Write[]): Promise<void> {
+  return (await backend()).firestore.commit(writes)
+}
+
+export function setDocument(path: string, data: object): Promise<void> {
+  return writeDocuments([{ op: 'set', path, data }])
+}
+
+export function updateDocument(path: string, data: object): Promise<void> {
+  return writeDocuments([{ op: 'update', path, data }])
+}
+
+export function deleteDocument(path: string): Promise<void> {
+  return writeDocuments([{ op: 'delete', path }])
+}
+
+export async function pendingWritesSettled(): Promise<void> {
+  return (await backend()).firestore.pendingWritesSettled()
+}
+
+export async function reconnect(): Promise<void> {
+  return (await backend()).firestore.reconnect()
+}
