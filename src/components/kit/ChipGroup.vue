@@ -1,0 +1,35 @@
+<script setup lang="ts" generic="Value">
+import RadioOptions from './RadioOptions.vue'
+import type { Option } from './types'
+
+defineProps<{ options: readonly Option<Value>[]; label: string; oneLine?: boolean }>()
+const model = defineModel<Value>({ required: true })
+</script>
+
+<template>
+  <RadioOptions v-model="model" class="chips" :class="{ 'one-line': oneLine }" :options="options" :label="label" />
+</template>
+
+<style scoped>
+.chips {
+  display: flex;
+  flex: none;
+  flex-wrap: wrap;
+  gap: 6px;
+  max-width: 100%;
+}
+.chips > :deep(.option:not(.chosen)) {
+  box-shadow: inset 0 0 0 1px var(--rule);
+}
+@media (max-width: 991.98px) {
+  .one-line {
+    flex-wrap: nowrap;
+    overflow-x: auto;
+    scrollbar-width: none;
+  }
+  .one-line > :deep(.option) {
+    flex: none;
+    outline-offset: -2px;
+  }
+}
+</style>

@@ -1,0 +1,158 @@
+<script setup lang="ts" generic="Row">
+import { useElementSize } from '@vueuse/core'
+import { computed, useTemplateRef } from 'vue'
+import { RouterLink, useRouter } from 'vue-router'
+import { commonText } from '@/utils/locales/common'
+import { useText } from '../useText'
+import DataCell from './DataCell.vue'
+import type { Column } from './types'
+
+const props = defineProps<{
+  label: string
+  rows: readonly Row[]
+  columns: readonly Column<Row>[]
+  rowKey?: (row: Row) => string
+  to?: (row: Row) => string
+  totals?: Record<string, string>
+}>()
+defineSlots<Record<string, (cell: { row: Row }) => unknown>>()
+
+const REM_PER_COLUMN = 6.5
+
+const { t } = useText(commonText)
+const router = useRouter()
+const { width } = useElementSize(useTemplateRef<HTMLElement>('box'))
+const rem = parseFloat(getComputedStyle(document.documentElement).fontSize)
+const stacked = computed(() => width.value < props.columns.length * REM_PER_COLUMN * rem)
+
+const keyOf = (row: Row): string => props.rowKey?.(row) ?? (row as { id: string }).id
+const isNumeric = (column: Column<Row>): boolean => Boolean(column.numeric ?? column.money)
+
+function open(row: Row, event: MouseEvent): void {
+  const onControl = (event.target as Element).closest('a, button, input, select, label')
+  if (props.to && !onControl && !getSelection()?.toString()) void router.push(props.to(row))
+}
+</script>
+
+<template>
+  <div ref="box">
+    <!-- The roles are spelled out because stacking changes `display`, which hides them from some screen readers. -->
+    <table role="table" :aria-label="label" :class="stacked ? 'stacked' : 'ruled'">
+      <thead :class="{ 'visually-hidden': stacked }">
+        <tr role="row">
+          <th v-for="column in columns" :key="column.key" scope="col" :class="{ numeric: isNumeric(column) }">
+            {{ column.label }}
+          </th>
+        </tr>
+      </thead>
+      <tbody>
+        <tr v-for="row in rows" :key="keyOf(row)" role="row" :class="{ pressable: to }" @click="open(row, $event)">
+          <td
+            v-for="(column, index) in columns"
+            :key="column.key"
+            role="cell"
+            :data-label="column.label"
+            :class="{ numeric: isNumeric(column) }"
+          >
+            <component :is="to && index === 0 ? RouterLink : 'div'" class="cell" :to="index ? undefined : to?.(row)">
+              <slot :name="column.key" :row="row"><DataCell :row="row" :column="column" /></slot>
+            </component>
+          </td>
+        </tr>
+      </tbody>
+      <tfoot v-if="totals">
+        <tr role="row">
+          <td
+            v-for="(column, index) in columns"
+            :key="column.key"
+            role="cell"
+            :data-label="column.label"
+            :class="{ numeric: isNumeric(column) }"
+          >
+            <div class="cell" v-text="totals[column.key] ?? (index === 0 ? t('total') : '')" />
+          </td>
+        </tr>
+      </tfoot>
+    </table>
+  </div>
+</template>
+
+<style scoped>
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: 0.875rem;
+  font-variant-numeric: tabular-nums;
+}
+tbody tr {
+  border-bottom: var(--hairline);
+}
+tfoot tr {
+  border-top: 2px solid var(--ink);
+  font-weight: 600;
+}
+td:first-child {
+  font-weight: 500;
+}
+a.cell {
+  display: block;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.ruled :is(th, td) {
+  padding: 8px 12px;
+  text-align: start;
+}
+.ruled td {
+  height: 48px;
+}
+.ruled td:not(.numeric) {
+  max-width: 22rem;
+}
+.ruled th {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  background: var(--wash);
+  color: var(--ink-soft);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+.ruled :is(th, td).numeric {
+  text-align: end;
+}
+
+.stacked,
+.stacked :is(thead, tbody, tfoot) {
+  display: block;
+}
+.stacked tr {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(8rem, 100%), 1fr));
+  gap: 8px 16px;
+  padding-block: 12px;
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 7rem;
+  overflow-clip-margin: 4px;
+}
+.stacked td {
+  padding: 0;
+  overflow-wrap: anywhere;
+}
+.stacked td:first-child {
+  grid-column: 1 / -1;
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+.stacked td:not(:first-child)::before {
+  display: block;
+  color: var(--ink-soft);
+  font-size: 0.75rem;
+  font-weight: 400;
+  content: attr(data-label) / '';
+}
+.stacked td:has(> .cell:empty) {
+  display: none;
+}
+</style>

@@ -1,0 +1,30 @@
+<script setup lang="ts">
+import { formatYuan, type Fen } from '@/utils/money/fen'
+
+const { size = 'body' } = defineProps<{ amount: Fen; size?: 'body' | 'price' | 'large'; struck?: boolean }>()
+</script>
+
+<template>
+  <component
+    :is="struck ? 's' : 'span'"
+    class="money figure"
+    :class="{ serif: size !== 'body', soft: struck, 'text-danger': amount < 0 }"
+    :data-size="size"
+  >
+    {{ formatYuan(amount) }}
+  </component>
+</template>
+
+<style scoped>
+.money {
+  white-space: nowrap;
+}
+[data-size='price'] {
+  font-size: 1.1875rem;
+  line-height: 1.2;
+}
+[data-size='large'] {
+  font-size: min(1.75rem, 10vw);
+  line-height: 1.15;
+}
+</style>

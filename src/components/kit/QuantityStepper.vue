@@ -1,0 +1,71 @@
+<script setup lang="ts">
+import { addOutline, removeOutline } from 'ionicons/icons'
+import { ref } from 'vue'
+import { parseCount } from '@/utils/buying/parseCount'
+import { MAX_QUANTITY } from '@/utils/limits'
+import { kitText } from '@/utils/locales/kit'
+import { useText } from '../useText'
+import FieldShell from './FieldShell.vue'
+import IconButton from './IconButton.vue'
+import type { FieldProps } from './types'
+
+const { min = 1, max = MAX_QUANTITY } = defineProps<
+  FieldProps & { min?: number; max?: number; showLabel?: boolean; disabled?: boolean }
+>()
+const model = defineModel<number>({ required: true })
+
+const { t } = useText(kitText)
+/** What is being typed. The model may lag behind it, and must not overwrite it meanwhile. */
+const draft = ref<string | null>(null)
+
+function type(event: Event): void {
+  draft.value = (event.target as HTMLInputElement).value
+  const count = parseCount(draft.value)
+  if (count !== null) model.value = count
+}
+
+function step(by: number): void {
+  draft.value = null
+  model.value = Math.max(min, Math.min(max, model.value + by))
+}
+</script>
+
+<template>
+  <FieldShell
+    v-slot="{ control }"
+    class="stepper"
+    :label="label"
+    :hide-label="!showLabel"
+    :hint="hint"
+    :error="draft && parseCount(draft) === null ? t('unreadableNumber') : error"
+  >
+    <IconButton :icon="removeOutline" :label="t('decrease')" :disabled="disabled || model <= min" @click="step(-1)" />
+    <input
+      :value="draft ?? model"
+      class="figure"
+      inputmode="numeric"
+      autocomplete="off"
+      maxlength="9"
+      :disabled="disabled"
+      v-bind="control"
+      @input="type"
+      @focus="($event.target as HTMLInputElement).select()"
+      @blur="draft = null"
+      @keydown.up.prevent="step(1)"
+      @keydown.down.prevent="step(-1)"
+    />
+    <IconButton :icon="addOutline" :label="t('increase')" :disabled="disabled || model >= max" @click="step(1)" />
+  </FieldShell>
+</template>
+
+<style>
+.stepper > .box {
+  width: calc(2 * var(--tap) + 3.75rem);
+  max-width: 100%;
+}
+.stepper > .box input.control {
+  padding: 0;
+  font-weight: 600;
+  text-align: center;
+}
+</style>

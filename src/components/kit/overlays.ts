@@ -1,0 +1,34 @@
+import { shallowRef } from 'vue'
+import type { Tone } from './types'
+
+interface Question {
+  title: string
+  message?: string
+  confirmLabel: string
+  cancelLabel?: string
+  danger?: boolean
+}
+
+interface ToastOptions {
+  tone?: Tone
+  action?: { label: string; to: string }
+}
+
+export const openQuestion = shallowRef<(Question & { answer: (confirmed: boolean) => void }) | null>(null)
+export const shownToast = shallowRef<(ToastOptions & { message: string }) | null>(null)
+
+/** A second question answers the first with no, so a double tap can be confirmed only once. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  openQuestion.value?.answer(false)
+  return new Promise((resolve) => {
+    function answer(confirmed: boolean): void {
+      openQuestion.value = null
+      resolve(confirmed)
+    }
+    openQuestion.value = { ...question, answer }
+  })
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  shownToast.value = { message, ...options }
+}

@@ -1,0 +1,26 @@
+import type { Fen } from '@/utils/money/fen'
+
+export type Tone = 'neutral' | 'good' | 'warn' | 'danger' | 'info'
+
+export interface Option<Value = string> {
+  value: Value
+  label: string
+  count?: number
+}
+
+/** A cell shows its `#key` slot, else `money`, else `value`. */
+export interface Column<Row> {
+  key: string
+  label: string
+  value?: (row: Row) => string | number
+  money?: (row: Row) => Fen | null
+  /** Right-aligned, as money always is. */
+  numeric?: boolean
+}
+
+export interface FieldProps {
+  label: string
+  /** Already translated. */
+  error?: string | null
+  hint?: string
+}
