@@ -10,8 +10,13 @@ import { useTypedNumber } from './useTypedNumber'
 const props = defineProps<FieldProps & { hideLabel?: boolean }>()
 const model = defineModel<Fen | null>({ required: true })
 
+function readAmount(typed: string): Fen | null {
+  const parsed = parseYuan(typed)
+  return parsed.ok ? parsed.value : null
+}
+
 const { t } = useText(kitText)
-const { text, unreadable, flagged, leave } = useTypedNumber(model, parseYuan, plainYuan)
+const { text, unreadable, flagged, leave } = useTypedNumber(model, readAmount, plainYuan)
 </script>
 
 <template>
