@@ -36,6 +36,10 @@ export function requireDeployConfig(): DeployConfig {
   return config
 }
 
+export function functionsRegion(): string {
+  return readDeployConfig()?.region ?? DEFAULT_REGION
+}
+
 function parseJson(file: string): unknown {
   try {
     return JSON.parse(new TextDecoder().decode(readFileSync(file)))

@@ -1,5 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 import { dirname, resolve } from 'node:path'
+import { exit, isExiting, printError } from './exit.ts'
+import { onInterruption } from './interruptions.ts'
 
 /** npm runs scripts from the project's root; a path that the user typed is relative to where they stood. */
 export function userPath(path: string): string {
@@ -15,14 +17,15 @@ export function report(out: string | undefined, result: unknown, summary: () => 
   console.log(`Wrote ${file}`)
 }
 
-/** Runs a command to its end. Whatever it throws becomes one line and exit code 1; DEBUG=1 shows the stack. */
+/** Runs a command and cleans up after it. Whatever it throws becomes one line and exit code 1; DEBUG=1 shows the stack. */
 export function runCommand(main: () => Promise<void> | void): void {
+  onInterruption((exitCode) => {
+    process.exitCode ??= exitCode
+    void exit()
+  })
   Promise.resolve()
     .then(main)
-    .catch((error: unknown) => {
-      console.error(error instanceof Error && !process.env.DEBUG ? error.message : error)
-      process.exitCode = 1
-    })
-    // Open Firestore channels would keep the process alive; the empty write waits for piped output to drain.
-    .finally(() => process.stdout.write('', () => process.exit()))
+    // Work that the clean-up cuts short fails for no reason worth showing.
+    .catch((error: unknown) => isExiting() || printError(error))
+    .finally(exit)
 }

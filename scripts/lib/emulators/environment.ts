@@ -1,0 +1,16 @@
+import { HOST } from '../ports.ts'
+import type { EmulatorPorts } from './workspace.ts'
+
+/** Firebase never contacts a real project for an id that starts with "demo-". */
+export const PROJECT_ID = 'demo-procurement'
+
+/** Points the Admin SDK, in this process and in those that it starts, at the emulators. */
+export function useEmulators(ports: EmulatorPorts): void {
+  Object.assign(process.env, {
+    GCLOUD_PROJECT: PROJECT_ID,
+    FIREBASE_CONFIG: JSON.stringify({ projectId: PROJECT_ID }),
+    FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
+    METADATA_SERVER_DETECTION: 'none',
+  })
+}

@@ -1,0 +1,48 @@
+import { copyFileSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { functionsRegion } from '../deployConfig.ts'
+import { bundleFunctions } from '../functionsBundle.ts'
+import { projectPath } from '../paths.ts'
+import { freePort, HOST } from '../ports.ts'
+import { killIfMarked } from '../processes.ts'
+import { removeFolder } from '../scratch.ts'
+
+export type EmulatorName = 'auth' | 'firestore' | 'functions'
+export type EmulatorPorts = Record<EmulatorName | 'hub', number>
+
+/** Lays out a Firebase project of its own in `folder`, so that any number of emulator suites can run side by side. */
+export async function prepareWorkspace(folder: string, only: EmulatorName[], ports: EmulatorPorts): Promise<void> {
+  const at = (port: number): object => ({ host: HOST, port })
+  const hasFunctions = only.includes('functions')
+  const config = {
+    firestore: { rules: 'firestore.rules' },
+    functions: hasFunctions ? { source: 'functions' } : undefined,
+    emulators: {
+      auth: at(ports.auth),
+      firestore: { ...at(ports.firestore), websocketPort: await freePort() },
+      functions: at(ports.functions),
+      hub: at(ports.hub),
+      logging: at(await freePort()),
+      eventarc: at(await freePort()),
+      tasks: at(await freePort()),
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  }
+  writeFileSync(join(folder, 'firebase.json'), JSON.stringify(config))
+  copyFileSync(projectPath('firestore.rules'), join(folder, 'firestore.rules'))
+  if (!hasFunctions) return
+  symlinkSync(projectPath('node_modules'), join(folder, 'node_modules'), 'junction')
+  await bundleFunctions(join(folder, 'functions'), functionsRegion())
+}
+
+/** Ends what a killed firebase-tools left running in `folder`, and removes the folder. */
+export function clearWorkspace(folder: string): void {
+  const list = join(folder, 'pids')
+  const pids = existsSync(list) ? readFileSync(list, 'utf8').trim().split('\n').map(Number) : []
+  for (const pid of pids) {
+    killIfMarked(pid, folder)
+    killIfMarked(pid, 'functionsEmulatorRuntime')
+  }
+  removeFolder(folder)
+}

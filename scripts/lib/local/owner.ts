@@ -1,0 +1,74 @@
+import { existsSync, linkSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { clearWorkspace, type EmulatorPorts } from '../emulators/workspace.ts'
+import { atExit } from '../exit.ts'
+import { commandLineOf } from '../processes.ts'
+import { waitUntil } from '../waitUntil.ts'
+import { dataFolder } from './settings.ts'
+
+/** The one process that may run emulators on the local data. Two would overwrite each other's snapshots. */
+export interface Owner {
+  pid: number
+  commandLine: string | null
+  workspace?: string
+  /** Set while `npm start` is serving. */
+  serving?: { url: string; ports: EmulatorPorts }
+}
+
+const BUSY_LIMIT_MS = 180_000
+
+const ownerFile = (): string => join(dataFolder(), 'owner.json')
+const isAlive = (owner: Owner): boolean => commandLineOf(owner.pid) === owner.commandLine
+
+function readOwner(): Owner | null {
+  try {
+    return JSON.parse(readFileSync(ownerFile(), 'utf8'))
+  } catch (error) {
+    // A power cut can leave the file empty.
+    return error instanceof SyntaxError ? { pid: 0, commandLine: '' } : null
+  }
+}
+
+function draft(facts: Partial<Owner>): string {
+  const file = `${ownerFile()}.${process.pid}`
+  writeFileSync(file, JSON.stringify({ ...facts, pid: process.pid, commandLine: commandLineOf(process.pid) }))
+  return file
+}
+
+export function updateOwner(facts: Partial<Owner>): void {
+  renameSync(draft({ ...readOwner(), ...facts }), ownerFile())
+}
+
+function tryToOwn(): boolean {
+  const file = draft({})
+  try {
+    // Linking fails if another command got there first.
+    linkSync(file, ownerFile())
+    atExit(() => rmSync(ownerFile(), { force: true }))
+    return true
+  } catch (error) {
+    if (existsSync(ownerFile())) return false
+    throw error
+  } finally {
+    rmSync(file)
+  }
+}
+
+/**
+ * Takes over the local data, clearing up after an owner that was killed and waiting for one that is starting or
+ * stopping. If `npm start` is serving it, returns where instead.
+ */
+export async function ownLocalData(): Promise<Owner['serving']> {
+  mkdirSync(dataFolder(), { recursive: true })
+  let serving: Owner['serving']
+  const settled = await waitUntil(() => {
+    const owner = readOwner()
+    if (owner && isAlive(owner)) return Boolean((serving = owner.serving))
+    if (owner?.workspace) clearWorkspace(owner.workspace)
+    if (owner) rmSync(ownerFile(), { force: true })
+    return tryToOwn()
+  }, BUSY_LIMIT_MS)
+  if (!settled)
+    throw new Error(`Process ${readOwner()?.pid} is using the data in ${dataFolder()}. Try again when it ends.`)
+  return serving
+}

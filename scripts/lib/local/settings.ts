@@ -1,0 +1,26 @@
+import { projectPath } from '../paths.ts'
+import { isPortFree } from '../ports.ts'
+import { userPath } from '../report.ts'
+
+const PORTS = {
+  app: { variable: 'PORT', usual: 8100 },
+  auth: { variable: 'PROCUREMENT_AUTH_PORT', usual: 9099 },
+  firestore: { variable: 'PROCUREMENT_FIRESTORE_PORT', usual: 8080 },
+  functions: { variable: 'PROCUREMENT_FUNCTIONS_PORT', usual: 5001 },
+}
+
+/** Where `npm start` keeps its data. */
+export function dataFolder(): string {
+  return process.env.PROCUREMENT_DATA ? userPath(process.env.PROCUREMENT_DATA) : projectPath('.local')
+}
+
+export async function localPort(name: keyof typeof PORTS): Promise<number> {
+  const { variable, usual } = PORTS[name]
+  const port = Number(process.env[variable] || usual)
+  if (!Number.isInteger(port) || port < 1 || port > 65_535) {
+    throw new Error(`${variable} must be a port number from 1 to 65535, not "${process.env[variable]}".`)
+  }
+  if (!(await isPortFree(port)))
+    throw new Error(`Port ${port} is taken. Stop what uses it, or set ${variable} to another.`)
+  return port
+}

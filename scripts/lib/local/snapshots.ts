@@ -1,0 +1,32 @@
+import { existsSync, mkdirSync, readdirSync, renameSync } from 'node:fs'
+import { join } from 'node:path'
+import { exportEmulators } from '../emulators/hub.ts'
+import { removeFolder } from '../scratch.ts'
+import { dataFolder } from './settings.ts'
+
+const KEPT = 2
+
+const snapshotPath = (name: number | 'incoming'): string => join(dataFolder(), 'snapshots', String(name))
+
+function snapshotNumbers(): number[] {
+  const folder = join(dataFolder(), 'snapshots')
+  const names = existsSync(folder) ? readdirSync(folder) : []
+  return names
+    .map(Number)
+    .filter(Number.isInteger)
+    .sort((a, b) => b - a)
+}
+
+export function latestSnapshot(): string | undefined {
+  return snapshotNumbers().map(snapshotPath)[0]
+}
+
+/** A snapshot gets its number by one rename, once it is whole, so being killed at any moment leaves the last one sound. */
+export async function saveSnapshot(hubPort: number): Promise<void> {
+  const incoming = snapshotPath('incoming')
+  removeFolder(incoming)
+  mkdirSync(incoming, { recursive: true })
+  await exportEmulators(hubPort, incoming)
+  renameSync(incoming, snapshotPath((snapshotNumbers()[0] ?? 0) + 1))
+  snapshotNumbers().slice(KEPT).map(snapshotPath).forEach(removeFolder)
+}
