@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs'
+import { parseArgs } from 'node:util'
+import { report, runCommand, userPath } from './lib/report'
+
+const USAGE = 'Usage: npm run evaluate -- topics|search|matching IN.json [--out FILE]'
+
+type Evaluator = (input: unknown) => unknown[]
+
+// Loaded on demand, so that one kind does not pay for another's dictionaries.
+const EVALUATORS = new Map<string, () => Promise<Evaluator>>([
+  ['topics', async () => (await import('./evaluate/topics')).evaluateTopics],
+  ['search', async () => (await import('./evaluate/search')).evaluateSearch],
+  ['matching', async () => (await import('./evaluate/matching')).evaluateMatching],
+])
+
+function readJson(path: string): unknown {
+  const text = new TextDecoder().decode(readFileSync(userPath(path)))
+  try {
+    return JSON.parse(text)
+  } catch (error) {
+    throw new Error(`${path} is not JSON: ${(error as Error).message}`, { cause: error })
+  }
+}
+
+runCommand(async () => {
+  const { positionals, values } = parseArgs({ allowPositionals: true, options: { out: { type: 'string' } } })
+  const [kind = '', path] = positionals
+  const load = EVALUATORS.get(kind)
+  if (!load || !path) throw new Error(USAGE)
+  const answers = (await load())(readJson(path))
+  report(values.out, answers, () =>
+    answers.map((answer, index) => `${index + 1}\t${[answer].flat().join(' ')}`).join('\n'),
+  )
+})

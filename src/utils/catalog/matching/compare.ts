@@ -1,0 +1,106 @@
+import { singular } from '../text/normalize'
+import { evidenceOf, type Evidence } from './evidence'
+import { profileOf, type Profile } from './profile'
+import { scoreOf } from './score'
+import type { Comparison, Listing, MatchReason, Verdict } from './types'
+
+const LIKELY_FROM = 0.35
+const SAME_FROM = 0.92
+/** `priceGap` at which one price is about two and a half times the other. */
+const SUSPECT_PRICE_GAP = 0.6
+/** Units that hold several of something. 件 is left out: it is what people write when they mean nothing by it. */
+const CONTAINER = /^(?:箱|盒|包|打|提|套|box|case|carton|pack|dozen|set)$/
+
+function soldByOtherUnits({ unit: left }: Profile, { unit: right }: Profile): boolean {
+  const units = [singular(left), singular(right)]
+  const inOneScript = /^[a-z]/.test(left) === /^[a-z]/.test(right)
+  return Boolean(left && right) && inOneScript && units[0] !== units[1] && units.some((unit) => CONTAINER.test(unit))
+}
+
+function nameOtherModels({ modelField: left }: Profile, { modelField: right }: Profile): boolean {
+  return !left.endsWith(right) && !right.endsWith(left)
+}
+
+/** Two colours, capacities or pack sizes are never the same goods, however alike the rest. */
+function isOtherVariant(evidence: Evidence): boolean {
+  const { otherColour, onlyOtherColour, otherSize, onlyOtherSize, otherPack, longest } = evidence
+  // Where a long model number agrees, so does another colour or size, the odd one out may be loose wording.
+  return Boolean(onlyOtherColour || onlyOtherSize || otherPack || ((otherColour || otherSize) && longest < 0.6))
+}
+
+function saysTheSame(evidence: Evidence): boolean {
+  const { sameWords, numbersMissing, missingOnOneSide, extended, colourOnOneSide, sizeOnOneSide, otherBrand } = evidence
+  return (
+    sameWords === 1 && numbersMissing + missingOnOneSide + extended + colourOnOneSide + sizeOnOneSide + otherBrand === 0
+  )
+}
+
+/** The weights were fitted to one pair of shops. These two hold for any, in any language. */
+function leastScore(evidence: Evidence): number {
+  if (saysTheSame(evidence)) return SAME_FROM
+  const { whole, missingOfOneKind, otherDigits, bothDeclaredMissing, otherBrand, otherOpening, substitute } = evidence
+  const contradicted = missingOfOneKind + otherDigits + bothDeclaredMissing + otherBrand + otherOpening + substitute > 0
+  return whole >= 0.75 && !contradicted ? LIKELY_FROM : 0
+}
+
+/** What a person should look at before a join, even where the score is high. */
+function leavesDoubt(evidence: Evidence): boolean {
+  const { otherColour, otherSize, otherBrand, substitute, packOnOneSide, priceGap, priceClose, whole, anyWhole } =
+    evidence
+  // A short model number is often a family's, which comes in several colours and sizes.
+  const variantUnstated = whole < 1 && evidence.colourOnOneSide + evidence.sizeOnOneSide + evidence.numbersOpposed > 0
+  const packUnstated = packOnOneSide === 1 && priceClose === 0 && !evidence.bothDeclared
+  const onWordsAlone = !anyWhole && !saysTheSame(evidence)
+  return (
+    otherColour + otherSize + otherBrand + substitute > 0 ||
+    variantUnstated ||
+    packUnstated ||
+    onWordsAlone ||
+    priceGap > SUSPECT_PRICE_GAP
+  )
+}
+
+function reasonsFor(evidence: Evidence, otherUnit: boolean): MatchReason[] {
+  const found: [MatchReason, number | boolean][] = [
+    ['same_model', evidence.anyWhole],
+    ['same_brand', evidence.sameBrand],
+    ['same_name', evidence.sameWords],
+    ['similar_name', !evidence.sameWords && evidence.bestCovered >= 0.6],
+    ['same_size', evidence.sameSize && !evidence.otherSize],
+    ['different_model', !evidence.anyWhole && evidence.missingOnBothSides],
+    ['different_brand', evidence.otherBrand],
+    ['different_colour', evidence.otherColour],
+    ['different_size', evidence.otherSize || evidence.numbersOpposed],
+    ['different_pack', evidence.otherPack || otherUnit],
+    ['different_name', evidence.bestCovered < 0.6],
+    ['price_gap', evidence.priceGap > SUSPECT_PRICE_GAP],
+  ]
+  return found.filter(([, holds]) => holds).map(([reason]) => reason)
+}
+
+export function compareProfiles(left: Profile, right: Profile): Comparison {
+  const evidence = evidenceOf(left, right)
+  const otherUnit = soldByOtherUnits(left, right)
+  const reasons = reasonsFor(evidence, otherUnit)
+  const otherVariant = isOtherVariant(evidence)
+
+  if (left.barcode && right.barcode) {
+    if (left.barcode !== right.barcode)
+      return { verdict: 'different', score: 0, reasons: ['different_barcode', ...reasons] }
+    // Sellers put a single item's barcode on a carton of them, and copy one down a whole column.
+    const unrelated = evidence.otherBrand === 1 && evidence.bestCovered < 0.5
+    const verdict = otherVariant || otherUnit || unrelated || evidence.priceGap > SUSPECT_PRICE_GAP ? 'likely' : 'same'
+    return { verdict, score: verdict === 'same' ? 1 : SAME_FROM, reasons: ['same_barcode', ...reasons] }
+  }
+  if (otherVariant || !left.flat || !right.flat) return { verdict: 'different', score: 0, reasons }
+
+  const score = Math.max(scoreOf(evidence), leastScore(evidence))
+  const isSure = score >= SAME_FROM && !otherUnit && !nameOtherModels(left, right) && !leavesDoubt(evidence)
+  const verdict: Verdict = isSure ? 'same' : score >= LIKELY_FROM ? 'likely' : 'different'
+  return { verdict, score, reasons }
+}
+
+/** Whether two suppliers' listings are the same goods. The order of the two does not matter. */
+export function compareListings(left: Listing, right: Listing): Comparison {
+  return compareProfiles(profileOf(left), profileOf(right))
+}

@@ -1,0 +1,96 @@
+import type { Token } from '../text/tokens'
+import { PACK } from '../text/units'
+
+export const COLOUR = 'colour'
+
+/** One thing that sets a variant apart from its siblings: its colour, a size, or how many come in a pack. */
+export interface Trait {
+  dimension: string
+  value: string | number
+  /** How a number was written: its unit, and whether it had no decimals. */
+  unit?: string
+  whole?: boolean
+}
+
+/** For each dimension, its values, each with its other spellings. */
+const NAMED: Record<string, string> = {
+  [COLOUR]: `black/blk/黑 white/wht/白 red/红 blue/navy/蓝 green/绿 yellow/黄 orange/橙 purple/violet/紫 pink/粉 brown/棕
+    grey/gray/silver/graphite/charcoal/灰/银 gold/金 beige cyan/青 magenta`,
+  fit: 'xs small/小号/s码 medium/中号/m码 large/大号/l码 xl/加大号/特大号 xxl xxxl',
+  paper: 'a3 a4 a5 a6 b4 b5 letter/ltr legal/lgl',
+  cell: 'aa/5号/五号 aaa/7号/七号',
+  grade: '特级 一级 二级 三级',
+}
+
+const TRAIT_NAMED = new Map<string, Trait>()
+for (const [dimension, values] of Object.entries(NAMED)) {
+  for (const spellings of values.split(/\s+/).map((value) => value.split('/'))) {
+    for (const spelling of spellings) TRAIT_NAMED.set(spelling, { dimension, value: spellings[0]! })
+  }
+}
+
+// A lone 红 or 白 is a colour only before 色 or at the end of a phrase: 红茶 is tea, and 白板 a whiteboard.
+const NAME =
+  /(?<![a-z\d])(?:[a-z]+(?![a-z\d码])|[ab]\d(?![a-z\d])|[57]号|[sml]码)|[加特]?[大中小五七]号|[特一二三]级|粉(?=红?色)|(?<!粉)[黑白红蓝绿黄橙紫棕灰](?=色|\P{sc=Han}|$)|[银金青](?=色)/gu
+const PACK_SIZE =
+  /\b(?:pack|box|set|case|carton) of (\d+)|(?<![\d./-])\b(\d+) ?(?:\/|per | )(?:box|bx|carton|ctn|case|pack|pk)\b|(?<=[a-z\p{sc=Han}] ?)\* ?(\d+)(?![\d.a-z*]|\p{sc=Han})/gu
+const SPELT_COUNTS = '单两三四五六七八九十'
+const SPELT_PACK =
+  /(?<![一二三四五六七八九十百])[单两三四五六七八九十](?=[支个只包盒卷本瓶袋双副罐]装?(?:\P{sc=Han}|$))/gu
+
+export function findTraits(text: string, tokens: readonly Token[]): Trait[] {
+  const traits = (text.match(NAME) ?? []).flatMap((name) => TRAIT_NAMED.get(name) ?? [])
+  for (const { text: amount, unit } of tokens) {
+    if (unit)
+      traits.push({
+        dimension: unit.dimension,
+        value: Number(amount) * unit.size,
+        unit: unit.symbol,
+        whole: !amount.includes('.'),
+      })
+  }
+  for (const [, ...counts] of text.matchAll(PACK_SIZE))
+    traits.push({ dimension: PACK, value: Number(counts.find(Boolean)) })
+  for (const count of text.match(SPELT_PACK) ?? [])
+    traits.push({ dimension: PACK, value: SPELT_COUNTS.indexOf(count) + 1 })
+  return traits
+}
+
+/** Sellers round: 2 m is "6.6 ft", and 17.3 in is "17 in". Nothing else gets any slack. */
+function agree(left: Trait, right: Trait): boolean {
+  if (left.dimension !== right.dimension) return false
+  if (typeof left.value === 'string' || typeof right.value === 'string' || left.dimension === PACK)
+    return left.value === right.value
+  const rounded = left.unit !== right.unit || left.whole !== right.whole
+  return Math.abs(left.value - right.value) <= (rounded ? 0.03 * Math.max(left.value, right.value) : 0)
+}
+
+export interface TraitComparison {
+  shared: string[]
+  /** Dimensions in which each side states a value that the other never mentions. */
+  opposed: string[]
+  /** Dimensions in which only one side does. */
+  oneSided: string[]
+}
+
+interface Described {
+  /** In the name or a short specification. */
+  traits: Trait[]
+  /** Those too, and whatever a long description mentions in passing. */
+  mentionedTraits: Trait[]
+}
+
+export function compareTraits(left: Described, right: Described): TraitComparison {
+  const shared = new Set<string>()
+  const unmatched = (one: Described, other: Described): Set<string> => {
+    const dimensions = new Set<string>()
+    for (const trait of one.traits)
+      (other.mentionedTraits.some((candidate) => agree(trait, candidate)) ? shared : dimensions).add(trait.dimension)
+    return dimensions
+  }
+  const [onLeft, onRight] = [unmatched(left, right), unmatched(right, left)]
+  const comparison: TraitComparison = { shared: [...shared], opposed: [], oneSided: [] }
+  for (const dimension of new Set([...onLeft, ...onRight]))
+    comparison[onLeft.has(dimension) && onRight.has(dimension) ? 'opposed' : 'oneSided'].push(dimension)
+  return comparison
+}

@@ -1,0 +1,24 @@
+import { decodeEntry, type SearchEntry } from './entries'
+import { entryFilter, type SearchFilters } from './filters'
+import type { SearchShard } from './shards'
+import { TextIndex } from './textIndex'
+
+/** An enterprise's searchable catalogue, kept in step with its shards. */
+export class CatalogIndex {
+  private readonly index = new TextIndex<SearchEntry & { encoded: string }>()
+
+  /** Only the entries that differ from the shard's last version are indexed again. */
+  applyShard({ entries }: Pick<SearchShard, 'entries'>): void {
+    for (const [id, encoded] of Object.entries(entries)) {
+      if (!encoded) this.index.delete(id)
+      else if (this.index.get(id)?.encoded !== encoded) this.index.set(id, { ...decodeEntry(encoded), encoded })
+    }
+  }
+
+  /** Product ids, best first; or cheapest first, with whatever is out of stock last. */
+  search(text: string, filters: SearchFilters = {}): string[] {
+    const ids = this.index.search(text, entryFilter(filters))
+    const priceOf = (id: string): number => this.index.get(id)?.lowestPrice ?? Number.MAX_SAFE_INTEGER
+    return filters.sort === 'price' ? ids.sort((one, other) => priceOf(one) - priceOf(other)) : ids
+  }
+}
