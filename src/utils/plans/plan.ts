@@ -17,6 +17,9 @@ export class Increment {
   constructor(readonly by: number) {}
 }
 
+/** Inside a `merge`, removes the field. */
+export const DELETE_FIELD = Symbol('delete field')
+
 export type Write =
   { op: 'create' | 'set' | 'update' | 'merge'; path: string; data: object } | { op: 'delete'; path: string }
 
@@ -50,4 +53,8 @@ export function remove(collection: string, id: string): Write {
 
 export function stampOf({ actor, now }: PlanContext): Stamp {
   return { actorId: actor.id, actorName: actor.name, at: now }
+}
+
+export function withWrites<Result>(plan: Plan<Result>, ...more: (readonly Write[])[]): Plan<Result> {
+  return { ...plan, writes: [...plan.writes, ...more.flat()] }
 }

@@ -33,5 +33,9 @@ export const generalRefusals = {
     en: 'Someone changed this a moment ago. Check the new figures and try again.',
     zh: '数据刚刚被他人更新，请核对最新内容后重试。',
   },
+  too_many_requests: {
+    en: 'Too many requests at once. Wait a minute and try again.',
+    zh: '操作过于频繁，请一分钟后再试。',
+  },
   attempt_reused: { en: 'This request was mixed up with another. Try again.', zh: '请求与另一次操作冲突，请重试。' },
 }

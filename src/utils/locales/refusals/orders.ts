@@ -70,6 +70,10 @@ export const ordersRefusals = {
     en: 'Nothing is left to close on this order. Check its status.',
     zh: '该订单没有可关闭的未到货商品，请查看最新状态。',
   },
+  cancel_instead: {
+    en: 'No supplier has accepted this order yet. Cancel it instead.',
+    zh: '供应商尚未接单，请直接取消订单。',
+  },
   not_awaiting_supplier: {
     en: 'This order is not at that step any more. Check its status.',
     zh: '该订单已不在此环节，请查看最新状态。',

@@ -1,0 +1,285 @@
+rules_version = '2';
+
+// Anything not allowed here is denied. Clients never write money, status, stock or roles: only callables do.
+// Rules are not filters, so each query names the enterprise and the field that its rule tests.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function me() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+    function active() {
+      return request.auth != null && me().active;
+    }
+    function member(data) {
+      return active() && data.enterpriseId == me().enterpriseId;
+    }
+    function holds(roles) {
+      return me().roles.hasAny(roles);
+    }
+    // A supplier's staff have a profile in the enterprise but are not its employees.
+    function employee(data) {
+      return member(data) && me().supplierId == null;
+    }
+    function isMe(userId) {
+      return active() && userId == request.auth.uid;
+    }
+    // Lets a screen tell "does not exist" from "may not be read".
+    function missing() {
+      return resource == null && active();
+    }
+    function readsMoney() {
+      return holds(['budget_admin', 'auditor']);
+    }
+    function approvesFor(data) {
+      return holds(['approver']) && data.departmentId in me().approvesFor;
+    }
+    function readsCatalog() {
+      return holds(['buyer', 'catalog_admin', 'auditor']);
+    }
+    function supplies(supplierId) {
+      return holds(['supplier']) && supplierId == me().supplierId;
+    }
+    function orderById(orderId) {
+      return get(/databases/$(database)/documents/orders/$(orderId)).data;
+    }
+    function readsOrder(order) {
+      return member(order) && (
+        order.receiverId == request.auth.uid
+        || order.buyerId == request.auth.uid
+        || readsMoney()
+        || approvesFor(order)
+        || request.auth.uid in order.deciderIds
+        || request.auth.uid in order.decidedByIds && holds(['approver'])
+        || holds(['agent']) && exists(/databases/$(database)/documents/agentOrderAccess/$(order.id)));
+    }
+    function hasExactly(data, fields) {
+      return data.keys().hasOnly(fields) && data.keys().hasAll(fields);
+    }
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9_-]{1,200}');
+    }
+
+    // Signing in
+
+    match /signInOptions/{code} {
+      allow get;
+      // Two are enough to learn whether there is only one, without handing out the list of companies.
+      allow list: if request.query.limit <= 2;
+    }
+    // Only the demo seed writes these, and only to the emulator.
+    match /demoAccounts/{uid} {
+      allow read;
+    }
+
+    // People and the organisation
+
+    match /enterprises/{enterpriseId} {
+      allow get: if member(resource.data);
+    }
+    match /users/{uid} {
+      // Even when missing or deactivated, so that the app can say which.
+      allow get: if request.auth != null && request.auth.uid == uid;
+      allow read: if member(resource.data) && holds(['org_admin', 'auditor']);
+      allow update: if isMe(uid) && changesOnly(['locale']) && request.resource.data.locale in ['zh', 'en'];
+
+      match /fcmTokens/{tokenId} {
+        function isToken(data) {
+          return hasExactly(data, ['id', 'enterpriseId', 'platform', 'at']) && member(data)
+            && data.id == tokenId && isText(tokenId, 1024)
+            && data.platform in ['android', 'ios'] && data.at is int;
+        }
+        allow create, update: if isMe(uid) && isToken(request.resource.data);
+        allow delete: if request.auth != null && request.auth.uid == uid;
+      }
+      match /inbox/{noticeId} {
+        allow read: if isMe(uid);
+        allow update: if isMe(uid) && changesOnly(['read']) && request.resource.data.read is bool;
+      }
+      match /purchases/{productId} {
+        allow read: if isMe(uid);
+      }
+      match /favourites/{productId} {
+        function isFavourite(data) {
+          return hasExactly(data, ['id', 'enterpriseId', 'addedAt']) && member(data)
+            && data.id == productId && isId(productId) && data.addedAt is int;
+        }
+        allow read, delete: if isMe(uid);
+        allow create, update: if isMe(uid) && holds(['buyer']) && isFavourite(request.resource.data);
+      }
+    }
+    match /departments/{id} {
+      allow read: if employee(resource.data);
+    }
+    match /deliverySites/{id} {
+      allow read: if employee(resource.data);
+    }
+    match /auditTrail/{id} {
+      allow read: if member(resource.data) && (
+        holds(['auditor'])
+        || holds(['budget_admin']) && resource.data.subject in ['budget', 'invoice']
+        || holds(['catalog_admin']) && resource.data.subject in ['price', 'catalog']
+        || holds(['org_admin']) && resource.data.subject in ['person', 'organisation', 'settings']);
+    }
+
+    // The catalogue
+
+    match /scenarios/{id} {
+      allow read: if employee(resource.data);
+    }
+    match /products/{id} {
+      allow get: if missing();
+      allow read: if member(resource.data) && readsCatalog();
+    }
+    match /searchShards/{id} {
+      allow get: if missing();
+      allow read: if member(resource.data) && readsCatalog();
+    }
+    match /offers/{id} {
+      allow get: if missing();
+      allow read: if member(resource.data) && (readsCatalog() || supplies(resource.data.supplierId));
+    }
+    match /suppliers/{id} {
+      allow read: if member(resource.data) && (readsCatalog() || holds(['budget_admin', 'org_admin']) || supplies(id));
+    }
+    match /matches/{id} {
+      allow read: if member(resource.data) && holds(['catalog_admin', 'auditor']);
+    }
+
+    // Buying
+
+    match /cartLines/{id} {
+      function isCartLine(data) {
+        return hasExactly(data, ['id', 'enterpriseId', 'userId', 'productId', 'offerId', 'quantity', 'procurementType', 'unitPrice', 'addedAt'])
+          && member(data) && data.userId == request.auth.uid
+          && isId(data.productId) && isId(data.offerId) && data.id == id && id == data.userId + '_' + data.offerId
+          && data.quantity is int && data.quantity >= 1 && data.quantity <= 1000000
+          && data.unitPrice is int && data.unitPrice >= 0 && data.unitPrice <= 1000000000000
+          && data.procurementType in ['open_market', 'internal'] && data.addedAt is int;
+      }
+      allow read: if isMe(resource.data.userId);
+      allow create: if isCartLine(request.resource.data) && holds(['buyer']);
+      allow update: if isMe(resource.data.userId) && isCartLine(request.resource.data) && holds(['buyer']);
+      // A removal queued offline may arrive after a submit has already taken the line.
+      allow delete: if missing() || isMe(resource.data.userId);
+    }
+    match /savedLists/{id} {
+      function isOwnList(data) {
+        return hasExactly(data, ['id', 'enterpriseId', 'ownerId', 'ownerName', 'departmentId', 'name', 'shared', 'lines', 'updatedAt'])
+          && member(data) && holds(['buyer']) && data.id == id && isId(id)
+          && data.ownerId == request.auth.uid && data.ownerName == me().name && data.departmentId == me().departmentId
+          && isText(data.name, 100) && data.shared is bool && isText(data.lines, 12000) && data.updatedAt is int;
+      }
+      allow get: if missing();
+      allow read: if member(resource.data) && (
+        resource.data.ownerId == request.auth.uid
+        || holds(['buyer']) && resource.data.shared == true && resource.data.departmentId == me().departmentId);
+      allow create: if isOwnList(request.resource.data);
+      allow update: if isMe(resource.data.ownerId) && isOwnList(request.resource.data);
+      allow delete: if isMe(resource.data.ownerId);
+    }
+
+    // Orders
+
+    match /orders/{orderId} {
+      allow get: if missing();
+      allow read: if readsOrder(resource.data);
+
+      match /lines/{id} {
+        allow read: if readsOrder(orderById(orderId));
+      }
+      match /events/{id} {
+        allow read: if readsOrder(orderById(orderId));
+      }
+      match /approvals/{id} {
+        allow read: if readsOrder(orderById(orderId));
+      }
+    }
+    match /fulfilments/{id} {
+      allow read: if member(resource.data) && (
+        supplies(resource.data.supplierId)
+        || holds(['catalog_admin'])
+        || readsOrder(orderById(resource.data.orderId)));
+    }
+
+    // Money
+
+    match /budgets/{id} {
+      allow get: if missing();
+      allow read: if member(resource.data) && (
+        readsMoney()
+        || holds(['buyer']) && resource.data.departmentId == me().departmentId
+        || approvesFor(resource.data));
+    }
+    match /budgetLedger/{id} {
+      allow read: if member(resource.data) && readsMoney();
+    }
+    match /budgetTotals/{id} {
+      allow get: if missing();
+      allow read: if member(resource.data) && (readsMoney() || approvesFor(resource.data));
+    }
+    match /spendLines/{id} {
+      allow read: if member(resource.data) && (readsMoney() || approvesFor(resource.data));
+    }
+    match /statements/{id} {
+      allow get: if missing();
+      allow read: if member(resource.data) && readsMoney();
+    }
+
+    // Customer service
+
+    // A chat's id is "{uid}~{orderId or general}", so its owner can write to it before the server has created it.
+    match /chatSessions/{sessionId} {
+      function ownsChat() {
+        return request.auth != null && sessionId.split('~')[0] == request.auth.uid && me().active;
+      }
+      function servesChat(session) {
+        return member(session) && holds(['agent']) && session.mode == 'agent';
+      }
+      function pausedForFlooding() {
+        let allowance = /databases/$(database)/documents/chatAllowances/$(request.auth.uid);
+        return exists(allowance) && get(allowance).data.pausedUntil > request.time.toMillis();
+      }
+      function isUserMessage(message, messageId) {
+        let fields = ['id', 'enterpriseId', 'sessionId', 'sender', 'text', 'sentAt', 'state', 'topic', 'orderId'];
+        return message.keys().hasOnly(fields) && message.keys().hasAll(fields)
+          && message.id == messageId && messageId.matches('[A-Za-z0-9-]{8,40}')
+          && message.sessionId == sessionId && sessionId.matches('[^~]+~[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+          && message.sender == 'user' && message.state == 'pending' && message.sentAt is int
+          && message.text is string && message.text.trim().size() > 0 && message.text.size() <= 1000
+          && (message.topic == null || message.topic is string && message.topic.size() <= 40)
+          && (message.orderId == null || message.orderId is string && message.orderId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}'));
+      }
+
+      allow get: if ownsChat();
+      allow read: if servesChat(resource.data);
+
+      match /messages/{messageId} {
+        allow read: if ownsChat() || servesChat(get(/databases/$(database)/documents/chatSessions/$(sessionId)).data);
+        allow create: if ownsChat() && member(request.resource.data)
+          && isUserMessage(request.resource.data, messageId) && !pausedForFlooding();
+      }
+    }
+
+    match /chatAllowances/{uid} {
+      allow get: if request.auth != null && request.auth.uid == uid && me().active;
+    }
+
+    match /agentDuty/{enterpriseId} {
+      allow get: if member({'enterpriseId': enterpriseId});
+    }
+
+    match /faqs/{enterpriseId} {
+      allow get: if member({'enterpriseId': enterpriseId}) && holds(['agent']);
+    }
+
+    match /missedQuestions/{id} {
+      allow read: if member(resource.data) && holds(['agent']);
+    }
+  }
+}

@@ -1,0 +1,8 @@
+// First, because each function takes the options that are in force when it is defined.
+import './core/options'
+
+export * from './endpoints'
+export * from './finance'
+export * from './notifications'
+export * from './organisation'
+export * from './support'

@@ -1,0 +1,9 @@
+import type { Instant } from '@/utils/time/calendar'
+import { runFinanceJobs } from './finance/jobs'
+import { runOrganisationJobs } from './organisation/jobs'
+
+/** What Cloud Scheduler runs in production. The emulator has no scheduler, so `npm start` calls these on a timer. */
+export const jobs: Record<'hourly' | 'nightly', (now: Instant) => Promise<void>> = {
+  hourly: runOrganisationJobs,
+  nightly: runFinanceJobs,
+}

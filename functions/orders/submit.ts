@@ -1,0 +1,51 @@
+import { available } from '@/utils/budget/decideCharge'
+import type { OrderResult } from '@/utils/callables/orders'
+import { refuse } from '@/utils/callables/refusal'
+import type { Budget } from '@/utils/model/budget'
+import type { DeliverySite } from '@/utils/model/people'
+import { planSubmit, requireChargeable } from '@/utils/orders/planSubmit'
+import type { Handler } from '../core/context'
+import { readCharge } from './readCharge'
+
+export const checkBudget: Handler<'checkBudget'> = async (input, context) => {
+  const { total, budget, decision, deciders } = await readCharge(context.read, context, input)
+  const approverNames = deciders.map((decider) => decider.name)
+  return { total, available: available(budget), budgetVersion: budget.version, decision, approverNames }
+}
+
+/** The submit under way for each budget in this instance. */
+const underWay = new Map<string, Promise<unknown>>()
+
+/**
+ * Only one submit can win a budget's version. The others wait for it and learn that they are stale from a plain read,
+ * side by side, instead of each opening a transaction in turn.
+ */
+export const submitOrder: Handler<'submitOrder'> = async (input, context) => {
+  const { budgetId, budgetVersion, lines } = input
+  do {
+    await underWay.get(budgetId)
+    const [earlier, budget] = await Promise.all([
+      context.attempts.earlier<OrderResult>(context.read),
+      context.read.find<Budget>('budgets', budgetId),
+    ])
+    // Before the version: a lost reply's own order is what made the version stale.
+    if (earlier) return earlier.result
+    if (requireChargeable(context, budget).version !== budgetVersion) refuse('stale_version')
+  } while (underWay.has(budgetId))
+
+  const locks = [
+    `budgets/${budgetId}`,
+    ...lines.flatMap((line) => [`offers/${line.offerId}`, `products/${line.productId}`]),
+  ]
+  const submitting = context
+    .transact(locks, async (read) => {
+      const [charge, site] = await Promise.all([
+        readCharge(read, context, input),
+        read.find<DeliverySite>('deliverySites', input.deliverySiteId),
+      ])
+      return planSubmit(context, input, charge, site)
+    })
+    .finally(() => underWay.delete(budgetId))
+  underWay.set(budgetId, Promise.allSettled([submitting]))
+  return submitting
+}

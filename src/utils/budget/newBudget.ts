@@ -1,0 +1,25 @@
+import type { Budget } from '../model/budget'
+import { NO_MONEY } from '../money/fen'
+
+export const DEFAULT_WARN_PERCENT = 80
+
+type Required = 'id' | 'enterpriseId' | 'name' | 'departmentId' | 'departmentName' | 'periodStart' | 'periodEnd'
+type BudgetFields = Pick<Budget, Required | 'allocated' | 'approvalAbove'> &
+  Partial<Pick<Budget, 'warnPercent' | 'hardStop' | 'isDefault'>>
+
+/** `serial` counts the enterprise's budgets. It makes order numbers unique with no counter shared between orders. */
+export function newBudget(fields: BudgetFields, serial: number): Budget {
+  return {
+    warnPercent: DEFAULT_WARN_PERCENT,
+    hardStop: true,
+    isDefault: false,
+    ...fields,
+    committed: NO_MONEY,
+    spent: NO_MONEY,
+    version: 1,
+    closed: false,
+    orderPrefix: `PO${fields.periodStart.slice(2, 4)}${String(serial).padStart(2, '0')}`,
+    orderCount: 0,
+    entryCount: 0,
+  }
+}

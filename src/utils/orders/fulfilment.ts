@@ -1,0 +1,118 @@
+import {
+  fulfilmentIdOf,
+  type Fulfilment,
+  type FulfilmentItem,
+  type FulfilmentState,
+  type Order,
+  type OrderLine,
+  type OrderStatus,
+} from '../model/orders'
+import { hasRole, type User } from '../model/people'
+import { sumFen, type Fen } from '../money/fen'
+import type { Day, Instant } from '../time/calendar'
+
+export function openQuantity(item: FulfilmentItem): number {
+  return item.quantity - item.received - item.closed
+}
+
+export function unshippedQuantity(item: FulfilmentItem): number {
+  // Below zero once goods that were lost on the way have been closed.
+  return Math.max(0, item.quantity - item.shipped - item.closed)
+}
+
+export function inTransitQuantity(item: FulfilmentItem): number {
+  return openQuantity(item) - unshippedQuantity(item)
+}
+
+export function valueOf(parts: readonly Fulfilment[], quantityOf: (item: FulfilmentItem) => number): Fen {
+  const items = parts.flatMap((part) => part.items)
+  return sumFen(items, (item) => quantityOf(item) * item.unitPrice)
+}
+
+export const SUPPLIER_STEPS = {
+  accept: ['to_accept'],
+  ship: ['to_ship'],
+  decline: ['to_accept', 'to_ship'],
+} as const satisfies Record<string, readonly FulfilmentState[]>
+
+export type SupplierStep = keyof typeof SUPPLIER_STEPS
+
+export function allowsStep(part: Fulfilment, step: SupplierStep): boolean {
+  return (SUPPLIER_STEPS[step] as readonly FulfilmentState[]).includes(part.state)
+}
+
+/** A supplier's promise binds the buyer until it is broken: otherwise closing would be a way to cancel a Placed order. */
+export function mayClose(part: Fulfilment, order: Order, user: User, today: Day): boolean {
+  if (!part.items.some(openQuantity)) return false
+  if (hasRole(user, 'budget_admin')) return true
+  if (!part.promisedBy) return order.status !== 'approved'
+  return today > part.promisedBy || part.items.some((item) => item.received > 0)
+}
+
+/** `part` with new quantities. `ending` is its state if that leaves nothing open and nothing has arrived. */
+export function withItems(part: Fulfilment, items: FulfilmentItem[], ending: FulfilmentState = 'closed'): Fulfilment {
+  const stateOf = (): FulfilmentState => {
+    if (items.some(unshippedQuantity)) return part.promisedBy ? 'to_ship' : 'to_accept'
+    if (items.some(openQuantity)) return 'in_transit'
+    return items.some((item) => item.received > 0) ? 'delivered' : ending
+  }
+  return { ...part, items, state: stateOf() }
+}
+
+function statusOf(parts: readonly Fulfilment[]): OrderStatus {
+  const items = parts.flatMap((part) => part.items)
+  if (!items.some(openQuantity)) return items.some((item) => item.received > 0) ? 'received' : 'closed'
+  if (items.some((item) => item.shipped > 0)) return 'shipped'
+  return parts.some((part) => part.promisedBy) ? 'placed' : 'approved'
+}
+
+/** An approved order's status and open figures follow from its suppliers' parts. */
+export function orderFollowing(order: Order, parts: readonly Fulfilment[], changed: readonly Fulfilment[]): Order {
+  const current = parts.map((part) => changed.find(({ id }) => id === part.id) ?? part)
+  return {
+    ...order,
+    status: statusOf(current),
+    openAmount: valueOf(current, openQuantity),
+    inTransitAmount: valueOf(current, inTransitQuantity),
+  }
+}
+
+function itemOf({
+  id,
+  offerId,
+  productName,
+  productNameEn,
+  unit,
+  unitEn,
+  unitPrice,
+  quantity,
+}: OrderLine): FulfilmentItem {
+  const goods = { offerId, productName, productNameEn, unit, unitEn, unitPrice, quantity }
+  return { lineId: id, ...goods, shipped: 0, received: 0, closed: 0, returned: 0 }
+}
+
+export function newFulfilments(order: Order, lines: readonly OrderLine[], now: Instant): Fulfilment[] {
+  const suppliers = new Map(lines.map((line) => [line.supplierId, line.supplierName]))
+  return [...suppliers].map(([supplierId, supplierName]) => {
+    const own = lines.filter((line) => line.supplierId === supplierId)
+    return {
+      id: fulfilmentIdOf(order.id, supplierId),
+      enterpriseId: order.enterpriseId,
+      orderId: order.id,
+      orderNumber: order.number,
+      supplierId,
+      supplierName,
+      buyerName: order.buyerName,
+      site: order.site,
+      requiredBy: order.requiredBy,
+      deliveryDays: Math.max(...own.map((line) => line.deliveryDays)),
+      state: 'to_accept',
+      total: sumFen(own, (line) => line.lineTotal),
+      items: own.map(itemOf),
+      shipments: [],
+      promisedBy: null,
+      declineReason: '',
+      createdAt: now,
+    }
+  })
+}

@@ -1,0 +1,42 @@
+import { reviseBudget } from '../budget/ledger'
+import type { OrderResult } from '../callables/orders'
+import type { Budget, LedgerCause } from '../model/budget'
+import type { Fulfilment, Order, OrderLine } from '../model/orders'
+import { fen } from '../money/fen'
+import { set, withWrites, type Plan, type PlanContext } from '../plans/plan'
+import { reviseOrder, type Happening } from './reviseOrder'
+import type { StockMoves } from './stock'
+
+/** Everything stored about one order that its planners may need. */
+export interface OrderFacts {
+  order: Order
+  budget: Budget
+  lines: OrderLine[]
+  /** Empty until the order is approved. */
+  parts: Fulfilment[]
+}
+
+export interface OrderPlan extends Plan<OrderResult> {
+  /** Stock to give back. The offers are read only when there is some. */
+  restock?: StockMoves
+}
+
+export interface Release {
+  after: Order
+  changedParts: Fulfilment[]
+  cause: LedgerCause
+  happenings: Happening[]
+  restock: StockMoves
+}
+
+/** Gives up part or all of an order. Whatever is no longer open goes back to the budget, in any state of that budget. */
+export function planRelease(context: PlanContext, { order, budget }: OrderFacts, release: Release): OrderPlan {
+  const { after, changedParts, cause, happenings, restock } = release
+  const amount = fen(order.openAmount - after.openAmount)
+  const plan = withWrites(
+    reviseOrder(context, after, happenings),
+    reviseBudget(context, budget, [{ kind: 'release', cause, amount, order }]),
+    changedParts.map((part) => set('fulfilments', part)),
+  )
+  return { ...plan, restock }
+}

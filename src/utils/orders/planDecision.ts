@@ -1,0 +1,60 @@
+import { refuse } from '../callables/refusal'
+import type { Approval, Decider } from '../model/orders'
+import type { User } from '../model/people'
+import { create, withWrites, type PlanContext } from '../plans/plan'
+import { newFulfilments } from './fulfilment'
+import type { OrderFacts, OrderPlan } from './orderPlan'
+import { planWithdrawal } from './planEnding'
+import { reviseOrder } from './reviseOrder'
+import { delegateOn, newRoute, routedTo } from './routing'
+import { requireAllowed } from './transitions'
+
+export type Verdict = Pick<Approval, 'decision' | 'comment'>
+
+export interface DecisionFacts extends OrderFacts {
+  /** The approver for whom the actor stands in, if they do. */
+  principal: User | null
+  /** Who takes the second step, or null when this approval is the last. */
+  financeDeciders: Decider[] | null
+}
+
+/** A pending order is already committed, so approving posts nothing. */
+export function planDecision(context: PlanContext, facts: DecisionFacts, { decision, comment }: Verdict): OrderPlan {
+  const { actor, now, today } = context
+  const { lines, principal, financeDeciders } = facts
+  requireAllowed(decision === 'approved' ? 'approve' : 'reject', facts.order, actor)
+  // The route is refreshed hourly, but a delegation ends at midnight sharp.
+  if (principal && !(principal.active && delegateOn(principal, today) === actor.id)) refuse('not_your_approval')
+
+  const decidedByIds = [...facts.order.decidedByIds, actor.id, ...(principal ? [principal.id] : [])]
+  const order = { ...facts.order, decidedByIds }
+  const step = order.route?.step ?? refuse('not_pending')
+  const approval = create<Approval>(`orders/${order.id}/approvals`, {
+    id: step,
+    enterpriseId: order.enterpriseId,
+    orderId: order.id,
+    step,
+    approverId: actor.id,
+    approverName: actor.name,
+    onBehalfOf: principal && { userId: principal.id, name: principal.name },
+    decision,
+    comment,
+    at: now,
+  })
+  const details = { note: comment, onBehalfOfName: principal?.name ?? null }
+
+  if (decision === 'rejected') {
+    const plan = planWithdrawal(context, { ...facts, order }, 'rejected', details)
+    return { ...plan, ...withWrites(plan, [approval]) }
+  }
+  if (financeDeciders) {
+    if (financeDeciders.length === 0) refuse('no_approver')
+    const forwarded = { ...order, ...routedTo(newRoute('finance', financeDeciders, now)) }
+    return withWrites(reviseOrder(context, forwarded, [{ kind: 'sent_to_finance', ...details }]), [approval])
+  }
+  return withWrites(
+    reviseOrder(context, { ...order, status: 'approved', ...routedTo(null) }, [{ kind: 'approved', ...details }]),
+    [approval],
+    newFulfilments(order, lines, now).map((part) => create('fulfilments', part)),
+  )
+}

@@ -1,0 +1,122 @@
+import { reviseBudget } from '../budget/ledger'
+import type { ChargeDecision } from '../budget/decideCharge'
+import { coversDay } from '../budget/periods'
+import type { CheckedInputOf } from '../callables'
+import type { OrderResult } from '../callables/orders'
+import { refuse } from '../callables/refusal'
+import type { Budget } from '../model/budget'
+import { cartLineIdOf } from '../model/catalog'
+import { sequenceId, type Decider, type Order, type OrderLine } from '../model/orders'
+import type { DeliverySite } from '../model/people'
+import { formatYuan, NO_MONEY } from '../money/fen'
+import { create, Increment, merge, remove, withWrites, type Plan, type PlanContext, type Write } from '../plans/plan'
+import { newFulfilments } from './fulfilment'
+import type { PricedOrder } from './priceLines'
+import { reviseOrder, type Happening } from './reviseOrder'
+import { newRoute, routedTo } from './routing'
+import { passesOverLowest, snapshotLines } from './snapshotLines'
+import { stockWrites } from './stock'
+
+const GOODS_IN_SUMMARY = 3
+
+/** What checking and submitting both work out before anything is written. */
+export interface Charge extends PricedOrder {
+  budget: Budget
+  decision: ChargeDecision
+  /** Empty unless the decision needs approval. */
+  deciders: Decider[]
+}
+
+/** Only the buyer's own department's current budgets can be charged. */
+export function requireChargeable({ actor, today }: PlanContext, budget: Budget | null): Budget {
+  const field = 'budgetId'
+  if (!budget || budget.departmentId !== actor.departmentId) refuse('no_active_budget', { field })
+  if (budget.closed) refuse('budget_closed', { field })
+  if (!coversDay(budget, today)) refuse('no_active_budget', { field })
+  return budget
+}
+
+function distinct(values: readonly string[]): string[] {
+  return [...new Set(values)].filter(Boolean)
+}
+
+function purchaseWrite({ actor, now }: PlanContext, { productId, offerId, enterpriseId }: OrderLine): Write {
+  const purchase = { id: productId, enterpriseId, offerId, times: new Increment(1), lastAt: now }
+  return merge(`users/${actor.id}/purchases`, productId, purchase)
+}
+
+export function planSubmit(
+  context: PlanContext,
+  input: CheckedInputOf<'submitOrder'>,
+  { budget, decision, deciders, total, lines: priced }: Charge,
+  site: DeliverySite | null,
+): Plan<OrderResult> {
+  const { actor, now, today } = context
+  if (!site?.active) refuse('unknown_site', { field: 'deliverySiteId' })
+  if (input.requiredBy < today) refuse('required_by_past', { field: 'requiredBy' })
+  if (decision.outcome === 'blocked') refuse('over_budget', { params: { shortfall: formatYuan(decision.shortfall) } })
+
+  const id = context.newId()
+  const orderCount = budget.orderCount + 1
+  const lines = snapshotLines(id, priced)
+  const products = [...new Map(priced.map(({ product }) => [product.id, product])).values()]
+  const autoApproved = decision.outcome === 'approved'
+  const order: Order = {
+    id,
+    enterpriseId: actor.enterpriseId,
+    number: `${budget.orderPrefix}-${sequenceId(orderCount)}`,
+    buyerId: actor.id,
+    buyerName: actor.name,
+    receiverId: actor.id,
+    departmentId: budget.departmentId,
+    departmentName: budget.departmentName,
+    budgetId: budget.id,
+    budgetName: budget.name,
+    procurementType: products[0]?.procurementType ?? refuse('no_lines'),
+    status: autoApproved ? 'approved' : 'pending_approval',
+    total,
+    openAmount: total,
+    spentAmount: NO_MONEY,
+    inTransitAmount: NO_MONEY,
+    deliverySiteId: site.id,
+    site: { name: site.name, detail: site.detail, contactName: site.contactName, contactPhone: site.contactPhone },
+    requiredBy: input.requiredBy,
+    purpose: input.purpose,
+    createdAt: now,
+    deletedByBuyer: false,
+    autoApproved,
+    overspend: !autoApproved && decision.overspend,
+    passedOverLowest: lines.some(passesOverLowest),
+    splitWith: [],
+    ...routedTo(autoApproved ? null : newRoute('department', deciders, now)),
+    decidedByIds: [],
+    goods: lines
+      .slice(0, GOODS_IN_SUMMARY)
+      .map(({ productName, productNameEn, quantity, imageUrl }) => ({
+        productName,
+        productNameEn,
+        quantity,
+        imageUrl,
+      })),
+    lineCount: lines.length,
+    eventCount: 0,
+    supplierIds: distinct(lines.map((line) => line.supplierId)),
+    productIds: products.map((product) => product.id),
+    offerIds: lines.map((line) => line.offerId),
+    categories: distinct(products.map((product) => product.category)),
+  }
+
+  const happenings: Happening[] = [{ kind: 'submitted', amount: total }]
+  if (autoApproved) happenings.push({ kind: 'auto_approved' })
+  const reserved = new Map(lines.map((line) => [line.offerId, -line.quantity]))
+  const offers = priced.map(({ offer }) => offer)
+  return withWrites(
+    reviseOrder(context, order, happenings),
+    lines.map((line) => create(`orders/${id}/lines`, line)),
+    reviseBudget(context, budget, [{ kind: 'commit', cause: 'submitted', amount: total, order }], { orderCount }),
+    stockWrites(offers, products, reserved),
+    autoApproved ? newFulfilments(order, lines, now).map((part) => create('fulfilments', part)) : [],
+    lines.map((line) => purchaseWrite(context, line)),
+    input.fromCart ? lines.map((line) => remove('cartLines', cartLineIdOf(actor.id, line.offerId))) : [],
+  )
+}

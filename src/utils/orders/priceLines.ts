@@ -1,0 +1,61 @@
+import type { RequestedLine } from '../callables/orders'
+import { refuse, Refused, type Refusal } from '../callables/refusal'
+import { MAX_AMOUNT, MAX_QUANTITY } from '../limits'
+import { wordingOf, type Offer, type Product } from '../model/catalog'
+import type { Locale } from '../model/stored'
+import { fen, formatYuan, type Fen } from '../money/fen'
+
+export interface PricedLine extends Pick<RequestedLine, 'quantity' | 'passOverReason'> {
+  offer: Offer
+  product: Product
+}
+
+export interface PricedOrder {
+  lines: PricedLine[]
+  total: Fen
+}
+
+/** Why `quantity` of an offer cannot be ordered, or null. `product` is its name in the reader's language. */
+export function quantityRefusal(
+  offer: Pick<Offer, 'minQty' | 'stock'>,
+  quantity: number,
+  product: string,
+): Refusal | null {
+  if (quantity > MAX_QUANTITY) return { reason: 'invalid_quantity' }
+  if (quantity < offer.minQty) return { reason: 'below_min_qty', params: { product, minQty: offer.minQty } }
+  if (quantity > offer.stock) return { reason: 'above_stock', params: { product, stock: offer.stock } }
+  return null
+}
+
+/** Checks what the buyer asked for against the catalogue as it stands, and prices it. */
+export function priceLines(
+  requested: readonly RequestedLine[],
+  catalog: { offers: readonly Offer[]; products: readonly Product[] },
+  locale: Locale,
+): PricedOrder {
+  const merged = new Map<string, PricedLine>()
+  for (const [index, { offerId, quantity, unitPrice, passOverReason }] of requested.entries()) {
+    const field = `lines.${index}`
+    const offer = catalog.offers.find(({ id }) => id === offerId)
+    const product = catalog.products.find(({ id }) => id === offer?.productId)
+    if (!offer?.active || !product?.active) refuse('offer_unavailable', { field })
+    if (unitPrice !== offer.unitPrice) {
+      const prices = { was: formatYuan(unitPrice), now: formatYuan(offer.unitPrice) }
+      refuse('price_changed', { field, params: { product: wordingOf(product, 'name', locale), ...prices } })
+    }
+    merged.set(offerId, { offer, product, passOverReason, quantity: quantity + (merged.get(offerId)?.quantity ?? 0) })
+  }
+
+  const lines = [...merged.values()]
+  if (new Set(lines.map(({ product }) => product.procurementType)).size > 1) refuse('mixed_procurement_types')
+  for (const { offer, product, quantity } of lines) {
+    const refusal = quantityRefusal(offer, quantity, wordingOf(product, 'name', locale))
+    if (refusal)
+      throw new Refused({ ...refusal, field: `lines.${requested.findIndex((line) => line.offerId === offer.id)}` })
+  }
+
+  // Compared before it is branded: a product of two limits is past the range of exact integers, but still past the limit.
+  const total = lines.reduce((sum, { offer, quantity }) => sum + offer.unitPrice * quantity, 0)
+  if (total > MAX_AMOUNT) refuse('total_too_large')
+  return { lines, total: fen(total) }
+}

@@ -1,0 +1,34 @@
+import { buildScenarios } from '../catalog/scenarios'
+import type { Enterprise, SignInOption } from '../model/people'
+import { DATA_FORMAT_VERSION } from '../model/stored'
+import { create, type Write } from '../plans/plan'
+import { DEFAULT_TIME_ZONE } from '../time/calendar'
+
+export function newEnterprise(
+  fields: Pick<Enterprise, 'id' | 'name' | 'code' | 'providerId'> & Partial<Enterprise>,
+): Enterprise {
+  return {
+    enterpriseId: fields.id,
+    timeZone: DEFAULT_TIME_ZONE,
+    approval: {
+      fallbackApproverId: null,
+      remindAfterHours: null,
+      escalateAfterHours: null,
+      financeStepAbove: null,
+      financeStepOnOverspend: false,
+    },
+    isDemo: false,
+    formatVersion: DATA_FORMAT_VERSION,
+    ...fields,
+  }
+}
+
+/** The documents that every enterprise starts with. They fail together if its code is taken. */
+export function foundingWrites(enterprise: Enterprise): Write[] {
+  const { id: enterpriseId, code, name, providerId } = enterprise
+  return [
+    create('enterprises', enterprise),
+    create<SignInOption>('signInOptions', { id: code, enterpriseId, name, providerId }),
+    ...buildScenarios(enterpriseId).map((scenario) => create('scenarios', scenario)),
+  ]
+}
