@@ -1,0 +1,79 @@
+import { watchThrottled } from '@vueuse/core'
+import { computed, onScopeDispose, ref, shallowRef, toValue, type MaybeRefOrGetter, type Ref } from 'vue'
+import { findProductIds, onSearchIndexChange } from '@/services/catalog/search'
+import type { SearchFilters } from '@/utils/catalog/search/filters'
+import type { Product } from '@/utils/model/catalog'
+import { useLiveDocuments } from '../data/useLiveDocuments'
+import { useConnection } from '../session/useConnection'
+import { useSession } from '../session/useSession'
+
+const PAGE_SIZE = 20
+/** Each answer reads a page of products, so a fast typist's letters are taken a few at a time. */
+const THROTTLE_MS = 120
+
+interface Answer {
+  question: string
+  /** Null when the search failed. */
+  ids: string[] | null
+}
+
+export interface CatalogSearch {
+  /** Live documents, best first. They stay while the next answer is on its way. */
+  products: Readonly<Ref<Product[]>>
+  total: Readonly<Ref<number>>
+  /** The text is not blank. */
+  searching: Readonly<Ref<boolean>>
+  loading: Readonly<Ref<boolean>>
+  failed: Readonly<Ref<boolean>>
+  /** Hits that cannot be shown offline, because their documents were never read. */
+  notCached: Readonly<Ref<number>>
+  hasMore: Readonly<Ref<boolean>>
+  showMore: () => void
+  retry: () => void
+}
+
+export function useCatalogSearch(
+  text: MaybeRefOrGetter<string>,
+  filters: MaybeRefOrGetter<SearchFilters> = {},
+): CatalogSearch {
+  const session = useSession()
+  const { online } = useConnection()
+  const searching = computed(() => toValue(text).trim() !== '')
+  const question = computed(() => JSON.stringify([toValue(text), toValue(filters)]))
+  const answer = shallowRef<Answer | null>(null)
+  const shown = ref(PAGE_SIZE)
+
+  async function ask(): Promise<void> {
+    const asked = question.value
+    const ids = searching.value
+      ? await findProductIds(session.enterprise.id, toValue(text), toValue(filters)).catch(() => null)
+      : []
+    if (asked !== question.value) return
+    if (asked !== answer.value?.question) shown.value = PAGE_SIZE
+    answer.value = { question: asked, ids }
+  }
+  watchThrottled(question, ask, { throttle: THROTTLE_MS, immediate: true })
+  onScopeDispose(onSearchIndexChange(() => void ask()))
+
+  const ids = computed(() => (searching.value && answer.value?.ids) || [])
+  const page = computed(() => ids.value.slice(0, shown.value))
+  const live = useLiveDocuments<Product>(() => page.value.map((id) => `products/${id}`))
+  const pending = computed(() => answer.value?.question !== question.value || live.state.value === 'loading')
+
+  return {
+    products: computed(() => live.items.value.filter((product) => product.active)),
+    total: computed(() => ids.value.length),
+    searching,
+    // Offline with no shards in the cache, no answer is coming.
+    loading: computed(() => searching.value && pending.value && (online.value || ids.value.length > 0)),
+    failed: computed(() => searching.value && (answer.value?.ids === null || live.state.value === 'error')),
+    notCached: computed(() => (online.value ? 0 : page.value.length - live.items.value.length)),
+    hasMore: computed(() => ids.value.length > shown.value),
+    showMore: () => (shown.value += PAGE_SIZE),
+    retry() {
+      answer.value = null
+      live.retry()
+      void ask()
+    },
+  }
+}

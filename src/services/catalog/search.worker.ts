@@ -1,0 +1,4 @@
+import { expose } from 'comlink'
+import { CatalogIndex } from '@/utils/catalog/search/catalogIndex'
+
+expose(new CatalogIndex())
