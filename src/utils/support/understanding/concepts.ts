@@ -1,0 +1,53 @@
+/**
+ * Words that mean much the same at a help desk. They decide nothing by themselves: each is one more feature whose
+ * weight is learned, so that what training saw with one wording carries over to the others.
+ */
+const CONCEPTS: Record<string, RegExp> = {
+  order: /订单|单子|这单|下的单|\b(orders?|purchases?|po|requisition)\b/,
+  parcel: /快递|物流|包裹|快件|运单|单号|\b(package|parcel|shipment|courier|carrier)\b/,
+  track: /跟踪|追踪|进度|状态|\b(track\w*|trac(e|ing)|eta|status)\b/,
+  dispatch: /发货|发出|寄出|出库|出货|揽[收件]|[没不未已快]发|发[了没吗]|\b(ship|ships|shipped|dispatch\w*)\b/,
+  arrive: /到货|送[到达货来]|配送|派[送件]|[能没不会才可以]到|到[哪了]|\b(arriv\w+|deliver\w*|expect)\b/,
+  received: /收到|到手|拿到|签收|打开|拆开|\b(received?|came|got)\b/,
+  when: /[么啥]时|多久|[几哪]天|何时|几[号点时]|多[长少][时天]|\b(when|how (long|soon))\b/,
+  day: /[今明后昨前当][天日晚早]|周[一二三四五六日末]|星期|[上下中]午|\b(today|tomorrow|yesterday)\b/,
+  hurry: /催|尽[快早量]|快[点些]|赶[紧快]|抓紧|[加着很]急|急[用需着]|早点|慢|\b(hurry|urgent\w*|late|delayed|slow)\b/,
+  notYet: /还[没不未]|一直[没不]|迟迟|[都也]没|\b(still|yet|hasnt|havent)\b/,
+  approve: /审批|批准|[没不人谁]批|批[了下]|签字|\b(approv\w+|sign off|authori[sz]\w+|pending)\b/,
+  reject: /驳回|拒绝|被拒|打回|否决|[不没未]通过|\b(reject\w*|declin\w+|denied|refus\w+|turned down)\b/,
+  budget: /预算|额度|经费|超支|\b(budgets?|funds|allowance|overspen\w+)\b/,
+  price: /价[格钱位]|[单报原特]价|金额|\b(prices?|costs?|pricing)\b/,
+  priceMove: /[涨降差调变掉保]价|价保|价格保护|[贵涨降]了|便宜了|\b(cheaper|dearer|went up|gone up)\b/,
+  cancel: /取消|撤[销回单掉了]|退[单订]|作废|拦截|\b(cancel\w*|withdraw\w*|void|call off)\b/,
+  unwanted: /不想?[要买]了|不需要了|[别不][用要]?[发送]货?了|\b(dont|do not|no longer) (want|need)\b/,
+  change: /改|更换|变更|换[成个一为到]|调整|\b(chang\w+|modif\w+|edit\w*|amend\w*|updat\w+|correct\w*|swap\w*)\b/,
+  add: /[再添追增多]加|加[上一个]|新增|\b(add|adding|remov\w+)\b/,
+  mistake: /[拍买下选填写点弄搞留订]错|[拍买下][多重]|不小心|\b(mistake|accident|wrong)\b/,
+  variant: /颜色|[黑白红蓝灰粉绿黄紫]色|尺[码寸]|型号|规格|款式|数量|[大小]号|码|\b(size|colou?r|quantity|model)\b/,
+  erase: /删|清[除空掉理]|隐藏|\b(delet\w+|eras\w+|hide|hiding)\b/,
+  address: /地址|地点|收[货件]人|收货信息|门牌|[省市区县镇村路街]0|\b(address\w*|recipient)\b/,
+  phone: /电话|手机号|号码|联系方式|\b(phone|hotline)\b/,
+  damage:
+    /[坏破碎烂裂瘪断脏霉臭锈]|损|漏[了液水油气电]|[洒撒]了|变[形质]|瑕疵|划痕|过期|故障|质量|\b(damag\w+|broken?|defect\w*|faulty|crack\w*|leak\w*)\b/,
+  short:
+    /[少漏][发寄给送装了]|[缺少差][了一两个件]|只[收有发到给]|[发寄送装给]错|不[全够齐符]|\b(missing|incomplete)\b/,
+  refund: /退[款钱费]|返款|到账|\b(refund\w*|reimburs\w+|money back|rebates?|compensation)\b/,
+  giveBack: /退[货换回掉了吗]|[能想要以么咋包]退|换货|寄回|售后|[返保维]修|拒收|\b(return\w*|exchang\w+|warranty)\b/,
+  money: /钱|货款|\b(money)\b/,
+  invoice: /[发开专普增税]票|抬头|税[号点率]|报销|收据|[对结]?账单|\b(invoic\w+|bills?|fapiao|vat)\b/,
+  how: /怎[么样]|咋|如何|哪[里儿]|在哪|\b(how|where)\b/,
+  buy: /下单|购买|订购|采购|[么咋何]样?[买拍]|结算|购物车|\b(buy\w*|purchasing|ordering|checkout|cart)\b/,
+  pay: /支付|付[款钱]|\b(pay|payment)\b/,
+  stock: /[有没缺无补现断]货|库存|[上下]架|卖完|\b(stock|restock\w*|sold out)\b/,
+  seek: /有没有|推荐|链接|搜|找不到|[有卖].{0,6}吗|\b(looking for|search\w*|sell|recommend)\b/,
+  account: /[账帐][号户]|用户名|会员|\b(accounts?|profile|username)\b/,
+  signIn: /密码|登[录陆不]|注册|验证码|[解绑换]绑|\b(pass(word|code)?s?|pwd|pin|log ?in|sign\w* ?(up|in)|regist\w+)\b/,
+  human: /人工|真人|活人|专员|投诉|\b(agents?|human|operator|person|representative|someone|somebody)\b/,
+  helpDesk: /客服|\bcustomer (service|support|care|assistance)\b/,
+  contact: /转|联系|\b(talk\w*|speak\w*|contact\w*|chat\w*|reach\w*)\b/,
+  courtesy: /谢|[你您]好|好的|再见|\b(thanks?|hello|hi|bye)\b/,
+}
+
+export function conceptsIn(text: string): string[] {
+  return Object.keys(CONCEPTS).filter((name) => CONCEPTS[name]!.test(text))
+}

@@ -1,0 +1,36 @@
+import { isHelpTopic, TOPICS, type HelpTopic, type Topic } from '../topics'
+import { withoutDisclaimers } from './disclaimers'
+import { featuresOf } from './features'
+import { respell, tokenize, type Vocabulary } from './tokens'
+import { topicChances, unpackWeights } from './topicModel'
+import trained from './trained.json'
+
+/** Below this chance the bot would rather ask than guess. */
+const SURE_ENOUGH = 0.3
+
+const weights = unpackWeights(trained)
+const vocabulary: Vocabulary = { known: new Set(trained.known.split(' ')), spellings: trained.spellings.split(' ') }
+
+export interface TopicMatch {
+  topic: Topic
+  confidence: number
+  /** Every topic that the bot can help with, the likeliest first. */
+  ranked: HelpTopic[]
+}
+
+export function matchTopic(text: string): TopicMatch {
+  const tokens = respell(tokenize(withoutDisclaimers(text)), vocabulary)
+  const chances = topicChances(
+    weights,
+    featuresOf(tokens, (token) => vocabulary.known.has(token)),
+  )
+  const byChance = TOPICS.map((topic, index) => ({ topic, chance: chances[index]! })).sort(
+    (a, b) => b.chance - a.chance,
+  )
+  const best = byChance[0]!
+  return {
+    topic: tokens.length > 0 && best.chance >= SURE_ENOUGH ? best.topic : 'unknown',
+    confidence: best.chance,
+    ranked: byChance.map(({ topic }) => topic).filter(isHelpTopic),
+  }
+}
