@@ -116,6 +116,8 @@ function cliEnvironment(folder: string, java: string): NodeJS.ProcessEnv {
     CI: 'true',
     NO_UPDATE_NOTIFIER: '1',
     METADATA_SERVER_DETECTION: 'none',
+    // Listing the functions through a file takes no port.
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   }
 }
