@@ -1,0 +1,56 @@
+import { buildOffer, buildProduct, buildSupplier } from '@/utils/catalog/build'
+import { withOffers } from '@/utils/catalog/quotes'
+import { buildScenarios } from '@/utils/catalog/scenarios'
+import { searchEntryWrites } from '@/utils/catalog/search/shards'
+import { PROCUREMENT_TYPES, type Offer, type Product, type Supplier } from '@/utils/model/catalog'
+import { set, type Write } from '@/utils/plans/plan'
+import { DAY_MS, type Instant } from '@/utils/time/calendar'
+import type { DemoCompany } from './companies'
+import { readGoods, type DemoOffer } from './goods/readGoods'
+import { demoId } from './ids'
+
+// Today's prices are older than every demo order, so that each order paid the price that its history shows.
+const LATEST_PRICE_AGE_DAYS = 270
+const DAYS_BETWEEN_PRICES = 45
+
+function datedOffer(product: Product, supplier: Supplier, { prices, ...terms }: DemoOffer, now: Instant): Offer {
+  const priceHistory = prices.map((unitPrice, index) => ({
+    unitPrice,
+    at: now - (LATEST_PRICE_AGE_DAYS + (prices.length - 1 - index) * DAYS_BETWEEN_PRICES) * DAY_MS,
+  }))
+  const { unitPrice } = priceHistory.at(-1)!
+  const id = `${product.id}-${terms.supplier}`
+  return { ...buildOffer(id, product, supplier, { ...terms, unitPrice }, now), priceHistory }
+}
+
+/** The company's suppliers, and every product that one of them offers. */
+export function catalogWrites(company: DemoCompany, now: Instant): Write[] {
+  const enterpriseId = company.id
+  const suppliers = new Map(
+    PROCUREMENT_TYPES.flatMap((kind) =>
+      Object.entries(company.suppliers[kind]).map(
+        ([key, name]) => [key, buildSupplier({ id: demoId(key, enterpriseId), enterpriseId, name, kind })] as const,
+      ),
+    ),
+  )
+  const listed = readGoods()
+    .map((goods) => ({ ...goods, offers: goods.offers.filter((offer) => suppliers.has(offer.supplier)) }))
+    .filter((goods) => goods.offers.length > 0)
+
+  const stocked = listed.map(({ key, code, details, twin, offers: terms }) => {
+    const bare = buildProduct({ id: demoId(key, enterpriseId), enterpriseId, code }, details)
+    const offers = terms.map((offer) => datedOffer(bare, suppliers.get(offer.supplier)!, offer, now))
+    const internal = listed.find((goods) => goods.key === twin)
+    const internalProductId = internal ? demoId(internal.key, enterpriseId) : null
+    return { product: { ...bare, ...withOffers(bare, offers), internalProductId }, offers }
+  })
+  const products = stocked.map(({ product }) => product)
+
+  return [
+    ...[...suppliers.values()].map((supplier) => set('suppliers', supplier)),
+    ...buildScenarios(enterpriseId, products).map((scenario) => set('scenarios', scenario)),
+    ...products.map((product) => set('products', product)),
+    ...stocked.flatMap(({ offers }) => offers).map((offer) => set('offers', offer)),
+    ...searchEntryWrites(products),
+  ]
+}
