@@ -11,11 +11,10 @@ interface DemoPerson {
   supplier?: string
 }
 
-export interface DemoBudget {
+interface DemoBudget {
+  key: string
   department: string
   name: string
-  /** With the year, it starts the budget's order numbers. */
-  letters: string
   allocated: Fen
   approvalAbove: Fen
   hardStop?: false
@@ -85,10 +84,10 @@ export const PINERIDGE: DemoCompany = {
     },
   },
   budgets: [
-    { department: 'admin', name: '办公经费 Office', letters: 'XZ', allocated: fen(60_000_00), approvalAbove: fen(500_00) },
-    { department: 'admin', name: '员工福利 Welfare', letters: 'FL', allocated: fen(20_000_00), approvalAbove: fen(1_000_00), isDefault: false },
-    { department: 'plant', name: '维修耗材 Upkeep', letters: 'SB', allocated: fen(30_000_00), approvalAbove: fen(2_000_00), hardStop: false },
-    { department: 'marketing', name: '客户活动 Events', letters: 'SC', allocated: fen(12_000_00), approvalAbove: fen(1_000_00) },
+    { key: 'office', department: 'admin', name: '办公经费 Office', allocated: fen(60_000_00), approvalAbove: fen(500_00) },
+    { key: 'welfare', department: 'admin', name: '员工福利 Welfare', allocated: fen(20_000_00), approvalAbove: fen(1_000_00), isDefault: false },
+    { key: 'upkeep', department: 'plant', name: '维修耗材 Upkeep', allocated: fen(30_000_00), approvalAbove: fen(2_000_00), hardStop: false },
+    { key: 'events', department: 'marketing', name: '客户活动 Events', allocated: fen(12_000_00), approvalAbove: fen(1_000_00) },
   ],
 }
 
@@ -108,7 +107,7 @@ export const HARBOUR: DemoCompany = {
   // It buys whatever these two offer in the goods files, and nothing else.
   suppliers: { open_market: { yunfan: '鹭岛数码 Ludao', yunling: '南风茶行 Nanfeng' }, internal: {} },
   budgets: [
-    { department: 'studio', name: '工作室经费 Studio', letters: 'HG', allocated: fen(8_000_00), approvalAbove: fen(800_00) },
+    { key: 'studio', department: 'studio', name: '工作室经费 Studio', allocated: fen(8_000_00), approvalAbove: fen(800_00) },
   ],
 }
 
