@@ -8,7 +8,14 @@ import { enterpriseOf, usersOf } from './organisation'
 export async function createAccounts(): Promise<void> {
   const accounts = DEMO_COMPANIES.flatMap((company) => {
     const { name: enterpriseName, providerId } = enterpriseOf(company)
-    return usersOf(company).map(({ id, email, name, roles }) => ({ id, enterpriseName, providerId, email, name, roles }))
+    return usersOf(company).map(({ id, email, name, roles }) => ({
+      id,
+      enterpriseName,
+      providerId,
+      email,
+      name,
+      roles,
+    }))
   })
   await commitWrites(accounts.map((account, order) => set('demoAccounts', { ...account, order })))
 

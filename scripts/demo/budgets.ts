@@ -10,6 +10,8 @@ import { demoId } from './ids'
 
 // The demo is always met in the middle of its financial year, so the current budgets have months of history to show.
 const MONTHS_INTO_YEAR = 6
+// Far above the serials that administrators' own budgets get, so that order numbers never clash.
+const FIRST_SERIAL = 900
 
 interface FinancialYear extends Pick<Budget, 'periodStart' | 'periodEnd'> {
   /** "2026/27", or "2027" when it starts in January. */
@@ -53,7 +55,9 @@ export async function openBudgets(seededAt: Instant, day: Day): Promise<void> {
           ({ id, departmentId }) =>
             !existing.some((held) => held.id === id || (held.departmentId === departmentId && coversDay(held, day))),
         )
-      const writes = missing.map((fields, index) => create('budgets', newBudget(fields, existing.length + index + 1)))
+      const writes = missing.map((fields, index) =>
+        create('budgets', newBudget(fields, FIRST_SERIAL + existing.length + index)),
+      )
       return { writes, result: null }
     })
   }

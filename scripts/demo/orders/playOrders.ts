@@ -53,7 +53,13 @@ async function submit(book: OrderBook, story: Story, day: Day, seededAt: Instant
   return orderId
 }
 
-async function take(step: Step, { company, buyer }: OrderBook, story: Story, orderId: string, call: Call): Promise<unknown> {
+async function take(
+  step: Step,
+  { company, buyer }: OrderBook,
+  story: Story,
+  orderId: string,
+  call: Call,
+): Promise<unknown> {
   switch (step.act) {
     case 'approve':
     case 'reject': {
@@ -98,7 +104,10 @@ function momentsOf(book: OrderBook, story: Story, orderIndex: number, seededAt: 
 
   const submittedAt = timeOf(submittedOn, 0, orderIndex)
   return [
-    { at: submittedAt, play: async () => (orderId = await submit(book, story, submittedOn, seededAt, callAt(submittedAt))) },
+    {
+      at: submittedAt,
+      play: async () => (orderId = await submit(book, story, submittedOn, seededAt, callAt(submittedAt))),
+    },
     ...story.steps.map((step, index) => {
       const at = timeOf(addDays(submittedOn, step.day), index + 1, orderIndex)
       return { at, play: () => take(step, book, story, orderId, callAt(at)) }

@@ -1,0 +1,150 @@
+import { existsSync } from 'node:fs'
+import { getAuth } from 'firebase-admin/auth'
+import { beforeAll, describe, expect, it } from 'vitest'
+import { available } from '@/utils/budget/decideCharge'
+import { chargeableBudgets, coversDay } from '@/utils/budget/periods'
+import { PROCUREMENT_TYPES, SCENARIO_CODES, scenarioIdOf } from '@/utils/model/catalog'
+import { ORDER_STATUSES } from '@/utils/model/orders'
+import { ROLES } from '@/utils/model/people'
+import { sumFen } from '@/utils/money/fen'
+import { addDays, DAY_MS, dayAt, DEFAULT_TIME_ZONE } from '@/utils/time/calendar'
+import { database } from '../../functions/core/database'
+import { readerFor } from '../../functions/core/reader'
+import { callAs } from '../../functions/dispatch'
+import { financialYear } from '../../scripts/demo/budgets'
+import { DEMO_ENTERPRISE_ID, DEMO_USERS, demoId, SECOND_ENTERPRISE_ID } from '../../scripts/demo/ids'
+import { ORDER_BOOKS } from '../../scripts/demo/orders/stories'
+import { ensureCurrentDemoBudgets, seedDemo } from '../../scripts/demo/seedDemo'
+import { projectPath } from '../../scripts/lib/paths'
+import { refusalOf } from '../support/world'
+
+const list = (collection, enterpriseId = DEMO_ENTERPRISE_ID) => readerFor(enterpriseId).query(collection, (all) => all)
+const today = dayAt(Date.now(), DEFAULT_TIME_ZONE)
+const stories = ORDER_BOOKS.flatMap((book) => book.stories)
+
+beforeAll(() => Promise.all([seedDemo(), seedDemo()]))
+
+describe('the demo catalogue', () => {
+  it('has over 130 illustrated products in both languages, each with one to four offers', async () => {
+    const products = await list('products')
+    expect(products.length).toBeGreaterThan(130)
+    expect(new Set(products.map((product) => product.code)).size).toBe(products.length)
+    for (const product of products) {
+      for (const field of ['name', 'unit', 'category']) expect(product[field]).toMatch(/\p{sc=Han}/u)
+      for (const field of ['nameEn', 'specEn', 'unitEn', 'categoryEn']) expect(product[field]).toMatch(/^\P{sc=Han}+$/u)
+      expect([1, 2, 3, 4]).toContain(product.quotes.length)
+      expect(existsSync(projectPath('public', product.imageUrls[0])), product.id).toBe(true)
+    }
+  })
+
+  it('stocks every scenario under both procurement types', async () => {
+    const shelves = (await list('products')).map((product) => `${product.scenarioId} ${product.procurementType}`)
+    for (const code of SCENARIO_CODES)
+      for (const type of PROCUREMENT_TYPES)
+        expect(shelves).toContain(`${scenarioIdOf(DEMO_ENTERPRISE_ID, code)} ${type}`)
+  })
+
+  it('shows ¥10, ¥12 and ¥15 side by side, goods out of stock, internal twins and price history', async () => {
+    const products = await list('products')
+    const product = (id) => products.find((one) => one.id === id)
+    expect(product(demoId('notebook-green')).quotes.map((quote) => quote.unitPrice)).toEqual([10_00, 12_00, 15_00])
+    expect(product(demoId('peaches')).lowestPrice).toBeNull()
+    expect(product(product(demoId('paper-a4')).internalProductId).procurementType).toBe('internal')
+    expect(product(demoId('paper-a4')).lastPaid.unitPrice).toBe(109_00)
+    expect((await list('offers')).filter((offer) => offer.priceHistory.length > 1).length).toBeGreaterThan(10)
+  })
+})
+
+describe('the demo accounts', () => {
+  it("cover every role, the main buyer first, each linked to its enterprise's provider", async () => {
+    const accounts = (await database().collection('demoAccounts').orderBy('order').get()).docs.map((row) => row.data())
+    expect(accounts[0].id).toBe(DEMO_USERS.buyer)
+    expect(new Set(accounts.flatMap((account) => account.roles))).toEqual(new Set(ROLES))
+    for (const { id: uid, providerId, email } of accounts)
+      expect(await getAuth().getUser(uid)).toMatchObject({
+        email,
+        emailVerified: true,
+        providerData: [{ uid, providerId }],
+      })
+  })
+
+  it("cannot buy the other enterprise's goods", async () => {
+    const [budget] = chargeableBudgets(await list('budgets', SECOND_ENTERPRISE_ID), today)
+    const check = (enterpriseId) => {
+      const productId = demoId('mouse', enterpriseId)
+      const lines = [{ productId, offerId: `${productId}-yunfan`, quantity: 1, unitPrice: 45_00 }]
+      return callAs(DEMO_USERS.harbourBuyer, 'checkBudget', { budgetId: budget.id, lines })
+    }
+    expect(await check(SECOND_ENTERPRISE_ID)).toMatchObject({ total: 45_00 })
+    expect(await refusalOf(check(DEMO_ENTERPRISE_ID))).toMatchObject({ reason: 'offer_unavailable' })
+  })
+})
+
+describe('the demo orders', () => {
+  it('are in every state, with an overspend, a partial delivery and a five-line order', async () => {
+    const orders = await list('orders')
+    expect(new Set(orders.map((order) => order.status))).toEqual(new Set(ORDER_STATUSES))
+    expect(orders.filter((order) => order.overspend)).toHaveLength(1)
+    expect(orders.some((order) => order.spentAmount > 0 && order.openAmount > 0)).toBe(true)
+    expect(orders.some((order) => order.lineCount === 5)).toBe(true)
+  })
+
+  it('leave work waiting for the approver, the buyer and both suppliers', async () => {
+    const [orders, parts] = await Promise.all([list('orders'), list('fulfilments')])
+    expect(orders.filter((order) => order.deciderIds.includes(DEMO_USERS.approver))).toHaveLength(4)
+    expect(orders.filter((order) => order.receiverId === DEMO_USERS.buyer && order.inTransitAmount > 0)).toHaveLength(2)
+    for (const supplier of ['wenhui', 'tieshan']) {
+      const states = parts.filter((part) => part.supplierId === demoId(supplier)).map((part) => part.state)
+      expect(states).toEqual(expect.arrayContaining(['to_accept', 'to_ship']))
+    }
+  })
+
+  it('balance every budget, with each ledger in order of time and nothing in the future', async () => {
+    const [budgets, orders, ledger] = await Promise.all([list('budgets'), list('orders'), list('budgetLedger')])
+    for (const budget of budgets) {
+      const own = orders.filter((order) => order.budgetId === budget.id)
+      expect(budget.committed).toBe(sumFen(own, (order) => order.openAmount))
+      expect(budget.spent).toBe(sumFen(own, (order) => order.spentAmount))
+      const entries = ledger.filter((entry) => entry.budgetId === budget.id).sort((a, b) => a.sequence - b.sequence)
+      expect(entries).toEqual(entries.toSorted((a, b) => a.at - b.at))
+    }
+    for (const { daysAgo, steps } of stories) expect(Math.max(0, ...steps.map(({ day }) => day))).toBeLessThan(daysAgo)
+  })
+
+  it('are made once, even when an interrupted seed is taken up again', async () => {
+    const before = await list('budgets')
+    await database().doc('demoSeed/state').update({ done: false })
+    await seedDemo()
+    expect(await list('budgets')).toEqual(before)
+    expect((await list('orders')).length + (await list('orders', SECOND_ENTERPRISE_ID)).length).toBe(stories.length)
+  })
+})
+
+describe('the demo budgets', () => {
+  it("include one nearly used up, one without a hard stop, and last year's", async () => {
+    const budgets = await list('budgets')
+    const current = chargeableBudgets(budgets, today)
+    expect(current.some((budget) => available(budget) > 0 && available(budget) < budget.allocated / 10)).toBe(true)
+    expect(current.some((budget) => !budget.hardStop)).toBe(true)
+    expect(budgets.some((budget) => budget.periodEnd < today && budget.spent > 0)).toBe(true)
+  })
+
+  it('hold the same orders on whichever day the demo is first started', () => {
+    for (let days = 0; days < 4 * 366; days++) {
+      const seededAt = Date.UTC(2027, 0, 1) + days * DAY_MS
+      const day = dayAt(seededAt, DEFAULT_TIME_ZONE)
+      const year = financialYear(seededAt, day)
+      const misplaced = stories.filter(({ daysAgo }) => coversDay(year, addDays(day, -daysAgo)) !== daysAgo <= 180)
+      expect(misplaced, day).toEqual([])
+    }
+  })
+
+  it('are opened afresh, once, when the demo is started years later', async () => {
+    const later = Date.now() + 800 * DAY_MS
+    await ensureCurrentDemoBudgets(later)
+    await ensureCurrentDemoBudgets(later)
+    const budgets = await list('budgets')
+    expect(chargeableBudgets(budgets, dayAt(later, DEFAULT_TIME_ZONE))).toHaveLength(4)
+    expect(new Set(budgets.map((budget) => budget.orderPrefix)).size).toBe(budgets.length)
+  })
+})
