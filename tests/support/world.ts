@@ -20,6 +20,8 @@ export const refusalOf = (call) =>
     (error) => error.refusal ?? Promise.reject(error),
   )
 
+export const reasonOf = async (call) => (await refusalOf(call))?.reason
+
 /** Gives a profile its account in the Auth emulator, linked to its enterprise's provider. */
 export async function createAccount(user, providerId) {
   database()
@@ -188,6 +190,16 @@ export async function createWorld({ budget: budgetFields = {}, approval = {}, no
       ])
       return { product, offers, offer: offers[0] }
     },
+
+    addToCart: (offer, quantity = 1, { user = people.buyer, procurementType = 'open_market' } = {}) =>
+      store('cartLines', {
+        id: `${user.id}_${offer.id}`,
+        enterpriseId,
+        userId: user.id,
+        procurementType,
+        addedAt: Date.now(),
+        ...world.lineOf(offer, quantity),
+      }),
 
     lineOf: (offer, quantity = 1) => ({
       productId: offer.productId,
