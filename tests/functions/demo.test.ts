@@ -99,6 +99,11 @@ describe('the demo orders', () => {
     }
   })
 
+  it('give suppliers a record that includes late deliveries', async () => {
+    const late = (await list('suppliers')).filter((supplier) => supplier.onTimeDeliveries < supplier.deliveries)
+    expect(late.map(({ id }) => id)).toEqual([demoId('baichuan'), demoId('tieshan')])
+  })
+
   it('balance every budget, with each ledger in order of time and nothing in the future', async () => {
     const [budgets, orders, ledger] = await Promise.all([list('budgets'), list('orders'), list('budgetLedger')])
     for (const budget of budgets) {

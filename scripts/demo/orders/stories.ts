@@ -2,6 +2,7 @@ import { HARBOUR, PINERIDGE } from '../companies'
 import { accepted, approved, deliveredIn, order, shipped, type OrderBook } from './story'
 
 // An order up to 180 days old is charged to this year's budget, and one over 215 days old to last year's.
+// A delivery of more than ten days is late, and shows in the supplier's record.
 // prettier-ignore
 export const ORDER_BOOKS: OrderBook[] = [
   {
@@ -10,7 +11,7 @@ export const ORDER_BOOKS: OrderBook[] = [
       order(250, '季度用纸 Quarterly paper', [['paper-a4', 'wenhui', 30]], approved(), deliveredIn(2)),
       order(222, '档案室扩容 Archive room', [['filing-cabinet', 'qinghe', 4]], approved(), accepted),
       order(168, '季度用纸 Quarterly paper', [['paper-a4', 'wenhui', 30], ['gel-pen-black', 'wenhui', 20]], approved(), deliveredIn(2)),
-      order(137, '新工位 New desks', [['chair-black', 'baichuan', 8]], approved('同意 Agreed'), deliveredIn(8)),
+      order(137, '新工位 New desks', [['chair-black', 'baichuan', 8]], approved('同意 Agreed'), deliveredIn(13)),
       order(106, '更换显示器 Replace monitors', [['monitor', 'yunfan', 4], ['mouse', 'yunfan', 6]], approved(), deliveredIn(2)),
       order(76, '季度用纸 Quarterly paper', [['paper-a4', 'wenhui', 25], ['toner-black', 'wenhui', 6, 'faster']], approved(), deliveredIn(2)),
       order(47, '茶水间补货 Pantry restock', [['paper-cup', 'baichuan', 20], ['tissue-box', 'baichuan', 4]], deliveredIn(3)),
@@ -49,7 +50,7 @@ export const ORDER_BOOKS: OrderBook[] = [
     stories: [
       order(236, '液压站换油 Hydraulic oil change', [['oil-drum', 'tieshan', 6]], approved(), deliveredIn(5)),
       order(152, '产线大修 Line overhaul', [['bearing', 'jingwei', 200], ['wire-reel', 'jingwei', 12]], approved(), deliveredIn(2)),
-      order(121, '液压站换油 Hydraulic oil change', [['oil-drum', 'tieshan', 4]], approved(), deliveredIn(7)),
+      order(121, '液压站换油 Hydraulic oil change', [['oil-drum', 'tieshan', 4]], approved(), deliveredIn(12)),
       order(61, '劳保换发 Protective wear', [['safety-boot', 'andun', 40], ['hard-hat-yellow', 'andun', 60]], approved(), deliveredIn(3)),
       order(21, '车间耗材 Workshop consumables', [['gloves-coated', 'tieshan', 10], ['grease', 'jingwei', 5]],
         { day: 0, act: 'accept', supplier: 'tieshan' },
