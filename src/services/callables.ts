@@ -1,9 +1,9 @@
-import { promiseTimeout } from '@vueuse/core'
 import type { CallableName, InputOf, ResultOf } from '@/utils/callables'
 import type { Outcome, Refusal } from '@/utils/callables/refusal'
 import { CALL_TIMEOUT_MS } from '@/utils/limits'
 import { backend } from './backend'
 import { newId } from './ids'
+import { withinTime } from './timeLimit'
 
 /** Any error without a reason leaves open whether the work was done, which the attempt id makes safe to retry. */
 function refusalOf(error: unknown): Refusal {
@@ -25,7 +25,7 @@ export async function call<Name extends CallableName>(
   try {
     const answer = loadCallables().then(({ send }) => send({ name, input, attemptId }))
     // The SDK's own limit starts only after it has fetched a token, which can itself hang.
-    const value = await Promise.race([answer, promiseTimeout(CALL_TIMEOUT_MS, true)])
+    const value = await withinTime(answer, CALL_TIMEOUT_MS)
     return { ok: true, value: value as ResultOf<Name> }
   } catch (error) {
     const refusal = refusalOf(error)

@@ -1,9 +1,9 @@
-import { promiseTimeout } from '@vueuse/core'
 import type { User } from '@/utils/model/people'
 import type { PushToken } from '@/utils/model/push'
 import { deleteDocument, setDocument } from './database'
 import { isNative, platformName } from './platform'
 import { readPreference, writePreference } from './preferences'
+import { withinTime } from './timeLimit'
 
 export type PushPermission = 'granted' | 'denied' | 'prompt' | 'unavailable'
 
@@ -41,5 +41,5 @@ export async function stopPush(userId: string): Promise<void> {
   const token = await readPreference<string>(TOKEN)
   if (!token) return
   const forgotten = [deleteDocument(tokenPath(userId, token)), plugin().then(({ unregister }) => unregister())]
-  await Promise.race([Promise.allSettled(forgotten), promiseTimeout(SIGN_OUT_PATIENCE_MS)])
+  await withinTime(Promise.allSettled(forgotten), SIGN_OUT_PATIENCE_MS).catch(() => null)
 }

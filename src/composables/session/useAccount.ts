@@ -32,7 +32,7 @@ export const useAccount = defineStore('account', () => {
   const status = ref<AccountStatus>(backendConfig ? 'loading' : 'unconfigured')
   const identity = shallowRef<Identity | null>(null)
   const profile = shallowRef<Profile | null>(null)
-  /** Why no invitation could be claimed. */
+  /** Why an invitation could not be claimed, when there is more to say than that there is none. */
   const claimRefusal = shallowRef<Refusal | null>(null)
   let ownerOfData: string | undefined
   let stopProfile: (() => void) | undefined
@@ -54,7 +54,7 @@ export const useAccount = defineStore('account', () => {
     const outcome = await call('claimInvitation', {})
     // On success the profile's listener takes over.
     if (outcome.ok || status.value !== 'loading') return
-    claimRefusal.value = outcome.refusal
+    claimRefusal.value = outcome.refusal.reason === 'no_profile' ? null : outcome.refusal
     status.value = outcome.refusal.reason === 'retry' ? 'failed' : 'no_profile'
   }
 

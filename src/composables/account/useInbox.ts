@@ -1,0 +1,37 @@
+import { writeDocuments } from '@/services/database'
+import type { Notice } from '@/utils/model/records'
+import { update } from '@/utils/plans/plan'
+import { readQuery } from '../data/readOnce'
+import { usePagedQuery, type PagedQuery } from '../data/usePagedQuery'
+import { useConnection } from '../session/useConnection'
+import { useSession } from '../session/useSession'
+import { useFeedback } from '../useFeedback'
+import { unreadNoticesOf } from './useUnreadCount'
+
+export interface Inbox extends PagedQuery<Notice> {
+  markRead: (notice: Notice) => void
+  markAllRead: () => void
+}
+
+export function useInbox(): Inbox {
+  const session = useSession()
+  const { online } = useConnection()
+  const { toast } = useFeedback()
+  const collection = `users/${session.user.id}/inbox`
+  const report = (): void => toast({ reason: 'retry' })
+  const mark = (notices: Notice[]): Promise<void> =>
+    writeDocuments(notices.map(({ id }) => update<Notice>(collection, id, { read: true })))
+
+  async function markAll(): Promise<void> {
+    const query = unreadNoticesOf(session.user.id)
+    const unread = await readQuery<Notice>(query)
+    if (unread.length > 0) await mark(unread)
+    if (unread.length === query.limit && online.value) await markAll()
+  }
+
+  return {
+    ...usePagedQuery<Notice>(() => ({ collection, orderBy: [['at', 'desc']] })),
+    markRead: (notice) => void (notice.read || mark([notice]).catch(report)),
+    markAllRead: () => void markAll().catch(report),
+  }
+}

@@ -1,0 +1,7 @@
+import { ref, shallowRef } from 'vue'
+
+/** Known only in the native shells. */
+export const keyboardOpen = ref(false)
+
+/** Once a new release has been downloaded, the function that switches to it. */
+export const pendingUpdate = shallowRef<(() => void) | null>(null)

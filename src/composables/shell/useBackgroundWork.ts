@@ -1,0 +1,5 @@
+import { useNavigation } from '../navigation/useNavigation'
+
+export function useBackgroundWork(): void {
+  useNavigation().startCounting()
+}

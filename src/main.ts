@@ -1,0 +1,15 @@
+import { IonicVue } from '@ionic/vue'
+import { createPinia } from 'pinia'
+import { createApp } from 'vue'
+import '@/components/theme/index.css'
+import { useAccount } from '@/composables/session/useAccount'
+import { useLanguage } from '@/composables/session/useLanguage'
+import { router } from '@/pages/router'
+import App from './App.vue'
+
+const app = createApp(App)
+  .use(createPinia())
+  .use(IonicVue, { mode: 'md', focusManagerPriority: ['heading'] })
+
+// Both read only this device's storage. Firebase and the first page's code then load side by side.
+void Promise.all([useAccount().start(), useLanguage().start()]).then(() => app.use(router).mount('#app'))

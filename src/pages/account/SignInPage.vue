@@ -1,0 +1,48 @@
+<script setup lang="ts">
+import { defineAsyncComponent, ref, watch } from 'vue'
+import LanguageSwitch from '@/components/account/LanguageSwitch.vue'
+import SignInFrame from '@/components/account/SignInFrame.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import { useText } from '@/components/useText'
+import { useSignIn } from '@/composables/account/useSignIn'
+import { useAccount } from '@/composables/session/useAccount'
+import { useLanguage } from '@/composables/session/useLanguage'
+import { signInText } from '@/utils/locales/signIn'
+import AccountProblem from './AccountProblem.vue'
+import CompanySignIn from './CompanySignIn.vue'
+import SupplierSignIn from './SupplierSignIn.vue'
+
+// The condition is settled at build time, so a production bundle holds nothing of the demo sign-in.
+const DemoAccounts =
+  import.meta.env.MODE === 'emulator' ? defineAsyncComponent(() => import('./demo/DemoAccounts.vue')) : null
+
+const { t } = useText(signInText)
+const account = useAccount()
+const language = useLanguage()
+const signIn = useSignIn()
+const byEmail = ref(false)
+
+watch(
+  () => signIn.openedLink,
+  (link) => (byEmail.value ||= link !== null),
+)
+</script>
+
+<template>
+  <SignInFrame>
+    <template v-if="account.status === 'signed_out'">
+      <NoticeBar v-if="signIn.failed" tone="danger">{{ t('failed') }}</NoticeBar>
+      <div class="stack-tight">
+        <SupplierSignIn v-if="byEmail" />
+        <CompanySignIn v-else />
+        <AppButton variant="quiet" block @click="byEmail = !byEmail">
+          {{ t(byEmail ? 'staffEntry' : 'supplierEntry') }}
+        </AppButton>
+      </div>
+      <component :is="DemoAccounts" v-if="DemoAccounts && !byEmail" />
+    </template>
+    <AccountProblem v-else-if="account.status !== 'ready' && account.status !== 'loading'" :problem="account.status" />
+    <LanguageSwitch @choose="language.choose" />
+  </SignInFrame>
+</template>

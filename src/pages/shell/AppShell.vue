@@ -1,0 +1,118 @@
+<script setup lang="ts">
+import { IonRouterOutlet, useIonRouter } from '@ionic/vue'
+import { computed, ref, useTemplateRef, watchEffect } from 'vue'
+import { START_LOCATION, useRouter } from 'vue-router'
+import SideMenu from '@/components/shell/SideMenu.vue'
+import StatusStrip from '@/components/shell/StatusStrip.vue'
+import TabBar from '@/components/shell/TabBar.vue'
+import { useText } from '@/components/useText'
+import { detourFrom } from '@/composables/navigation/access'
+import { useBoundedPages } from '@/composables/navigation/useBoundedPages'
+import { useNavigation } from '@/composables/navigation/useNavigation'
+import { useConnection } from '@/composables/session/useConnection'
+import { useSession } from '@/composables/session/useSession'
+import { useBackgroundWork } from '@/composables/shell/useBackgroundWork'
+import { keyboardOpen, pendingUpdate } from '@/composables/shell/deviceState'
+import { shellText } from '@/utils/locales/shell'
+
+const { t } = useText(shellText)
+const router = useRouter()
+const ionRouter = useIonRouter()
+const session = useSession()
+const navigation = useNavigation()
+const { online } = useConnection()
+const main = useTemplateRef('main')
+const outlet = useTemplateRef<{ id: string }>('outlet')
+
+// The address was settled before anyone was known, and roles can change under an open page.
+const admitted = ref(false)
+watchEffect(() => {
+  const route = router.currentRoute.value
+  if (route === START_LOCATION) return
+  const detour = detourFrom(route, router)
+  if (detour) void router.replace(detour)
+  else admitted.value = true
+})
+
+const showTabs = computed(() => !navigation.atDesk && !router.currentRoute.value.meta.hideTabs && !keyboardOpen.value)
+const strip = computed(() => (online.value ? pendingUpdate.value && 'update' : 'offline'))
+
+function open(path: string): void {
+  if (path !== router.currentRoute.value.path) ionRouter.navigate(path, 'none', 'push')
+}
+
+useBoundedPages(() => outlet.value?.id)
+useBackgroundWork()
+</script>
+
+<template>
+  <div class="shell">
+    <template v-if="navigation.atDesk">
+      <button class="skip" type="button" @click="main?.focus()">{{ t('skip') }}</button>
+      <SideMenu
+        :destinations="navigation.destinations"
+        :current-path="navigation.current?.path"
+        :badge-of="navigation.badgeOf"
+        :enterprise-name="session.enterprise.name"
+        :user-name="session.user.name"
+        @open="open"
+      />
+    </template>
+    <div class="column">
+      <StatusStrip :status="strip" @update="pendingUpdate?.()" />
+      <main ref="main" tabindex="-1" :class="{ 'under-strip': strip, 'over-tabs': showTabs }">
+        <IonRouterOutlet v-if="admitted" ref="outlet" :animated="!navigation.atDesk" />
+      </main>
+      <TabBar
+        v-if="showTabs"
+        :tabs="navigation.tabs"
+        :current-path="navigation.currentTabPath"
+        :badge-of="navigation.tabBadgeOf"
+        @open="open"
+      />
+    </div>
+  </div>
+</template>
+
+<style scoped>
+.shell {
+  display: flex;
+  flex: 1;
+  min-height: 0;
+}
+.column {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+}
+main {
+  position: relative;
+  flex: 1;
+}
+/* These take the focus after a navigation so that reading starts there, but they are not controls. */
+main,
+main :deep(h1) {
+  outline: none;
+}
+.under-strip {
+  --ion-safe-area-top: 0px;
+}
+.over-tabs {
+  --foot-inset: 0px;
+}
+.skip {
+  position: absolute;
+  top: 8px;
+  left: 8px;
+  z-index: 1;
+  padding: 12px 16px;
+  border: 0;
+  background: var(--page);
+  color: var(--pine);
+  font: inherit;
+}
+.skip:not(:focus) {
+  clip-path: inset(50%);
+}
+</style>

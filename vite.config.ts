@@ -1,0 +1,56 @@
+import { fileURLToPath } from 'node:url'
+import vue from '@vitejs/plugin-vue'
+import { defineConfig } from 'vite'
+import { VitePWA } from 'vite-plugin-pwa'
+import { MISSING_DEPLOY_CONFIG, readDeployConfig } from './scripts/lib/deployConfig.ts'
+
+function firebaseProject(): Record<string, string> {
+  const config = readDeployConfig()
+  if (!config) console.warn(`${MISSING_DEPLOY_CONFIG} Until then, the app shows only this message.`)
+  return {
+    'import.meta.env.VITE_FIREBASE_CONFIG': JSON.stringify(config ? JSON.stringify(config.firebase) : ''),
+    'import.meta.env.VITE_FUNCTIONS_REGION': JSON.stringify(config?.region ?? ''),
+  }
+}
+
+const installable = VitePWA({
+  injectRegister: false,
+  manifest: {
+    name: '企业采购 Enterprise Procurement',
+    short_name: '企业采购',
+    lang: 'zh-CN',
+    theme_color: '#10392d',
+    background_color: '#10392d',
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,svg,woff2}'],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    // Firebase Hosting serves the sign-in handler under /__/.
+    navigateFallbackDenylist: [/^\/__\//, /^\/robots\.txt$/],
+  },
+})
+
+export default defineConfig(({ mode }) => ({
+  cacheDir: '.cache/vite',
+  plugins: [vue(), installable],
+  resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
+  define: {
+    __VUE_I18N_FULL_INSTALL__: false,
+    __VUE_I18N_LEGACY_API__: false,
+    ...(mode === 'emulator' ? {} : firebaseProject()),
+  },
+  worker: { format: 'es' },
+  build: {
+    chunkSizeWarningLimit: 800,
+    rolldownOptions: {
+      // Ionic does not declare its components free of side effects, so all of them would be bundled.
+      treeshake: { moduleSideEffects: (id) => (id.includes('@ionic/core/components/') ? false : undefined) },
+    },
+  },
+}))
