@@ -8,6 +8,7 @@ import { loadRefusalText, setTextSettings, useText } from '@/components/useText'
 import { useAccount } from '@/composables/session/useAccount'
 import { useLanguage } from '@/composables/session/useLanguage'
 import { presentFeedbackWith } from '@/composables/useFeedback'
+import { useNativeShell } from '@/composables/shell/useNativeShell'
 import AppShell from '@/pages/shell/AppShell.vue'
 
 const SignInPage = defineAsyncComponent({
@@ -20,6 +21,7 @@ const account = useAccount()
 const language = useLanguage()
 const { explain } = useText()
 
+useNativeShell()
 watchEffect(() => setTextSettings({ locale: language.locale, timeZone: account.profile?.enterprise.timeZone }))
 
 presentFeedbackWith({

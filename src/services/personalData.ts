@@ -1,4 +1,5 @@
 import { backend } from './backend'
+import { isNative } from './platform'
 import { erasePersonalPreferences } from './preferences'
 
 /** Firebase's own and the service worker's, which hold nothing of a person once they are signed out. */
@@ -15,6 +16,7 @@ async function eraseDatabases(): Promise<void> {
 export async function erasePersonalDataAndRestart(path: string): Promise<void> {
   await (await backend()).firestore.eraseCache().catch(() => null)
   await eraseDatabases().catch(() => null)
+  if (isNative()) await import('./native/filesystem').then((files) => files.eraseTemporaryFiles()).catch(() => null)
   // Last, because the remembered session is what makes the next start finish an erasure that was cut short.
   await erasePersonalPreferences()
   history.replaceState(null, '', path)

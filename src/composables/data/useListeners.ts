@@ -3,6 +3,7 @@ import { listen, type Snapshot, type Source } from '@/services/database'
 import type { LoadState } from '@/utils/data/query'
 import { usePageVisible } from '../navigation/usePageVisible'
 import { useConnection } from '../session/useConnection'
+import { firstDataShown } from '../shell/deviceState'
 
 export interface Live {
   state: Readonly<Ref<LoadState>>
@@ -33,6 +34,7 @@ function start<Row>(listener: Listener<Row>, source: Source): void {
     source,
     (next) => {
       if (snapshot.value || !next.fromCache || next.rows.length > 0) snapshot.value = next
+      if (snapshot.value) firstDataShown.value = true
     },
     (failure) => {
       // Rules cannot tell a missing document from someone else's, and neither should a screen.

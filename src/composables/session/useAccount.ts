@@ -6,6 +6,7 @@ import { backendConfig } from '@/services/config'
 import type { Identity } from '@/services/firebase/auth'
 import { erasePersonalDataAndRestart } from '@/services/personalData'
 import { readPreference, writePreference } from '@/services/preferences'
+import { stopPush } from '@/services/push'
 import type { Refusal } from '@/utils/callables/refusal'
 import type { Enterprise, User } from '@/utils/model/people'
 import { startConnection } from './useConnection'
@@ -77,18 +78,21 @@ export const useAccount = defineStore('account', () => {
     })
   }
 
-  function closeScreens(): void {
+  async function leave(path: string, endSession?: () => Promise<void>): Promise<void> {
     leaving = true
     stopProfile?.()
     status.value = 'loading'
+    // First, because deleting the token's document needs the session.
+    if (ownerOfData) await stopPush(ownerOfData)
+    await endSession?.()
+    await erasePersonalDataAndRestart(path)
   }
 
   function onIdentity(next: Identity | null): void {
     if (leaving) return
     if (ownerOfData && ownerOfData !== next?.uid) {
       // The token died, or another tab signed out.
-      closeScreens()
-      return void erasePersonalDataAndRestart(location.pathname + location.search)
+      return void leave(location.pathname + location.search)
     }
     identity.value = next
     if (!next) return void (status.value = 'signed_out')
@@ -115,13 +119,7 @@ export const useAccount = defineStore('account', () => {
     else location.reload()
   }
 
-  async function signOut(): Promise<void> {
-    closeScreens()
-    const [{ auth }, { stopPush }] = await Promise.all([backend(), import('@/services/push')])
-    if (identity.value) await stopPush(identity.value.uid)
-    await auth.forgetIdentity()
-    await erasePersonalDataAndRestart('/')
-  }
+  const signOut = (): Promise<void> => leave('/', async () => (await backend()).auth.forgetIdentity())
 
   return { status, identity, profile, claimRefusal, start, retry, signOut }
 })

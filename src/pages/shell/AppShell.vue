@@ -5,7 +5,7 @@ import { START_LOCATION, useRouter } from 'vue-router'
 import SideMenu from '@/components/shell/SideMenu.vue'
 import StatusStrip from '@/components/shell/StatusStrip.vue'
 import TabBar from '@/components/shell/TabBar.vue'
-import { useText } from '@/components/useText'
+import { loadRefusalText, useText } from '@/components/useText'
 import { detourFrom } from '@/composables/navigation/access'
 import { useBoundedPages } from '@/composables/navigation/useBoundedPages'
 import { useNavigation } from '@/composables/navigation/useNavigation'
@@ -42,7 +42,7 @@ function open(path: string): void {
 }
 
 useBoundedPages(() => outlet.value?.id)
-useBackgroundWork()
+useBackgroundWork(loadRefusalText)
 </script>
 
 <template>
