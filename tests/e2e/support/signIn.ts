@@ -18,7 +18,8 @@ async function tokensOf(user) {
 
 /** Skips the sign-in screen: gives a clean browser the session that the Auth SDK would have stored, and opens `path`. */
 export async function signInOn(page, user, path = '/') {
-  const [stsTokenManager] = await Promise.all([tokensOf(user), page.goto('/robots.txt')])
+  // Any small file of the origin gives access to its storage.
+  const [stsTokenManager] = await Promise.all([tokensOf(user), page.goto('/icon.svg')])
   const devtools = await page.context().newCDPSession(page)
   const { origin } = new URL(page.url())
   await devtools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb,local_storage' })
