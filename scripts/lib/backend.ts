@@ -1,9 +1,11 @@
-import { requireDeployConfig } from './deployConfig.ts'
-import { useEmulators } from './emulators/environment.ts'
-import { startEmulators } from './emulators/suite.ts'
-import { atExit } from './exit.ts'
-import { ownLocalData, updateOwner } from './local/owner.ts'
-import { latestSnapshot, saveSnapshot } from './local/snapshots.ts'
+import { database } from '../../functions/core/database'
+import { requireDeployConfig } from './deployConfig'
+import { useEmulators } from './emulators/environment'
+import { startEmulators } from './emulators/suite'
+import { atExit } from './exit'
+import { requireKnownStoredFormat } from './formatGuard'
+import { ownLocalData, recordWorkspace } from './local/owner'
+import { latestSnapshot, saveSnapshot } from './local/snapshots'
 
 /**
  * Points the Admin SDK at the installation, for the rest of a `runCommand`: with `firebase`, the deployed project;
@@ -13,9 +15,10 @@ export async function connectToBackend({ firebase = false }: { firebase?: boolea
   await (firebase ? useDeployedProject() : useLocalData())
 }
 
-function useDeployedProject(): void {
+async function useDeployedProject(): Promise<void> {
   const { projectId } = requireDeployConfig().firebase
   Object.assign(process.env, { GCLOUD_PROJECT: projectId, FIREBASE_CONFIG: JSON.stringify({ projectId }) })
+  await requireKnownStoredFormat()
 }
 
 async function useLocalData(): Promise<void> {
@@ -24,7 +27,15 @@ async function useLocalData(): Promise<void> {
   const { ports } = await startEmulators({
     only: ['firestore', 'auth'],
     importFrom: latestSnapshot(),
-    onWorkspace: (workspace) => updateOwner({ workspace }),
+    onWorkspace: recordWorkspace,
   })
-  atExit(() => saveSnapshot(ports.hub))
+  await requireKnownStoredFormat()
+  atExit(async () => {
+    // An empty snapshot would keep the first `npm start` from adding the demo.
+    if (!(await isDatabaseEmpty())) await saveSnapshot(ports.hub)
+  })
+}
+
+export async function isDatabaseEmpty(): Promise<boolean> {
+  return (await database().listCollections()).length === 0
 }

@@ -1,7 +1,6 @@
-import { functionsRegion } from './deployConfig.ts'
-import { PROJECT_ID } from './emulators/environment.ts'
+import { functionsUrl } from './emulators/environment.ts'
 import { startEmulators, type Suite } from './emulators/suite.ts'
-import { freePort, HOST } from './ports.ts'
+import { freePort } from './ports.ts'
 import { scratchFolder } from './scratch.ts'
 import { buildApp } from './webApp.ts'
 import { serveFolder } from './webServer.ts'
@@ -24,7 +23,7 @@ export async function startScratchStack(onLog?: (line: string) => void): Promise
     startEmulators({ only: ['firestore', 'auth', 'functions'], ports, onLog }),
     buildApp(app, ports),
   ])
-  process.env.PROCUREMENT_FUNCTIONS_URL = `http://${HOST}:${ports.functions}/${PROJECT_ID}/${functionsRegion()}`
+  process.env.PROCUREMENT_FUNCTIONS_URL = functionsUrl(ports.functions)
   process.env.PROCUREMENT_HUB_PORT = String(suite.ports.hub)
   return { ...suite, url: await serveFolder(app, await freePort()) }
 }

@@ -1,3 +1,4 @@
+import { functionsRegion } from '../deployConfig.ts'
 import { HOST } from '../ports.ts'
 import type { EmulatorPorts } from './workspace.ts'
 
@@ -13,4 +14,8 @@ export function useEmulators(ports: EmulatorPorts): void {
     FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
     METADATA_SERVER_DETECTION: 'none',
   })
+}
+
+export function functionsUrl(port: number): string {
+  return `http://${HOST}:${port}/${PROJECT_ID}/${functionsRegion()}`
 }

@@ -13,7 +13,7 @@ import { findJava, launcherForInstalledEmulator } from './java.ts'
 import { clearWorkspace, prepareWorkspace, type EmulatorName, type EmulatorPorts } from './workspace.ts'
 
 interface SuiteOptions {
-  only: EmulatorName[]
+  only: readonly EmulatorName[]
   /** Free ports are taken for those left out. */
   ports?: Partial<EmulatorPorts>
   /** An export to start from. */

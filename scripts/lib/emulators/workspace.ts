@@ -11,7 +11,11 @@ export type EmulatorName = 'auth' | 'firestore' | 'functions'
 export type EmulatorPorts = Record<EmulatorName | 'hub', number>
 
 /** Lays out a Firebase project of its own in `folder`, so that any number of emulator suites can run side by side. */
-export async function prepareWorkspace(folder: string, only: EmulatorName[], ports: EmulatorPorts): Promise<void> {
+export async function prepareWorkspace(
+  folder: string,
+  only: readonly EmulatorName[],
+  ports: EmulatorPorts,
+): Promise<void> {
   const at = (port: number): object => ({ host: HOST, port })
   const hasFunctions = only.includes('functions')
   const config = {

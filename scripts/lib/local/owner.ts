@@ -7,7 +7,7 @@ import { waitUntil } from '../waitUntil.ts'
 import { dataFolder } from './settings.ts'
 
 /** The one process that may run emulators on the local data. Two would overwrite each other's snapshots. */
-export interface Owner {
+interface Owner {
   pid: number
   commandLine: string | null
   workspace?: string
@@ -16,6 +16,7 @@ export interface Owner {
 }
 
 const BUSY_LIMIT_MS = 180_000
+const NOTICE_LIMIT_MS = 2_000
 
 const ownerFile = (): string => join(dataFolder(), 'owner.json')
 const isAlive = (owner: Owner): boolean => commandLineOf(owner.pid) === owner.commandLine
@@ -35,8 +36,18 @@ function draft(facts: Partial<Owner>): string {
   return file
 }
 
-export function updateOwner(facts: Partial<Owner>): void {
+function updateOwner(facts: Partial<Owner>): void {
   renameSync(draft({ ...readOwner(), ...facts }), ownerFile())
+}
+
+export function recordWorkspace(workspace: string): void {
+  updateOwner({ workspace })
+}
+
+/** Lets other commands use the running emulators, until this one starts to stop. */
+export function announceServing(serving: Owner['serving']): void {
+  updateOwner({ serving })
+  atExit(() => updateOwner({ serving: undefined }))
 }
 
 function tryToOwn(): boolean {
@@ -71,4 +82,15 @@ export async function ownLocalData(): Promise<Owner['serving']> {
   if (!settled)
     throw new Error(`Process ${readOwner()?.pid} is using the data in ${dataFolder()}. Try again when it ends.`)
   return serving
+}
+
+/** As `ownLocalData`, for commands that cannot share the data with a running `npm start`. */
+export async function ownLocalDataAlone(): Promise<void> {
+  // One whose npm has just been killed takes a moment to notice.
+  await waitUntil(() => {
+    const owner = readOwner()
+    return !owner?.serving || !isAlive(owner)
+  }, NOTICE_LIMIT_MS)
+  const serving = await ownLocalData()
+  if (serving) throw new Error(`npm start is already running on this data, at ${serving.url}. Stop it first.`)
 }

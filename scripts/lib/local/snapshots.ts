@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, renameSync } from 'node:fs'
 import { join } from 'node:path'
+import pLimit from 'p-limit'
 import { exportEmulators } from '../emulators/hub.ts'
 import { removeFolder } from '../scratch.ts'
 import { dataFolder } from './settings.ts'
@@ -22,11 +23,17 @@ export function latestSnapshot(): string | undefined {
 }
 
 /** A snapshot gets its number by one rename, once it is whole, so being killed at any moment leaves the last one sound. */
-export async function saveSnapshot(hubPort: number): Promise<void> {
+async function writeSnapshot(hubPort: number): Promise<void> {
   const incoming = snapshotPath('incoming')
   removeFolder(incoming)
   mkdirSync(incoming, { recursive: true })
   await exportEmulators(hubPort, incoming)
   renameSync(incoming, snapshotPath((snapshotNumbers()[0] ?? 0) + 1))
   snapshotNumbers().slice(KEPT).map(snapshotPath).forEach(removeFolder)
+}
+
+const oneAtATime = pLimit(1)
+
+export function saveSnapshot(hubPort: number): Promise<void> {
+  return oneAtATime(writeSnapshot, hubPort)
 }
