@@ -1,0 +1,32 @@
+import { defineStore } from 'pinia'
+import { computed } from 'vue'
+import { chargeableBudgets } from '@/utils/budget/periods'
+import { unexpiredBudgetsQuery } from '@/utils/buying/queries'
+import type { Budget } from '@/utils/model/budget'
+import { useLiveQuery } from '../data/useLiveQuery'
+import { useSession } from '../session/useSession'
+
+/** The budgets of the user's own department that can be charged today, live. */
+export const useBudgetStore = defineStore('departmentBudgets', () => {
+  const session = useSession()
+  const readable = computed(() => {
+    const { departmentId, approvesFor } = session.user
+    if (!departmentId) return false
+    return session.hasRole('buyer') || (session.hasRole('approver') && approvesFor.includes(departmentId))
+  })
+  const { items, state, retry } = useLiveQuery<Budget>(() =>
+    readable.value ? unexpiredBudgetsQuery(session.user.departmentId!, session.today) : null,
+  )
+  const budgets = computed(() => chargeableBudgets(items.value, session.today))
+
+  return {
+    budgets,
+    /** The one that the chip and the cart go by. */
+    preferred: computed(() => budgets.value[0] ?? null),
+    /** It is known that there is none, which is not so while loading or offline. */
+    none: computed(() => budgets.value.length === 0 && (state.value === 'ready' || state.value === 'empty')),
+    readable,
+    state,
+    retry,
+  }
+})

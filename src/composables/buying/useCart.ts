@@ -1,0 +1,85 @@
+import { computed, type Ref } from 'vue'
+import { available, decideCharge, type ChargeDecision } from '@/utils/budget/decideCharge'
+import { cheaperQuotes, internalTwinOf, savingFor, type Saving } from '@/utils/buying/advice'
+import { totalOf, wantedLine, type ReviewedLine } from '@/utils/buying/lines'
+import type { LoadState } from '@/utils/data/query'
+import { PROCUREMENT_TYPES, type Offer, type ProcurementType, type Product } from '@/utils/model/catalog'
+import { fen, type Fen } from '@/utils/money/fen'
+import { useLiveDocuments } from '../data/useLiveDocuments'
+import { useBudgetStore } from './useBudgetStore'
+import { useCartStore } from './useCartStore'
+import { useReviewedLines } from './useReviewedLines'
+
+/** Each rival costs a read to learn its stock. */
+const RIVALS_PER_LINE = 3
+
+export interface AdvisedLine extends ReviewedLine {
+  saving: Saving | null
+  internalTwin: Product | null
+}
+
+export interface CartGroup {
+  type: ProcurementType
+  lines: AdvisedLine[]
+  subtotal: Fen
+  /** Null without a budget. */
+  decision: ChargeDecision | null
+}
+
+export interface Cart {
+  groups: Readonly<Ref<CartGroup[]>>
+  /** Set when each group fits the budget but not all of them together. */
+  jointShortfall: Readonly<Ref<Fen | null>>
+  state: Readonly<Ref<LoadState>>
+  retry: () => void
+  takeSaving: (line: AdvisedLine) => void
+}
+
+export function useCart(): Cart {
+  const cart = useCartStore()
+  const budgets = useBudgetStore()
+  const { lines, ...review } = useReviewedLines(() => cart.lines)
+  const rivals = useLiveDocuments<Offer>(() =>
+    lines.value
+      .flatMap((line) => cheaperQuotes(line).slice(0, RIVALS_PER_LINE))
+      .map((quote) => `offers/${quote.offerId}`),
+  )
+  const twins = useLiveDocuments<Product>(() =>
+    lines.value.flatMap(({ product }) => (product?.internalProductId ? `products/${product.internalProductId}` : [])),
+  )
+
+  const groups = computed(() =>
+    PROCUREMENT_TYPES.flatMap((type): CartGroup[] => {
+      const own = lines.value
+        .filter((line) => line.procurementType === type)
+        .map((line) => ({
+          ...line,
+          saving: savingFor(line, rivals.items.value, lines.value),
+          internalTwin: internalTwinOf(line.product, twins.items.value),
+        }))
+      const subtotal = totalOf(own)
+      const decision = budgets.preferred && decideCharge(budgets.preferred, subtotal)
+      return own.length > 0 ? [{ type, lines: own, subtotal, decision }] : []
+    }),
+  )
+
+  const jointShortfall = computed(() => {
+    if (!budgets.preferred) return null
+    const left = available(budgets.preferred)
+    const shortfall = fen(totalOf(lines.value) - left)
+    const fitSingly = groups.value.length > 1 && groups.value.every((group) => group.subtotal <= left)
+    return fitSingly && shortfall > 0 ? shortfall : null
+  })
+
+  function takeSaving({ offerId, product, saving, quantity }: AdvisedLine): void {
+    if (product && saving) cart.replace(offerId, wantedLine(product, saving.offer, quantity))
+  }
+
+  return {
+    groups,
+    jointShortfall,
+    state: computed(() => (cart.state === 'ready' ? review.state.value : cart.state)),
+    retry: () => [cart, review].forEach((source) => source.retry()),
+    takeSaving,
+  }
+}

@@ -1,0 +1,68 @@
+import { watchThrottled } from '@vueuse/core'
+import { computed, shallowRef, type Ref } from 'vue'
+import { call } from '@/services/callables'
+import { available, decideCharge } from '@/utils/budget/decideCharge'
+import type { BudgetCheck, RequestedLine } from '@/utils/callables/orders'
+import type { Outcome, Refusal } from '@/utils/callables/refusal'
+import type { Budget } from '@/utils/model/budget'
+import type { Fen } from '@/utils/money/fen'
+import { usePageVisible } from '../navigation/usePageVisible'
+import { useConnection } from '../session/useConnection'
+
+const CHECK_EVERY_MS = 400
+
+export interface Charge {
+  budget: Budget | null
+  total: Fen
+  /** Null while there is no point in asking the server. */
+  lines: RequestedLine[] | null
+}
+
+export interface LiveVerdict {
+  verdict: Readonly<Ref<BudgetCheck | null>>
+  /** What only the server can know, such as that nobody could approve the order. */
+  refusal: Readonly<Ref<Refusal | null>>
+  recheck: () => Promise<void>
+  /** Takes in a check that was made while submitting. */
+  adopt: (check: BudgetCheck) => void
+}
+
+/** The server's verdict. Until that comes, and offline, the same engine answers from the live budget. */
+export function useVerdict(charge: () => Charge): LiveVerdict {
+  const { online } = useConnection()
+  const visible = usePageVisible()
+  const answer = shallowRef<{ question: string; outcome: Outcome<BudgetCheck> } | null>(null)
+
+  const local = computed(() => {
+    const { budget, total } = charge()
+    if (!budget) return null
+    return { total, available: available(budget), budgetVersion: budget.version, decision: decideCharge(budget, total) }
+  })
+  // Other people's orders move the budget all day, and the server is asked again only if that changes the outcome.
+  const question = computed(() => JSON.stringify([charge().budget?.id, charge().lines, local.value?.decision.outcome]))
+  const outcome = computed(() => (answer.value?.question === question.value ? answer.value.outcome : null))
+
+  async function recheck(): Promise<void> {
+    const { budget, lines } = charge()
+    const asked = question.value
+    if (!budget || !lines || !online.value || !visible.value) return
+    const checked = await call('checkBudget', { budgetId: budget.id, lines })
+    if (asked === question.value) answer.value = { question: asked, outcome: checked }
+  }
+  watchThrottled([question, online, visible], recheck, { throttle: CHECK_EVERY_MS, immediate: true })
+
+  return {
+    verdict: computed(() => {
+      const checked = outcome.value?.ok ? outcome.value.value : null
+      if (!local.value) return null
+      if (checked && checked.budgetVersion >= local.value.budgetVersion) return checked
+      return { ...local.value, approverNames: checked?.approverNames ?? [] }
+    }),
+    // A check that got no answer stops nothing: submitting checks everything again.
+    refusal: computed(() =>
+      outcome.value?.ok === false && outcome.value.refusal.reason !== 'retry' ? outcome.value.refusal : null,
+    ),
+    recheck,
+    adopt: (check) => (answer.value = { question: question.value, outcome: { ok: true, value: check } }),
+  }
+}

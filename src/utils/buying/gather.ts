@@ -1,0 +1,51 @@
+import type { Offer, Product } from '../model/catalog'
+import { comparedOffers, recommend } from './comparison'
+import { productLeftOut, textLeftOut, type Gathered } from './leftOut'
+import { isOnSale, wantedLine } from './lines'
+import type { PastedList } from './pastedList'
+
+export interface EarlierLine {
+  offerId: string
+  quantity: number
+  productName: string
+  productNameEn: string
+}
+
+/** The same offers at today's prices. A quantity that no longer fits stays, for the buyer to correct. */
+export function gatherAgain(
+  earlier: readonly EarlierLine[],
+  offers: readonly Offer[],
+  products: readonly Product[],
+): Gathered {
+  const gathered: Gathered = { lines: [], leftOut: [] }
+  for (const { offerId, quantity, productName, productNameEn } of earlier) {
+    const offer = offers.find(({ id }) => id === offerId)
+    const product = products.find(({ id }) => id === offer?.productId)
+    if (!offer || !product) gathered.leftOut.push({ ...textLeftOut(productName, 'unavailable'), nameEn: productNameEn })
+    else if (isOnSale(offer, product)) gathered.lines.push(wantedLine(product, offer, quantity))
+    else gathered.leftOut.push(productLeftOut(product, 'unavailable'))
+  }
+  return gathered
+}
+
+/** Each code at the lowest offer that can supply its quantity. With no quantity, that offer's minimum. */
+export function gatherPasted(
+  pasted: PastedList,
+  productsByCode: ReadonlyMap<string, Product>,
+  offers: readonly Offer[],
+): Gathered {
+  const gathered: Gathered = { lines: [], leftOut: pasted.unreadable.map((text) => textLeftOut(text, 'unreadable')) }
+  for (const entry of pasted.entries) {
+    const product = productsByCode.get(entry.code)
+    if (!product) {
+      gathered.leftOut.push(textLeftOut(entry.code, 'unknown_code'))
+      continue
+    }
+    const own = offers.filter((offer) => offer.productId === product.id && isOnSale(offer, product))
+    const quantity = entry.quantity ?? comparedOffers(own)[0]?.minQty ?? 1
+    const offer = recommend(own, { quantity, withinDays: null })?.offer
+    if (offer) gathered.lines.push(wantedLine(product, offer, quantity))
+    else gathered.leftOut.push(productLeftOut(product, own.length > 0 ? 'quantity' : 'unavailable'))
+  }
+  return gathered
+}

@@ -1,0 +1,81 @@
+import type { Refusal } from '../callables/refusal'
+import { MAX_AMOUNT } from '../limits'
+import { wordingOf, type CartLine, type Offer, type Product } from '../model/catalog'
+import type { Locale } from '../model/stored'
+import { fen, sumFen, type Fen } from '../money/fen'
+import { quantityRefusal } from '../orders/priceLines'
+
+/** What a buyer wants, at the price that they last saw. */
+export type WantedLine = Pick<CartLine, 'productId' | 'offerId' | 'quantity' | 'unitPrice' | 'procurementType'>
+
+/** A wanted line held against the catalogue as it stands. */
+export interface ReviewedLine extends WantedLine {
+  /** Null when it does not exist, or was never saved on a device that is offline. */
+  offer: Offer | null
+  product: Product | null
+  name: string
+  priceNow: Fen
+  total: Fen
+  /** Why it cannot be ordered as it is. */
+  problem: Refusal | null
+}
+
+export interface Catalog {
+  offers: readonly Offer[]
+  products: readonly Product[]
+  /** False offline, where a missing document may only be missing from the cache. */
+  complete: boolean
+}
+
+// Far past what may be ordered, and low enough for a full cart's sum to stay an exact integer.
+const COST_CEILING = MAX_AMOUNT * 10
+
+export function costOf(unitPrice: Fen, quantity: number): Fen {
+  return fen(Math.min(unitPrice * quantity, COST_CEILING))
+}
+
+export function wantedLine(product: Product, offer: Offer, quantity: number): WantedLine {
+  const { id: productId, procurementType } = product
+  return { productId, procurementType, offerId: offer.id, unitPrice: offer.unitPrice, quantity }
+}
+
+export function isOnSale(offer: Offer, product: Product): boolean {
+  return offer.active && product.active && offer.stock >= offer.minQty
+}
+
+export function reviewLines(lines: readonly WantedLine[], catalog: Catalog, locale: Locale): ReviewedLine[] {
+  const offers = new Map(catalog.offers.map((offer) => [offer.id, offer]))
+  const products = new Map(catalog.products.map((product) => [product.id, product]))
+
+  return lines.map((line) => {
+    const offer = offers.get(line.offerId) ?? null
+    // An offer moves to another product when two are joined.
+    const productId = offer?.productId ?? line.productId
+    const product = products.get(productId) ?? null
+    const name = product ? wordingOf(product, 'name', locale) : (offer?.productName ?? '')
+    const priceNow = offer?.unitPrice ?? line.unitPrice
+    const gone = offer && product ? !isOnSale(offer, product) : catalog.complete
+    const problem: Refusal | null = gone
+      ? { reason: 'offer_unavailable' }
+      : offer && quantityRefusal(offer, line.quantity, name)
+    const total = costOf(priceNow, gone ? 0 : line.quantity)
+    return { ...line, productId, offer, product, name, priceNow, total, problem }
+  })
+}
+
+export function isUnavailable(line: ReviewedLine): boolean {
+  return line.problem?.reason === 'offer_unavailable'
+}
+
+export function hasNewPrice(line: ReviewedLine): boolean {
+  return line.priceNow !== line.unitPrice && !isUnavailable(line)
+}
+
+export function totalOf(lines: readonly ReviewedLine[]): Fen {
+  return sumFen(lines, (line) => line.total)
+}
+
+/** The days that the slowest line takes to arrive. */
+export function deliveryDaysOf(lines: readonly ReviewedLine[]): number {
+  return Math.max(0, ...lines.map((line) => line.offer?.deliveryDays ?? 0))
+}

@@ -1,0 +1,52 @@
+import type { Filter, Ordering, QuerySpec } from '../data/query'
+import type { ProcurementType } from '../model/catalog'
+import type { Locale } from '../model/stored'
+import type { Fen } from '../money/fen'
+
+export const PRODUCT_SORTS = ['price', 'price_desc', 'name'] as const
+export type ProductSort = (typeof PRODUCT_SORTS)[number]
+
+export interface PriceRange {
+  minPrice: Fen | null
+  maxPrice: Fen | null
+}
+
+export interface ProductFilters extends PriceRange {
+  scenarioId: string
+  procurementType: ProcurementType
+  /** '' for every category. */
+  category: string
+  sort: ProductSort
+}
+
+function shelfOf({ scenarioId, procurementType, category }: ProductFilters): Filter[] {
+  const shelf: Filter[] = [
+    ['scenarioId', '==', scenarioId],
+    ['procurementType', '==', procurementType],
+    ['active', '==', true],
+  ]
+  return category ? [...shelf, ['category', '==', category]] : shelf
+}
+
+const hasRange = ({ minPrice, maxPrice }: PriceRange): boolean => minPrice !== null || maxPrice !== null
+
+export function productQuery(filters: ProductFilters, locale: Locale): QuerySpec {
+  const { sort, minPrice, maxPrice } = filters
+  const byName: Ordering[] = sort === 'name' ? [[`sortNames.${locale}`, 'asc']] : []
+  if (sort === 'name' && !hasRange(filters)) return { collection: 'products', where: shelfOf(filters), orderBy: byName }
+
+  // A missing price is null, which would sort before every number; a lower bound leaves it out.
+  const range: Filter[] = [['lowestPrice', '>=', minPrice ?? 0]]
+  if (maxPrice !== null) range.push(['lowestPrice', '<=', maxPrice])
+  return {
+    collection: 'products',
+    where: [...shelfOf(filters), ...range],
+    orderBy: [...byName, ['lowestPrice', sort === 'price_desc' ? 'desc' : 'asc']],
+  }
+}
+
+/** What is out of stock follows the rest of a list that is sorted by price. Null where it has no place. */
+export function outOfStockQuery(filters: ProductFilters): QuerySpec | null {
+  if (filters.sort === 'name' || hasRange(filters)) return null
+  return { collection: 'products', where: [...shelfOf(filters), ['lowestPrice', '==', null]] }
+}

@@ -1,0 +1,26 @@
+import { MAX_ORDER_LINES, MAX_QUANTITY } from '../limits'
+import type { CartLine } from '../model/catalog'
+
+/** What the security rules allow. */
+const MAX_LIST_TEXT = 12_000
+
+export type ListLine = Pick<CartLine, 'productId' | 'offerId' | 'quantity'>
+
+/** The text comes from a colleague's device, so a row that makes no sense is dropped. */
+export function readListLines(text: string): ListLine[] {
+  return [...text.matchAll(/^([\w-]+) ([\w-]+) ([1-9]\d{0,6})$/gm)]
+    .slice(0, MAX_ORDER_LINES)
+    .map(([, productId = '', offerId = '', quantity]) => ({ productId, offerId, quantity: Number(quantity) }))
+}
+
+/** A later line for an offer replaces an earlier one. Null when they are more than a list holds. */
+export function writeListLines(lines: readonly ListLine[]): string | null {
+  const rows = new Map(
+    lines.map(({ productId, offerId, quantity }) => [
+      offerId,
+      `${productId} ${offerId} ${Math.max(1, Math.min(quantity, MAX_QUANTITY))}`,
+    ]),
+  )
+  const text = [...rows.values()].join('\n')
+  return rows.size <= MAX_ORDER_LINES && text.length <= MAX_LIST_TEXT ? text : null
+}

@@ -1,0 +1,27 @@
+import type { Instant } from '../time/calendar'
+import type { Stored } from './stored'
+
+/** `users/{uid}/favourites/{productId}`, written by its owner. */
+export interface Favourite extends Stored {
+  addedAt: Instant
+}
+
+/** `users/{uid}/purchases/{productId}`, kept by the transaction that submits an order. */
+export interface Purchase extends Stored {
+  times: number
+  offerId: string
+  lastAt: Instant
+}
+
+/** `savedLists/{id}`, written by its owner. */
+export interface SavedList extends Stored {
+  ownerId: string
+  ownerName: string
+  departmentId: string | null
+  name: string
+  /** The owner's department may read it. */
+  shared: boolean
+  /** One text, because security rules can bound the size of a text and not that of a list's items. */
+  lines: string
+  updatedAt: Instant
+}
