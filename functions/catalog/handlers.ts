@@ -1,4 +1,23 @@
 import type { catalogCallables } from '@/utils/callables/catalog'
 import type { Handlers } from '../core/context'
+import { importCatalog, listKnownGoods } from './importing'
+import { decideMatch, joinProducts, undoMatch } from './joins'
+import { addOffer, changeOffer, decidePriceRise, setOfferActive } from './offers'
+import { saveProduct, setProductActive } from './products'
+import { continueSupplierChange, saveSupplier } from './suppliers'
 
-export const handlers: Handlers<typeof catalogCallables> = {}
+export const handlers: Handlers<typeof catalogCallables> = {
+  saveProduct,
+  setProductActive,
+  addOffer,
+  changeOffer,
+  setOfferActive,
+  decidePriceRise,
+  saveSupplier,
+  continueSupplierChange,
+  joinProducts,
+  decideMatch,
+  undoMatch,
+  listKnownGoods,
+  importCatalog,
+}

@@ -1,1 +1,146 @@
-export const catalogCallables = {}
+import * as z from 'zod/mini'
+import type { KnownProduct } from '../catalog/priceList/findCandidates'
+import {
+  IMPORT_CHUNK_ROWS,
+  MAX_CANDIDATES_PER_ROW,
+  MAX_CATEGORY_CHARACTERS,
+  MAX_DELIVERY_DAYS,
+  MAX_IMAGES,
+  MAX_PRODUCT_NAME_CHARACTERS,
+  MAX_SPEC_CHARACTERS,
+  MAX_STOCK,
+  MAX_URL_CHARACTERS,
+} from '../catalog/limits'
+import type { RowOutcome } from '../imports/kind'
+import { MAX_NAME_CHARACTERS } from '../limits'
+import { PROCUREMENT_TYPES, SCENARIO_CODES, type Supplier } from '../model/catalog'
+import { callable } from './define'
+import { amountField, idField, quantityField, requiredTextField, textField, wholeNumberField } from './fields'
+
+const ADMIN = ['catalog_admin'] as const
+
+const productName = requiredTextField(MAX_PRODUCT_NAME_CHARACTERS)
+const shortText = textField(MAX_NAME_CHARACTERS)
+const spec = textField(MAX_SPEC_CHARACTERS)
+const category = textField(MAX_CATEGORY_CHARACTERS)
+const barcode = shortText.check(z.regex(/^(?:\d{8,14})?$/, 'invalid_barcode'))
+const imageUrl = textField(MAX_URL_CHARACTERS).check(z.regex(/^(?:https:\/\/[^\s/]\S*|\/[\w-]\S*)$/, 'invalid_image'))
+const procurementType = z.enum(PROCUREMENT_TYPES, 'required')
+const scenario = z.enum(SCENARIO_CODES, 'required')
+
+const unitPrice = amountField(1)
+const stock = wholeNumberField(0, MAX_STOCK, 'invalid_stock')
+const deliveryDays = wholeNumberField(0, MAX_DELIVERY_DAYS, 'invalid_delivery_days')
+
+const priceListRow = z.strictObject({
+  row: z.int(),
+  supplierId: idField,
+  supplierName: requiredTextField(MAX_NAME_CHARACTERS),
+  procurementType: z.nullable(procurementType),
+  name: productName,
+  spec: z.nullable(spec),
+  brand: z.nullable(shortText),
+  model: z.nullable(shortText),
+  unit: z.nullable(shortText),
+  barcode: z.nullable(barcode),
+  sku: z.nullable(shortText),
+  category: z.nullable(category),
+  imageUrl: z.nullable(imageUrl),
+  scenario: z.nullable(scenario),
+  unitPrice,
+  stock: z.nullable(stock),
+  minQty: z.nullable(quantityField),
+  deliveryDays: z.nullable(deliveryDays),
+  /** Products worth comparing this row with. The server judges them itself. */
+  candidateIds: z.array(idField).check(z.maxLength(MAX_CANDIDATES_PER_ROW)),
+  /** No other row of the file has this supplier and name. */
+  isSoleOfName: z.boolean(),
+})
+export type SentPriceListRow = z.output<typeof priceListRow>
+
+/** Until it is `finished`, call `continueSupplierChange`. */
+export interface SupplierChange {
+  supplierId: string
+  finished: boolean
+}
+
+export const catalogCallables = {
+  saveProduct: callable<{ productId: string }>()(
+    ADMIN,
+    z.strictObject({
+      productId: z.nullable(idField),
+      /** Empty for the next in the sequence. */
+      code: shortText.check(z.toUpperCase(), z.regex(/^(?:[A-Z0-9][A-Z0-9._/-]{1,31})?$/, 'invalid_product_code')),
+      scenario,
+      procurementType,
+      name: productName,
+      nameEn: textField(MAX_PRODUCT_NAME_CHARACTERS),
+      spec,
+      specEn: spec,
+      unit: requiredTextField(MAX_NAME_CHARACTERS),
+      unitEn: shortText,
+      category,
+      categoryEn: category,
+      brand: shortText,
+      model: shortText,
+      barcode,
+      imageUrls: z.array(imageUrl).check(z.maxLength(MAX_IMAGES, 'too_many_images')),
+    }),
+  ),
+  setProductActive: callable()(ADMIN, z.strictObject({ productId: idField, active: z.boolean() })),
+
+  addOffer: callable<{ offerId: string }>()(
+    ADMIN,
+    z.strictObject({ productId: idField, supplierId: idField, unitPrice, stock, deliveryDays, minQty: quantityField }),
+  ),
+  /** Only what is sent changes. A supplier's own rise waits for an administrator. */
+  changeOffer: callable<{ riseWaits: boolean }>()(
+    ['catalog_admin', 'supplier'],
+    z.strictObject({
+      offerId: idField,
+      unitPrice: z.optional(unitPrice),
+      deliveryDays: z.optional(deliveryDays),
+      minQty: z.optional(quantityField),
+      stock: z.optional(stock),
+      /** The stock that was on screen. If orders have taken some since, the new figure is refused. */
+      stockSeen: z.optional(stock),
+    }),
+  ),
+  setOfferActive: callable()(ADMIN, z.strictObject({ offerId: idField, active: z.boolean() })),
+  decidePriceRise: callable()(
+    ADMIN,
+    z.strictObject({ offerId: idField, proposedPrice: unitPrice, accept: z.boolean() }),
+  ),
+
+  saveSupplier: callable<SupplierChange>()(
+    ADMIN,
+    z.strictObject({
+      supplierId: z.nullable(idField),
+      name: requiredTextField(MAX_NAME_CHARACTERS),
+      kind: procurementType,
+      active: z.boolean(),
+    }),
+  ),
+  continueSupplierChange: callable<SupplierChange>()(ADMIN, z.strictObject({ supplierId: idField })),
+
+  /** Products of different procurement types are linked instead. */
+  joinProducts: callable()(ADMIN, z.strictObject({ productId: idField, intoProductId: idField })),
+  decideMatch: callable()(ADMIN, z.strictObject({ matchId: idField, same: z.boolean() })),
+  undoMatch: callable()(ADMIN, z.strictObject({ matchId: idField })),
+
+  /** A page of what an import compares its rows with. Suppliers come with the first page. */
+  listKnownGoods: callable<{
+    enterpriseId: string
+    suppliers: Pick<Supplier, 'id' | 'name' | 'kind'>[]
+    products: KnownProduct[]
+    next: string | null
+  }>()(ADMIN, z.strictObject({ after: z.nullable(idField) })),
+  importCatalog: callable<RowOutcome[]>()(
+    ADMIN,
+    z.strictObject({
+      // The length is checked before the rows, so that a huge list is refused without being read.
+      rows: z.pipe(z.array(z.any()).check(z.maxLength(IMPORT_CHUNK_ROWS)), z.array(priceListRow)),
+      dryRun: z.boolean(),
+    }),
+  ),
+}

@@ -1,4 +1,4 @@
-import type { CallableName } from '../callables'
+import type { CallableName, InputOf, ResultOf } from '../callables'
 import type { Refusal } from '../callables/refusal'
 import type { Role } from '../model/people'
 import type { Localized } from '../model/stored'
@@ -13,6 +13,9 @@ export type RowOutcome = Numbered<{
   note?: Localized
 }>
 
+/** Calls the server, and throws if it refuses. */
+export type Ask = <Name extends CallableName>(name: Name, input: InputOf<Name>) => Promise<ResultOf<Name>>
+
 /** Everything that the import screen and the import command need to know about one kind of file. */
 export interface ImportKind<Key extends string = string, Row extends object = object> extends RecordFormat<Key, Row> {
   name: 'catalog' | 'budgets' | 'people'
@@ -26,4 +29,6 @@ export interface ImportKind<Key extends string = string, Row extends object = ob
   chunkSize: number
   /** A row in one line, for the preview. */
   describe(row: Row): string
+  /** Adds to the rows what can only be worked out from the whole file. It runs once, before any is sent. */
+  prepare?(rows: Numbered<Row>[], ask: Ask): Promise<Numbered<object>[]>
 }

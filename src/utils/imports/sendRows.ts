@@ -1,21 +1,17 @@
-import type { Outcome } from '../callables/refusal'
 import type { Numbered } from '../tables/types'
-import type { RowOutcome } from './kind'
-
-export type SendChunk<Row> = (rows: Numbered<Row>[]) => Promise<Outcome<RowOutcome[]>>
+import type { Ask, ImportKind, RowOutcome } from './kind'
 
 /**
  * Sends rows in file order, a chunk at a time, so that later rows see what earlier ones made.
- * It stops after the first chunk that fails, and whenever the caller stops asking.
+ * It yields each chunk's outcomes, and sends no more once the caller stops asking or a chunk fails.
  */
-export async function* sendRows<Row>(
-  rows: readonly Numbered<Row>[],
-  chunkSize: number,
-  send: SendChunk<Row>,
-): AsyncGenerator<Outcome<RowOutcome[]>> {
+export async function* sendRows(
+  { callable, chunkSize }: Pick<ImportKind, 'callable' | 'chunkSize'>,
+  rows: readonly Numbered<object>[],
+  { ask, dryRun }: { ask: Ask; dryRun: boolean },
+): AsyncGenerator<RowOutcome[]> {
   for (let start = 0; start < rows.length; start += chunkSize) {
-    const outcome = await send(rows.slice(start, start + chunkSize))
-    yield outcome
-    if (!outcome.ok) return
+    const input = { rows: rows.slice(start, start + chunkSize), dryRun }
+    yield (await ask(callable, input as never)) as RowOutcome[]
   }
 }

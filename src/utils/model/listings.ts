@@ -56,7 +56,7 @@ export interface ManagedOffer extends Offer {
 }
 
 export interface ManagedSupplier extends Supplier {
-  /** While a new name or an archiving is still on its way to the offers: the last offer reached, or ''. */
+  /** While a new name or an archiving is still on its way to the offers: the last offer reached. */
   spreadingAfter: string | null
 }
 
@@ -82,7 +82,7 @@ export interface CatalogMatch extends Stored {
   reasons: MatchReason[]
   /** What joining moved and relinked, so that it can be undone. */
   offerIds: string[]
-  relinked: { productId: string; before: string | null }[]
+  relinked: { productId: string; before: string | null; after: string }[]
   /** Null while pending, and when joined unasked. */
   decidedBy: string | null
   at: Instant

@@ -15,10 +15,12 @@ export interface Cells<Key extends string> {
   inFile(key: Key): boolean
   /** Whether this row has a value there. Ask before reading a column that is optional. */
   has(key: Key): boolean
+  /** Whether the cell holds a word that stands in for a value, such as "sold out". */
+  says(key: Key, word: RegExp): boolean
   /** '' when an optional column is empty. */
   text(key: Key, maxCharacters?: number): string
   amount(key: Key): Fen
-  wholeNumber(key: Key, min: number, max: number): number
+  wholeNumber(key: Key, min: number, max: number, ignoring?: RegExp): number
   day(key: Key): Day
   choice<Value>(key: Key, choices: readonly Choice<Value>[]): Value
   refuse(reason: Localized): never
@@ -55,13 +57,15 @@ export function cellsReader<Key extends string>(
     return {
       inFile: (key) => mapping[key] !== undefined,
       has: (key) => !ColumnReader.isEmpty(cellOf(row, key)),
+      says: (key, word) => word.test(cellOf(row, key)),
       text(key, maxCharacters = MAX_TEXT_CHARACTERS) {
         const cell = cellOf(row, key)
         if (!ColumnReader.isEmpty(cell)) return readers[key].text(cell, maxCharacters)
         return columns[key].required ? readers[key].refuse('empty', '') : ''
       },
       amount: (key) => readers[key].amount(filled(key)),
-      wholeNumber: (key, min, max) => readers[key].wholeNumber(filled(key), min, max),
+      wholeNumber: (key, min, max, ignoring = /^/) =>
+        readers[key].wholeNumber(filled(key).replace(ignoring, ''), min, max),
       day: (key) => readers[key].day(filled(key)),
       choice: (key, choices) => readers[key].choice(filled(key), choices),
       refuse(reason) {

@@ -5,7 +5,7 @@ import { wordKey } from './headings'
 import { listed, Unreadable, unreadable, worded, type ProblemCode } from './problem'
 import { isBlank, usualWidth } from './rows'
 import { findTable, readSheets, type Table } from './table'
-import type { Column, Columns, Mapping, Numbered, Reading } from './types'
+import type { Columns, Mapping, Numbered, Reading } from './types'
 
 /** What the rows of one kind of file mean. */
 export interface RecordFormat<Key extends string, Row extends object> {
@@ -35,9 +35,8 @@ function asideOf(cells: string[], headings: string[]): ProblemCode | null {
   return first.length < 15 && [first, ...rest].every(isUnit) ? 'heading_row' : null
 }
 
-export function missingColumns<Key extends string>(columns: Columns<Key>, mapping: Mapping<Key>): Column[] {
-  const entries = Object.entries(columns) as [Key, Column][]
-  return entries.filter(([key, { required }]) => required && mapping[key] === undefined).map(([, column]) => column)
+export function missingColumns<Key extends string>(columns: Columns<Key>, mapping: Mapping<Key>): Key[] {
+  return (Object.keys(columns) as Key[]).filter((key) => columns[key].required && mapping[key] === undefined)
 }
 
 function settleRepeats<Row extends object>(reading: Reading<Row>, format: RecordFormat<string, Row>): Reading<Row> {
@@ -78,7 +77,7 @@ export function readRecords<Key extends string, Row extends object>(
   mapping: Mapping<Key> = table.mapping,
 ): Reading<Row> {
   const { headings, headingRow, body } = table
-  const missing = missingColumns(format.columns, mapping).map(({ label }) => label)
+  const missing = missingColumns(format.columns, mapping).map((key) => format.columns[key].label)
   if (missing.length > 0) {
     const shown = headings.filter(Boolean).join(', ').slice(0, 300)
     unreadable('missing_columns', { columns: listed(missing), row: headingRow, headings: shown })

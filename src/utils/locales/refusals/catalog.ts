@@ -1,1 +1,59 @@
-export const catalogRefusals = {}
+export const catalogRefusals = {
+  invalid_barcode: { en: 'A barcode has 8 to 14 digits.', zh: '条码应为 8 到 14 位数字。' },
+  invalid_image: { en: 'Each picture needs an address that starts with https://.', zh: '图片地址须以 https:// 开头。' },
+  too_many_images: { en: 'Give six pictures at most.', zh: '图片最多 6 张。' },
+  invalid_stock: { en: 'Enter a whole number, 0 or more.', zh: '请输入不小于 0 的整数。' },
+  invalid_delivery_days: { en: 'Enter whole days from 0 to 365.', zh: '请输入 0 到 365 之间的整数天数。' },
+  invalid_product_code: {
+    en: 'Use 2 to 32 letters, digits or dashes, with no spaces.',
+    zh: '编码应为 2 到 32 位字母、数字或短横线，不含空格。',
+  },
+  product_code_taken: {
+    en: 'This code is in use, or is kept for automatic codes. Choose another, or leave it empty.',
+    zh: '该编码已被使用或属于自动编码，请更换或留空。',
+  },
+  product_type_fixed: {
+    en: 'A product keeps its procurement type. Add a new product instead.',
+    zh: '商品的采购类型不能更改，请另建商品。',
+  },
+  product_is_archived: { en: '“{name}” is archived. Restore it first.', zh: '“{name}”已下架，请先恢复。' },
+  product_is_joined: {
+    en: 'This product was joined to another. Undo the join to get it back.',
+    zh: '该商品已合并到另一商品，撤销合并后即可恢复。',
+  },
+  product_has_too_many_offers: {
+    en: 'A product can have {max} offers at most. Archive one first.',
+    zh: '每个商品最多 {max} 条报价，请先下架一条。',
+  },
+  supplier_offers_already: {
+    en: 'This supplier already offers the product. Edit that offer instead.',
+    zh: '该供应商已有此商品的报价，请直接修改原报价。',
+  },
+  supplier_name_taken: { en: 'There is already a supplier of this name.', zh: '已有同名供应商。' },
+  supplier_kind_fixed: {
+    en: 'A supplier stays open market or internal. Add a new supplier instead.',
+    zh: '供应商的类型不能更改，请另建供应商。',
+  },
+  supplier_of_other_type: {
+    en: '“{name}” sells under the other procurement type. Choose another supplier or type.',
+    zh: '“{name}”属于另一种采购类型，请更换供应商或采购类型。',
+  },
+  supplier_is_archived: {
+    en: 'The supplier “{name}” is archived. Restore it first.',
+    zh: '供应商“{name}”已停用，请先恢复。',
+  },
+  stock_moved: {
+    en: 'Orders have just changed the stock to {stock}. Check your figure and save again.',
+    zh: '库存刚因订单变为 {stock}，请核对后再保存。',
+  },
+  price_rise_changed: {
+    en: 'This request was changed, withdrawn or decided a moment ago. Look at it again.',
+    zh: '该涨价申请刚被修改、撤回或处理，请重新查看。',
+  },
+  match_decided: { en: 'Someone has already dealt with this pair.', zh: '这组商品已由他人处理。' },
+  same_product: { en: 'Choose a different product.', zh: '请选择另一个商品。' },
+  listing_unclear: {
+    en: 'The supplier has several offers of this name. Add the model or specification column to tell them apart.',
+    zh: '该供应商有多条同名报价，请在文件中补充型号或规格列加以区分。',
+  },
+}

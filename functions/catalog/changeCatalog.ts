@@ -1,0 +1,64 @@
+import { isDeepStrictEqual } from 'node:util'
+import { isOnShelf, type CatalogDraft } from '@/utils/catalog/admin/draft'
+import { buildScenarios, withCategories, type Shelf } from '@/utils/catalog/scenarios'
+import type { Product, Scenario } from '@/utils/model/catalog'
+import type { ProductCodes } from '@/utils/model/listings'
+import { set, type Plan, type Write } from '@/utils/plans/plan'
+import type { ServerContext } from '../core/context'
+import type { Reader } from '../core/reader'
+
+// Each costs a query. Past this, a category that an import empties stays in the filter.
+const MAX_SHELVES_CHECKED = 10
+
+async function emptiedShelves(read: Reader, draft: CatalogDraft): Promise<Shelf[]> {
+  const moves = draft.reshelved()
+  const leavers = moves.flatMap(({ before, after }) =>
+    before?.active && before.category && !isOnShelf(after, before) ? [before] : [],
+  )
+  const shelves = leavers.filter((shelf, index) => leavers.findIndex((other) => isOnShelf(other, shelf)) === index)
+  const checked = shelves.slice(0, MAX_SHELVES_CHECKED).map(async (shelf) => {
+    const stored = await read.query<Product>('products', (query) =>
+      query
+        .where('scenarioId', '==', shelf.scenarioId)
+        .where('procurementType', '==', shelf.procurementType)
+        .where('category', '==', shelf.category)
+        .where('active', '==', true)
+        .limit(leavers.length + 1),
+    )
+    return stored.some((product) => isOnShelf(draft.findProduct(product.id) ?? product, shelf)) ? [] : [shelf]
+  })
+  return (await Promise.all(checked)).flat()
+}
+
+async function categoryWrites(read: Reader, draft: CatalogDraft): Promise<Write[]> {
+  const products = draft.reshelved().map(({ after }) => after)
+  if (products.length === 0) return []
+  const blanks = buildScenarios(draft.context.enterprise.id)
+  const [emptied, stored] = await Promise.all([
+    emptiedShelves(read, draft),
+    Promise.all(blanks.map(({ id }) => read.find<Scenario>('scenarios', id))),
+  ])
+  return blanks.flatMap((blank, index) => {
+    const scenario = withCategories(stored[index] ?? blank, products, emptied)
+    return isDeepStrictEqual(scenario, stored[index]) ? [] : [set('scenarios', scenario)]
+  })
+}
+
+export function readCodes(read: Reader, context: ServerContext): Promise<ProductCodes | null> {
+  return read.find<ProductCodes>('productCodes', context.enterprise.id)
+}
+
+/**
+ * One transaction for a draft and the scenarios' category lists. An enterprise's catalogue changes share search shards,
+ * so they take turns; `locks` names what orders write too.
+ */
+export function changeCatalog<Result>(
+  context: ServerContext,
+  locks: readonly string[],
+  decide: (read: Reader) => Promise<{ draft: CatalogDraft; result: Result }>,
+): Promise<Result> {
+  return context.transact([`catalog/${context.enterprise.id}`, ...locks], async (read): Promise<Plan<Result>> => {
+    const { draft, result } = await decide(read)
+    return { writes: [...draft.writes(), ...(await categoryWrites(read, draft))], result }
+  })
+}

@@ -1,0 +1,65 @@
+import { CatalogDraft } from '@/utils/catalog/admin/draft'
+import * as plan from '@/utils/catalog/admin/offers'
+import type { Supplier } from '@/utils/model/catalog'
+import type { ManagedOffer, ManagedProduct } from '@/utils/model/listings'
+import type { User } from '@/utils/model/people'
+import type { Handler, ServerContext } from '../core/context'
+import type { Reader } from '../core/reader'
+import { changeCatalog } from './changeCatalog'
+
+const MAX_PEOPLE_TOLD = 50
+
+function peopleWhere(
+  { read }: ServerContext,
+  field: string,
+  operator: '==' | 'array-contains',
+  value: string,
+): Promise<User[]> {
+  return read.query<User>('users', (query) =>
+    query.where(field, operator, value).where('active', '==', true).limit(MAX_PEOPLE_TOLD),
+  )
+}
+
+/** The offer is read once to learn which queues to stand in, and again inside the transaction. */
+async function changeOneOffer<Result>(
+  context: ServerContext,
+  offerId: string,
+  decide: (draft: CatalogDraft, offer: ManagedOffer, read: Reader) => Promise<Result>,
+): Promise<Result> {
+  const { productId } = await context.read.get<ManagedOffer>('offers', offerId)
+  return changeCatalog(context, [`offers/${offerId}`, `products/${productId}`], async (read) => {
+    const offer = await read.get<ManagedOffer>('offers', offerId)
+    const product = await read.get<ManagedProduct>('products', offer.productId)
+    const draft = new CatalogDraft(context, { products: [product], offers: [offer] })
+    return { draft, result: await decide(draft, offer, read) }
+  })
+}
+
+export const addOffer: Handler<'addOffer'> = (input, context) =>
+  changeCatalog(context, [`products/${input.productId}`], async (read) => {
+    const [product, supplier] = await Promise.all([
+      read.get<ManagedProduct>('products', input.productId),
+      read.get<Supplier>('suppliers', input.supplierId),
+    ])
+    const draft = new CatalogDraft(context, { products: [product] })
+    return { draft, result: { offerId: plan.addOffer(draft, input, supplier) } }
+  })
+
+export const changeOffer: Handler<'changeOffer'> = (input, context) =>
+  changeOneOffer(context, input.offerId, async (draft, offer) => {
+    const waits = plan.mustWait(context.actor, offer, input.unitPrice)
+    const administrators = waits ? await peopleWhere(context, 'roles', 'array-contains', 'catalog_admin') : []
+    return plan.changeOffer(draft, offer, input, administrators)
+  })
+
+export const setOfferActive: Handler<'setOfferActive'> = ({ offerId, active }, context) =>
+  changeOneOffer(context, offerId, async (draft, offer, read) => {
+    plan.setOfferActive(draft, offer, active, await read.get<Supplier>('suppliers', offer.supplierId))
+    return null
+  })
+
+export const decidePriceRise: Handler<'decidePriceRise'> = (input, context) =>
+  changeOneOffer(context, input.offerId, async (draft, offer) => {
+    plan.decidePriceRise(draft, offer, input, await peopleWhere(context, 'supplierId', '==', offer.supplierId))
+    return null
+  })

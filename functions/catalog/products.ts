@@ -1,0 +1,33 @@
+import { CatalogDraft } from '@/utils/catalog/admin/draft'
+import * as plan from '@/utils/catalog/admin/products'
+import type { ManagedOffer, ManagedProduct } from '@/utils/model/listings'
+import type { Handler } from '../core/context'
+import type { Reader } from '../core/reader'
+import { changeCatalog, readCodes } from './changeCatalog'
+
+/** Archived ones too. */
+export function offersOf(read: Reader, productId: string): Promise<ManagedOffer[]> {
+  return read.query<ManagedOffer>('offers', (query) => query.where('productId', '==', productId))
+}
+
+export const saveProduct: Handler<'saveProduct'> = (input, context) =>
+  changeCatalog(context, input.productId ? [`products/${input.productId}`] : [], async (read) => {
+    const before = input.productId === null ? null : await read.get<ManagedProduct>('products', input.productId)
+    const wantsNewCode = input.code !== '' && input.code !== before?.code
+    const [offers, [codeHolder], codes] = await Promise.all([
+      before && before.name !== input.name ? offersOf(read, before.id) : [],
+      wantsNewCode
+        ? read.query<ManagedProduct>('products', (query) => query.where('code', '==', input.code).limit(1))
+        : [],
+      before ? null : readCodes(read, context),
+    ])
+    const draft = new CatalogDraft(context, { products: before ? [before] : [], offers, codes })
+    return { draft, result: { productId: plan.saveProduct(draft, input, { offers, codeHolder }) } }
+  })
+
+export const setProductActive: Handler<'setProductActive'> = ({ productId, active }, context) =>
+  changeCatalog(context, [`products/${productId}`], async (read) => {
+    const draft = new CatalogDraft(context, { products: [await read.get<ManagedProduct>('products', productId)] })
+    plan.setProductActive(draft, productId, active)
+    return { draft, result: null }
+  })

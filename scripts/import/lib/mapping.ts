@@ -1,0 +1,29 @@
+import { wordKey } from '@/utils/tables/headings'
+import { columnPosition } from '@/utils/tables/rows'
+import type { Table } from '@/utils/tables/table'
+import type { Columns, Mapping } from '@/utils/tables/types'
+
+function split(option: string, columns: Columns): [key: string, value: string] {
+  const [, key = '', value = ''] = /^([^=]*)=(.*)$/.exec(option) ?? []
+  if (!Object.hasOwn(columns, key))
+    throw new Error(`“${option}” must start with a column and “=”. Columns: ${Object.keys(columns).join(', ')}.`)
+  return [key, value]
+}
+
+function positionOf(heading: string, { headings }: Table): number {
+  const named = headings.findIndex((other) => wordKey(other) === wordKey(heading))
+  const position = named < 0 && /^[A-Z]{1,3}$/.test(heading) ? columnPosition(heading) : named
+  if (position < 0 || position >= headings.length)
+    throw new Error(`There is no column “${heading}”. Headings: ${headings.join(', ')}.`)
+  return position
+}
+
+/** The recognised columns, overruled by `--map column=heading` (or letter; nothing leaves it out) and `--set column=value`. */
+export function mappingFrom(table: Table, columns: Columns, options: { map: string[]; set: string[] }): Mapping {
+  const mapping = { ...table.mapping }
+  for (const [key, heading] of options.map.map((option) => split(option, columns))) {
+    mapping[key] = heading === '' ? undefined : positionOf(heading, table)
+  }
+  for (const [key, fixed] of options.set.map((option) => split(option, columns))) mapping[key] = { fixed }
+  return mapping
+}

@@ -1,0 +1,43 @@
+import type { RowOutcome } from '@/utils/imports/kind'
+import { reportRows, type RowStatus } from '@/utils/imports/summary'
+import { refusalText } from '@/utils/locales/refusals'
+import { translate } from '@/utils/locales/translate'
+import type { Refusal } from '@/utils/callables/refusal'
+import type { Numbered, Reading } from '@/utils/tables/types'
+
+const NOTES_SHOWN = 20
+
+type Note = Numbered<{ reason: string }>
+
+interface ImportResult {
+  /** After a real import, each says whether it was new or changed. */
+  rows: Numbered<{ status?: RowStatus }>[]
+  skipped: Note[]
+  errors: Note[]
+}
+
+export function explain({ reason, params }: Refusal): string {
+  return translate(refusalText, 'en', reason, params)
+}
+
+/** `outcomes` is null after a dry run. */
+export function resultOf(reading: Reading<object>, outcomes: RowOutcome[] | null): ImportResult {
+  const reports = reportRows(reading, outcomes ?? [])
+  const notesOf = (wanted: RowStatus): Note[] =>
+    reports
+      .filter(({ status }) => status === wanted)
+      .map(({ row, refusal, note }) => ({ row, reason: refusal ? explain(refusal) : (note?.en ?? '') }))
+  const statuses = new Map(reports.map(({ row, status }) => [row, status]))
+  const rows = reading.rows
+    .map((row) => ({ ...row, status: statuses.get(row.row) }))
+    .filter(({ status }) => status !== 'skipped' && status !== 'refused')
+  return { rows, skipped: notesOf('skipped'), errors: notesOf('refused') }
+}
+
+export function summaryOf({ rows, skipped, errors }: ImportResult, dryRun: boolean): string {
+  const added = rows.filter(({ status }) => status === 'new').length
+  const done = dryRun ? `Dry run: ${rows.length} readable` : `${added} new, ${rows.length - added} changed`
+  const lines = errors.slice(0, NOTES_SHOWN).map(({ row, reason }) => `  Row ${row}: ${reason}`)
+  if (errors.length > NOTES_SHOWN) lines.push(`  …and ${errors.length - NOTES_SHOWN} more; --out FILE lists them all.`)
+  return [`${done}, ${skipped.length} skipped, ${errors.length} refused.`, ...lines].join('\n')
+}

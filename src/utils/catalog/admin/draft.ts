@@ -1,0 +1,133 @@
+import { refuse } from '../../callables/refusal'
+import { MAX_OFFERS_PER_PRODUCT } from '../../limits'
+import type { Product } from '../../model/catalog'
+import type { ManagedOffer, ManagedProduct, ProductCodes } from '../../model/listings'
+import { create, set, type PlanContext, type Write } from '../../plans/plan'
+import { summarizeQuotes, withOffers } from '../quotes'
+import type { Shelf } from '../scenarios'
+import { searchEntryWrites } from '../search/shards'
+
+export const AUTOMATIC_CODE = /^P\d{6,}$/
+
+export interface CatalogFacts {
+  /** Every product whose offers will change. */
+  products?: readonly ManagedProduct[]
+  offers?: readonly ManagedOffer[]
+  /** Needed only to make products. */
+  codes?: ProductCodes | null
+}
+
+export function isOnShelf(product: Product, shelf: Shelf): boolean {
+  const { scenarioId, procurementType, category } = product
+  const isThere = scenarioId === shelf.scenarioId && procurementType === shelf.procurementType
+  return product.active && isThere && category === shelf.category
+}
+
+/** Documents as they were read, and as they will be written. */
+class Changes<Document extends { id: string }> {
+  readonly stored: Map<string, Document>
+  readonly changed = new Map<string, Document>()
+
+  constructor(
+    private readonly collection: string,
+    stored: readonly Document[],
+  ) {
+    this.stored = new Map(stored.map((document) => [document.id, document]))
+  }
+
+  get(id: string): Document | undefined {
+    return this.changed.get(id) ?? this.stored.get(id)
+  }
+
+  writes(): Write[] {
+    return [...this.changed.values()].map((document) =>
+      (this.stored.has(document.id) ? set : create)(this.collection, document),
+    )
+  }
+}
+
+/**
+ * Every change to products and offers goes through a draft, which keeps what is derived from them right:
+ * each product's quotes, lowest price and offer count, and its search entry.
+ */
+export class CatalogDraft {
+  readonly #products: Changes<ManagedProduct>
+  readonly #offers: Changes<ManagedOffer>
+  readonly #otherWrites: Write[] = []
+  readonly #codeCount: number
+  #codesTaken = 0
+
+  constructor(
+    readonly context: PlanContext,
+    { products = [], offers = [], codes }: CatalogFacts,
+  ) {
+    this.#products = new Changes('products', products)
+    this.#offers = new Changes('offers', offers)
+    this.#codeCount = codes?.count ?? 0
+  }
+
+  findProduct(id: string): ManagedProduct | undefined {
+    return this.#products.get(id)
+  }
+
+  product(id: string): ManagedProduct {
+    return this.findProduct(id) ?? refuse('not_found')
+  }
+
+  findOffer(id: string): ManagedOffer | undefined {
+    return this.#offers.get(id)
+  }
+
+  putProduct(product: ManagedProduct): void {
+    this.#products.changed.set(product.id, product)
+  }
+
+  changeProduct(id: string, change: Partial<ManagedProduct>): void {
+    this.putProduct({ ...this.product(id), ...change })
+  }
+
+  /** Adds, changes or moves an offer. */
+  putOffer(offer: ManagedOffer): void {
+    const product = this.product(offer.productId)
+    const summary = withOffers(product, [offer])
+    if (summary.quotes.length > MAX_OFFERS_PER_PRODUCT) {
+      refuse('product_has_too_many_offers', { params: { max: MAX_OFFERS_PER_PRODUCT } })
+    }
+    const formerId = this.findOffer(offer.id)?.productId
+    if (formerId && formerId !== product.id) {
+      const staying = this.product(formerId).quotes.filter((quote) => quote.offerId !== offer.id)
+      this.changeProduct(formerId, summarizeQuotes(staying))
+    }
+    this.changeProduct(product.id, summary)
+    this.#offers.changed.set(offer.id, { ...offer, productName: product.name, updatedAt: this.context.now })
+  }
+
+  nextProductCode(): string {
+    return `P${String(this.#codeCount + ++this.#codesTaken).padStart(6, '0')}`
+  }
+
+  write(...writes: Write[]): void {
+    this.#otherWrites.push(...writes)
+  }
+
+  /** The changed products that stand on another shelf than before, or under another English label. */
+  reshelved(): { before: ManagedProduct | undefined; after: ManagedProduct }[] {
+    return [...this.#products.changed.values()]
+      .map((after) => ({ before: this.#products.stored.get(after.id), after }))
+      .filter(
+        ({ before, after }) => !before?.active || !isOnShelf(after, before) || before.categoryEn !== after.categoryEn,
+      )
+  }
+
+  writes(): Write[] {
+    const { id } = this.context.enterprise
+    const codes: ProductCodes = { id, enterpriseId: id, count: this.#codeCount + this.#codesTaken }
+    return [
+      ...this.#products.writes(),
+      ...this.#offers.writes(),
+      ...searchEntryWrites([...this.#products.changed.values()], [...this.#products.stored.values()]),
+      ...(this.#codesTaken > 0 ? [set('productCodes', codes)] : []),
+      ...this.#otherWrites,
+    ]
+  }
+}

@@ -1,0 +1,52 @@
+import type { CheckedInputOf } from '../../callables'
+import { refuse } from '../../callables/refusal'
+import type { Product } from '../../model/catalog'
+import type { ManagedOffer } from '../../model/listings'
+import type { AuditValue } from '../../model/records'
+import { auditWrites } from '../../plans/audit'
+import { buildProduct, describedBy, detailsOf } from '../build'
+import { AUTOMATIC_CODE, type CatalogDraft } from './draft'
+
+function audited(product: Product): Record<string, AuditValue> {
+  const { imageUrls, ...details } = detailsOf(product)
+  const fields = { code: product.code, ...details, imageUrls: imageUrls.join(' '), active: product.active }
+  return Object.fromEntries(Object.entries(fields).map(([field, value]) => [field, value === '' ? null : value]))
+}
+
+function auditProduct(draft: CatalogDraft, before: Product | null, after: Product): void {
+  const target = { subject: 'catalog', targetId: after.id, targetName: after.name } as const
+  draft.write(...auditWrites(draft.context, { ...target, before: before && audited(before), after: audited(after) }))
+}
+
+/** `offers` are all of the product's, which repeat its name; `codeHolder` is the product that has the wanted code. */
+export function saveProduct(
+  draft: CatalogDraft,
+  { productId, code, ...details }: CheckedInputOf<'saveProduct'>,
+  { offers, codeHolder }: { offers: readonly ManagedOffer[]; codeHolder: Product | undefined },
+): string {
+  const { enterprise, newId } = draft.context
+  const before = productId === null ? null : draft.product(productId)
+  if (before && before.procurementType !== details.procurementType)
+    refuse('product_type_fixed', { field: 'procurementType' })
+  if (code !== before?.code && (codeHolder || AUTOMATIC_CODE.test(code)))
+    refuse('product_code_taken', { field: 'code' })
+
+  const product = before
+    ? { ...before, ...describedBy(enterprise.id, details), code: code || before.code }
+    : buildProduct({ id: newId(), enterpriseId: enterprise.id, code: code || draft.nextProductCode() }, details)
+  draft.putProduct(product)
+  for (const offer of offers) if (offer.productName !== product.name) draft.putOffer(offer)
+  auditProduct(draft, before, product)
+  return product.id
+}
+
+export function setProductActive(draft: CatalogDraft, productId: string, active: boolean): void {
+  const before = draft.product(productId)
+  if (before.joinedInto) refuse('product_is_joined')
+  draft.changeProduct(productId, { active })
+  auditProduct(draft, before, draft.product(productId))
+}
+
+export function requireActive(product: Product): void {
+  if (!product.active) refuse('product_is_archived', { params: { name: product.name } })
+}

@@ -1,0 +1,65 @@
+import type { CheckedInputOf } from '../../callables'
+import type { SupplierChange } from '../../callables/catalog'
+import { refuse } from '../../callables/refusal'
+import { MAX_OFFERS_PER_PRODUCT } from '../../limits'
+import type { Supplier } from '../../model/catalog'
+import type { ManagedOffer, ManagedSupplier } from '../../model/listings'
+import type { AuditValue } from '../../model/records'
+import { auditWrites } from '../../plans/audit'
+import { set } from '../../plans/plan'
+import { buildSupplier } from '../build'
+import type { CatalogDraft } from './draft'
+
+/** A supplier can have more offers than one transaction should lock. */
+export const OFFERS_PER_STEP = 300
+
+const audited = ({ name, kind, active }: Supplier): Record<string, AuditValue> => ({ name, kind, active })
+
+export function auditSupplier(draft: CatalogDraft, before: Supplier | null, after: Supplier): void {
+  const target = { subject: 'catalog', targetId: after.id, targetName: after.name } as const
+  draft.write(...auditWrites(draft.context, { ...target, before: before && audited(before), after: audited(after) }))
+}
+
+/** Brings one page of a supplier's offers, in order of id, in line with its name and state. */
+export function spreadSupplier(
+  draft: CatalogDraft,
+  supplier: ManagedSupplier,
+  page: readonly ManagedOffer[],
+): SupplierChange {
+  for (const offer of page) {
+    const isWanted = offer.active || Boolean(offer.archivedWithSupplier)
+    const hasRoom = offer.active || draft.product(offer.productId).quotes.length < MAX_OFFERS_PER_PRODUCT
+    const active = isWanted && supplier.active && hasRoom
+    if (offer.supplierName === supplier.name && offer.active === active) continue
+    const proposedPrice = active ? offer.proposedPrice : null
+    draft.putOffer({
+      ...offer,
+      supplierName: supplier.name,
+      active,
+      archivedWithSupplier: isWanted && !active,
+      proposedPrice,
+    })
+  }
+  const spreadingAfter = page.length === OFFERS_PER_STEP ? page.at(-1)!.id : null
+  draft.write(set('suppliers', { ...supplier, spreadingAfter }))
+  return { supplierId: supplier.id, finished: spreadingAfter === null }
+}
+
+export function saveSupplier(
+  draft: CatalogDraft,
+  { name, kind, active }: CheckedInputOf<'saveSupplier'>,
+  facts: { before: ManagedSupplier | null; namesake: Supplier | undefined; firstOffers: readonly ManagedOffer[] },
+): SupplierChange {
+  const { before, namesake, firstOffers } = facts
+  const { enterprise, newId } = draft.context
+  if (namesake && namesake.id !== before?.id) refuse('supplier_name_taken', { field: 'name' })
+  if (before && before.kind !== kind) refuse('supplier_kind_fixed', { field: 'kind' })
+
+  const supplier = {
+    ...(before ?? buildSupplier({ id: newId(), enterpriseId: enterprise.id, name, kind })),
+    name,
+    active,
+  }
+  auditSupplier(draft, before, supplier)
+  return spreadSupplier(draft, supplier, firstOffers)
+}

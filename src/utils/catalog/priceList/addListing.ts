@@ -1,0 +1,92 @@
+import type { SentPriceListRow } from '../../callables/catalog'
+import { MAX_OFFERS_PER_PRODUCT } from '../../limits'
+import { priceListText } from '../../locales/priceList'
+import { inBothLanguages } from '../../locales/translate'
+import type { Product, Supplier } from '../../model/catalog'
+import type { CatalogMatch, ProductDetails, SupplierListing } from '../../model/listings'
+import type { Localized } from '../../model/stored'
+import { create } from '../../plans/plan'
+import type { CatalogDraft } from '../admin/draft'
+import { link, pendingMatch, sideOf } from '../admin/joins'
+import { isOfferedBy } from '../admin/offers'
+import { buildOffer, buildProduct } from '../build'
+import { compareListings } from '../matching'
+import type { Match } from '../matching/types'
+import { listingOfProduct } from './findCandidates'
+import { importedId } from './identity'
+
+/** Chosen so that goods from a list of bare prices can be ordered at once. */
+const DEFAULTS = { stock: 9999, minQty: 1, deliveryDays: 7, unit: '件', unitEn: 'pc', scenario: 'office' } as const
+
+export function listingOfRow(row: SentPriceListRow): SupplierListing {
+  const { name, spec, brand, model, unit, barcode, sku, category, imageUrl, scenario } = row
+  return { name, spec, brand, model, unit, barcode, sku, category, imageUrl, scenario }
+}
+
+function detailsOfRow(row: SentPriceListRow, supplier: Supplier): ProductDetails {
+  return {
+    scenario: row.scenario ?? DEFAULTS.scenario,
+    procurementType: supplier.kind,
+    name: row.name,
+    nameEn: '',
+    spec: row.spec ?? '',
+    specEn: '',
+    unit: row.unit || DEFAULTS.unit,
+    unitEn: row.unit ? '' : DEFAULTS.unitEn,
+    category: row.category ?? '',
+    categoryEn: '',
+    brand: row.brand ?? '',
+    model: row.model ?? '',
+    barcode: row.barcode ?? '',
+    imageUrls: row.imageUrl ? [row.imageUrl] : [],
+  }
+}
+
+/** Sure matches first, then by score. */
+function matchesOf(draft: CatalogDraft, row: SentPriceListRow): Match<Product>[] {
+  return row.candidateIds
+    .flatMap((id) => draft.findProduct(id) ?? [])
+    .filter(
+      (product) =>
+        product.active && !isOfferedBy(product, row.supplierId) && product.quotes.length < MAX_OFFERS_PER_PRODUCT,
+    )
+    .map((item) => ({ item, ...compareListings(row, listingOfProduct(item)) }))
+    .filter(({ verdict }) => verdict !== 'different')
+    .sort((a, b) => Number(b.verdict === 'same') - Number(a.verdict === 'same') || b.score - a.score)
+}
+
+/** Makes a row's offer: on a product that is surely the same goods, or else on a new one. Returns what it matched. */
+export function addListing(draft: CatalogDraft, row: SentPriceListRow, supplier: Supplier): Localized | undefined {
+  const { enterprise, now } = draft.context
+  const id = importedId(row)
+  const details = detailsOfRow(row, supplier)
+  const matches = matchesOf(draft, row)
+  const rival = matches.find(({ item }) => item.procurementType === supplier.kind)
+  const twin = matches.find(({ item }) => item.procurementType !== supplier.kind)
+
+  const joins = rival?.verdict === 'same'
+  const product = joins
+    ? rival.item
+    : buildProduct({ id, enterpriseId: enterprise.id, code: draft.nextProductCode() }, details)
+  if (!joins) draft.putProduct({ ...product, joinedInto: null })
+  const terms = {
+    unitPrice: row.unitPrice,
+    stock: row.stock ?? Math.max(DEFAULTS.stock, row.minQty ?? 0),
+    minQty: row.minQty ?? DEFAULTS.minQty,
+    deliveryDays: row.deliveryDays ?? DEFAULTS.deliveryDays,
+  }
+  draft.putOffer({ ...buildOffer(id, product, supplier, terms, now), listing: listingOfRow(row) })
+
+  const source = { productId: id, ...details, supplierNames: [supplier.name], unitPrice: row.unitPrice }
+  const note = (match: Match<Product>, kind: CatalogMatch['kind'], done: Partial<CatalogMatch> | false): void => {
+    const pending = pendingMatch(draft.context, `${id}_${kind}`, { source, target: sideOf(match.item) }, match)
+    draft.write(create('matches', done ? { ...pending, ...done, state: 'joined' } : pending))
+  }
+  if (rival) note(rival, 'join', joins && { offerIds: [id] })
+  // A product that already has its internal twin keeps it.
+  const isLinkable = twin && !joins && !twin.item.internalProductId
+  if (isLinkable) note(twin, 'link', twin.verdict === 'same' && { relinked: link(draft, product, twin.item) })
+
+  const told = rival ?? (isLinkable ? twin : undefined)
+  return told && inBothLanguages(priceListText, told.verdict === 'same' ? 'joins' : 'mayJoin', { name: told.item.name })
+}

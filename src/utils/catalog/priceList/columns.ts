@@ -1,0 +1,135 @@
+import type { ProcurementType, ScenarioCode } from '../../model/catalog'
+import type { Choice, Column } from '../../tables/types'
+import { SCENARIO_NAMES } from '../scenarios'
+
+export const SCENARIO_CHOICES: readonly Choice<ScenarioCode>[] = [
+  { value: 'office', label: SCENARIO_NAMES.office, aliases: ['办公', '办公文具'] },
+  { value: 'mro', label: SCENARIO_NAMES.mro, aliases: ['工业品', '工业用品', '维修'] },
+  { value: 'specialty', label: SCENARIO_NAMES.specialty, aliases: ['特产', '土特产', 'specialties', 'speciality'] },
+]
+
+export const TYPE_CHOICES: readonly Choice<ProcurementType>[] = [
+  {
+    value: 'open_market',
+    label: { en: 'Open market', zh: '社会化采购' },
+    aliases: ['社会采购', '市场采购', '公开市场', '外部', '外部采购', 'external'],
+  },
+  { value: 'internal', label: { en: 'Internal', zh: '内部采购' }, aliases: ['内部', '内购', '企业内部', '企业内购'] },
+]
+
+const words = (list: string): string[] => list.trim().split(/\s+/)
+
+export const PRICE_LIST_COLUMNS = {
+  name: {
+    label: { en: 'Product name', zh: '商品名称' },
+    aliases:
+      words(`品名 产品名称 物料名称 货品名称 物品名称 货物名称 材料名称 商品名 产品名 商品标题 宝贝标题 宝贝名称 产品标题 名称 标题
+      itemname name producttitle title goodsname product item 商品 产品 物料 货品 书名 itemdescription productdescription description 物料描述 商品描述`),
+    unless:
+      /店|供应|厂|公司|客户|联系|分类|类目|品牌|shop|store|seller|vendor|supplier|company|customer|contact|category|brand|file/i,
+    required: true,
+  },
+  supplierName: {
+    label: { en: 'Supplier', zh: '供应商' },
+    aliases:
+      words(`供应商名称 供货商 供货商名称 供货单位 店铺名称 店铺 店铺名 店名 商家 商家名称 商户名称 卖家 卖家名称 卖家昵称 掌柜 报价单位 供方 经销商
+      suppliername vendor vendorname seller sellername shop shopname store storename merchant merchantname retailer distributor 公司名称 厂商 厂家 company`),
+    required: true,
+    fixable: true,
+  },
+  unitPrice: {
+    label: { en: 'Unit price', zh: '单价' },
+    aliases:
+      words(`含税单价 单价含税 含税价 含税价格 协议价 合同价 供货价 采购价 采购单价 报价 售价 销售价 销售单价 商品售价 商品单价 商品价格 现价 销售价格 价格
+      一口价 折后价 折扣价 促销价 saleprice sellingprice currentprice ourprice price priceeach priceperunit unitcost 批发价 零售价 cost`),
+    unless: /不含税|未税|税前|原价|划线|总价|合计|excl|before tax|total|original|\bold\b|shipping/i,
+    required: true,
+    hint: { en: 'Yuan, with tax and delivery', zh: '单位为元，含税含运费' },
+  },
+  spec: {
+    label: { en: 'Specification', zh: '规格' },
+    aliases: words(
+      '规格型号 型号规格 商品规格 产品规格 规格参数 规格名称 包装规格 sku名称 specs specifications variant size 尺寸 尺码 packsize',
+    ),
+  },
+  colour: {
+    label: { en: 'Colour', zh: '颜色' },
+    aliases: words('color 颜色分类'),
+    hint: { en: 'Added to the specification', zh: '并入规格' },
+  },
+  brand: {
+    label: { en: 'Brand', zh: '品牌' },
+    aliases: words('品牌名称 商品品牌 brandname manufacturer make 生产厂家 制造商'),
+  },
+  model: {
+    label: { en: 'Model', zh: '型号' },
+    aliases: words('产品型号 商品型号 modelno modelnumber mpn partnumber partno'),
+  },
+  unit: {
+    label: { en: 'Unit', zh: '单位' },
+    aliases: words('计量单位 销售单位 包装单位 uom unitofmeasure'),
+    hint: { en: 'pc if empty', zh: '不填则为“件”' },
+  },
+  category: {
+    label: { en: 'Category', zh: '分类' },
+    aliases: words(
+      '商品分类 产品分类 类别 品类 类目 商品类别 商品类目 子类 小类 二级分类 大类 一级分类 productcategory categoryname',
+    ),
+    fixable: true,
+  },
+  stock: {
+    label: { en: 'Stock', zh: '库存' },
+    aliases: words(
+      '库存数量 库存量 可用库存 可售库存 商品库存 现货数量 stockquantity stockqty inventory onhand qtyavailable quantityavailable',
+    ),
+    fixable: true,
+    hint: { en: 'If empty: 9,999 for a new offer, otherwise unchanged', zh: '不填则新报价为 9,999，已有报价不变' },
+  },
+  minQty: {
+    label: { en: 'Minimum order', zh: '起订量' },
+    aliases: words(
+      '最小起订量 最低起订量 起订数量 起购量 起批量 moq minimumorderquantity minorder minorderqty minimumquantity',
+    ),
+    hint: { en: '1 if empty', zh: '不填则为 1' },
+  },
+  deliveryDays: {
+    label: { en: 'Delivery days', zh: '交货天数' },
+    aliases: words(
+      '交货期 交期 货期 交货周期 供货周期 到货天数 配送天数 发货天数 leadtime leadtimedays leaddays deliverytime',
+    ),
+    fixable: true,
+    hint: { en: '7 if empty', zh: '不填则为 7' },
+  },
+  barcode: {
+    label: { en: 'Barcode', zh: '条码' },
+    aliases: words('条形码 商品条码 国际条码 69码 ean ean13 upc gtin isbn'),
+    hint: { en: '8 to 14 digits', zh: '8 到 14 位数字' },
+  },
+  sku: {
+    label: { en: 'Item number', zh: '货号' },
+    aliases: words('商品编码 商品编号 产品编码 产品编号 物料编码 商家编码 sku编码 skuid itemno itemcode productcode'),
+    hint: { en: "The supplier's own", zh: '供应商自己的编号' },
+  },
+  imageUrl: {
+    label: { en: 'Picture', zh: '图片' },
+    aliases: words('图片链接 图片地址 主图 主图链接 商品图片 商品主图 image imagelink photo'),
+    hint: { en: 'An address that starts with https://', zh: '以 https:// 开头的网址' },
+  },
+  scenario: {
+    label: { en: 'Scenario', zh: '采购场景' },
+    fixable: SCENARIO_CHOICES,
+    hint: { en: 'Office supplies if empty', zh: '不填则为办公用品' },
+  },
+  procurementType: {
+    label: { en: 'Procurement type', zh: '采购类型' },
+    fixable: TYPE_CHOICES,
+    hint: { en: "The supplier's type if empty; open market for a new one", zh: '不填则随供应商，新供应商为社会化采购' },
+  },
+  currency: {
+    label: { en: 'Currency', zh: '币种' },
+    aliases: words('货币 币别'),
+    hint: { en: 'Only CNY', zh: '仅支持人民币' },
+  },
+} satisfies Record<string, Column>
+
+export type PriceListColumn = keyof typeof PRICE_LIST_COLUMNS

@@ -1,0 +1,75 @@
+import type { ResultOf } from '../../callables'
+import type { SentPriceListRow } from '../../callables/catalog'
+import type { ProcurementType, Product } from '../../model/catalog'
+import type { Numbered } from '../../tables/types'
+import { MAX_CANDIDATES_PER_ROW } from '../limits'
+import { ListingIndex } from '../matching'
+import type { Listing } from '../matching/types'
+import { importedId, importedSupplierId, nameKey } from './identity'
+import type { PriceListRow } from './readRow'
+
+export interface KnownProduct extends Listing {
+  id: string
+  procurementType: ProcurementType
+  supplierIds: string[]
+}
+
+export type KnownGoods = Omit<ResultOf<'listKnownGoods'>, 'next'>
+
+export function listingOfProduct(product: Product): Listing {
+  const { name, brand, model, spec, category, barcode, unit, lowestPrice } = product
+  return { name, brand, model, spec, category, barcode, unit, unitPrice: lowestPrice }
+}
+
+function groupInto<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
+  if (!groups.get(key)?.push(item)) groups.set(key, [item])
+}
+
+/**
+ * Names, for each row, the few products that it may be, among those in the catalogue and those that earlier rows
+ * will make. It runs where the whole file is, so that the server's work for a chunk does not grow with the catalogue.
+ */
+export function findCandidates(rows: readonly Numbered<PriceListRow>[], known: KnownGoods): SentPriceListRow[] {
+  const suppliers = new Map(known.suppliers.map((supplier) => [nameKey(supplier.name), supplier]))
+  const knownIds = new Set(known.products.map(({ id }) => id))
+  const sellingIds = new Set(known.products.flatMap(({ supplierIds }) => supplierIds))
+  const index = new ListingIndex<KnownProduct>()
+  const namesakes = new Map<string, string[]>()
+  for (const product of known.products) {
+    index.add({ ...product, supplierIds: [...product.supplierIds] })
+    for (const id of product.supplierIds) groupInto(namesakes, `${id} ${nameKey(product.name)}`, product.id)
+  }
+
+  const nameOf = (row: PriceListRow): string => `${nameKey(row.supplierName)}\n${nameKey(row.name)}`
+  const rowsByName = new Map<string, number[]>()
+  for (const row of rows) groupInto(rowsByName, nameOf(row), row.row)
+
+  return rows.map((row) => {
+    const supplierKey = nameKey(row.supplierName)
+    const supplier = suppliers.get(supplierKey) ?? {
+      id: importedSupplierId(known.enterpriseId, row.supplierName),
+      name: row.supplierName,
+      kind: row.procurementType ?? 'open_market',
+    }
+    suppliers.set(supplierKey, supplier)
+    const sent = { ...row, supplierId: supplier.id, isSoleOfName: rowsByName.get(nameOf(row))?.length === 1 }
+    const id = importedId(sent)
+    if (knownIds.has(id)) return { ...sent, candidateIds: [] }
+
+    const isOwn = (product: KnownProduct): boolean => product.supplierIds.includes(supplier.id)
+    const rivals = index.bestMatches(row, { limit: 4, accept: (product) => !isOwn(product) })
+    const joined = rivals.find(({ verdict, item }) => verdict === 'same' && item.procurementType === supplier.kind)
+    // The supplier may have this offer already, from a form or from a file with other columns.
+    const own = sellingIds.has(supplier.id)
+      ? index.bestMatches(row, { limit: 1, accept: (product) => knownIds.has(product.id) && isOwn(product) })
+      : []
+    if (joined) joined.item.supplierIds.push(supplier.id)
+    else index.add({ ...row, id, procurementType: supplier.kind, supplierIds: [supplier.id] })
+
+    const ids = [
+      ...[...rivals, ...own].map(({ item }) => item.id),
+      ...(namesakes.get(`${supplier.id} ${nameKey(row.name)}`) ?? []),
+    ]
+    return { ...sent, candidateIds: [...new Set(ids)].slice(0, MAX_CANDIDATES_PER_ROW) }
+  })
+}

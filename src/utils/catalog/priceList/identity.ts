@@ -1,0 +1,38 @@
+import { IDENTIFYING_FIELDS, type SupplierListing } from '../../model/listings'
+import { hashOf } from '../search/entries'
+
+/** Letter case, width and spacing do not make another name. Punctuation may: "1.5 m" is not "15 m". */
+export function nameKey(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/ (?!\d)|(?<!\d) /g, '')
+}
+
+export function listingKey(listing: SupplierListing): string {
+  return IDENTIFYING_FIELDS.map((field) => nameKey(listing[field] ?? '')).join('\n')
+}
+
+/** 64 bits, from the text read in both directions. Stored ids depend on it. */
+function idFrom(...parts: string[]): string {
+  const text = parts.join('\n')
+  return [text, [...text].reverse().join('')].map((part) => hashOf(part).toString(36).padStart(7, '0')).join('')
+}
+
+export function importedSupplierId(enterpriseId: string, name: string): string {
+  return idFrom(enterpriseId, nameKey(name))
+}
+
+/** The id of a row's offer, and of its product if it needs one. So a second import finds what the first one made. */
+export function importedId(row: SupplierListing & { supplierId: string }): string {
+  return idFrom(row.supplierId, listingKey(row))
+}
+
+/** Whether two listings say the same wherever both say anything. */
+export function listingsAgree(one: SupplierListing, other: SupplierListing): boolean {
+  return IDENTIFYING_FIELDS.every((field) => {
+    const [mine, theirs] = [one[field], other[field]]
+    return mine === null || theirs === null || nameKey(mine) === nameKey(theirs)
+  })
+}

@@ -1,0 +1,85 @@
+import type { SentPriceListRow } from '../../callables/catalog'
+import { MAX_QUANTITY } from '../../limits'
+import { priceListText } from '../../locales/priceList'
+import type { Localized } from '../../model/stored'
+import { formatYuan } from '../../money/fen'
+import type { Cells } from '../../tables/cells'
+import { worded } from '../../tables/problem'
+import type { Choice, Numbered } from '../../tables/types'
+import {
+  MAX_CATEGORY_CHARACTERS,
+  MAX_DELIVERY_DAYS,
+  MAX_PRODUCT_NAME_CHARACTERS,
+  MAX_SPEC_CHARACTERS,
+  MAX_STOCK,
+  MAX_URL_CHARACTERS,
+} from '../limits'
+import { SCENARIO_CHOICES, TYPE_CHOICES, type PriceListColumn } from './columns'
+
+/** What a row says. Null is "not said": a new offer gets the default, and an existing one keeps what it has. */
+export type PriceListRow = Omit<SentPriceListRow, 'row' | 'supplierId' | 'candidateIds' | 'isSoleOfName'>
+
+const COLOUR_CHARACTERS = 100
+const YUAN: Choice[] = [{ value: 'CNY', label: { en: 'CNY', zh: '人民币' }, aliases: ['rmb', '元', 'yuan', '¥', '￥'] }]
+const SOLD_OUT = /^(?:无|暂无|无货|缺货|售罄|已售罄|none|out of stock|sold out)$/i
+const UNCOUNTED = /^(?:有货?|现货|充足|大量|不限|in stock|available|yes|unlimited)$/i
+const AT_ONCE = /^(?:现货|当[天日]|in stock|same day)$/i
+
+function stockOf(cells: Cells<PriceListColumn>): number | null {
+  if (cells.says('stock', SOLD_OUT)) return 0
+  return cells.has('stock') && !cells.says('stock', UNCOUNTED) ? cells.wholeNumber('stock', 0, MAX_STOCK) : null
+}
+
+/** Of "3-5天", the five days that a buyer must allow for. */
+function deliveryDaysOf(cells: Cells<PriceListColumn>): number | null {
+  if (!cells.has('deliveryDays') || cells.says('deliveryDays', AT_ONCE)) return null
+  return cells.wholeNumber('deliveryDays', 0, MAX_DELIVERY_DAYS, /^\d+\s*[-–~～至到]\s*/)
+}
+
+export function readPriceListRow(cells: Cells<PriceListColumn>): PriceListRow {
+  const said = (key: PriceListColumn, max?: number): string | null => (cells.inFile(key) ? cells.text(key, max) : null)
+  const name = cells.text('name', MAX_PRODUCT_NAME_CHARACTERS)
+  const supplierName = cells.text('supplierName')
+  const unitPrice = cells.amount('unitPrice')
+  if (unitPrice === 0) cells.refuse(worded(priceListText, 'zeroPrice'))
+  if (cells.has('currency')) cells.choice('currency', YUAN)
+
+  const specs = [said('spec', MAX_SPEC_CHARACTERS - COLOUR_CHARACTERS - 1), said('colour', COLOUR_CHARACTERS)]
+  // Spreadsheets shorten long barcodes to "6.9E+12". Such a remnant would join unrelated goods, so it is left out.
+  const barcode =
+    said('barcode')
+      ?.normalize('NFKC')
+      .replace(/[\s'-]/g, '') ?? null
+  const imageUrl = cells
+    .text('imageUrl', Infinity)
+    .split(/[\s;|]|,(?=http|\/\/)/)[0]!
+    .replace(/^\/\//, 'https://')
+  return {
+    name,
+    supplierName,
+    unitPrice,
+    spec: specs.every((part) => part === null) ? null : specs.filter(Boolean).join(' '),
+    brand: said('brand'),
+    model: said('model'),
+    unit: said('unit'),
+    barcode: barcode === null || /^\d{8,14}$/.test(barcode) ? barcode : '',
+    sku: said('sku'),
+    category: said('category', MAX_CATEGORY_CHARACTERS) || null,
+    imageUrl: /^https:\/\/[^/]/.test(imageUrl) && imageUrl.length <= MAX_URL_CHARACTERS ? imageUrl : null,
+    scenario: cells.has('scenario') ? cells.choice('scenario', SCENARIO_CHOICES) : null,
+    procurementType: cells.has('procurementType') ? cells.choice('procurementType', TYPE_CHOICES) : null,
+    stock: stockOf(cells),
+    minQty: cells.has('minQty') ? Math.max(1, cells.wholeNumber('minQty', 0, MAX_QUANTITY)) : null,
+    deliveryDays: deliveryDaysOf(cells),
+  }
+}
+
+/** One offer listed under two categories is a repeat. Only its terms can be in conflict. */
+export function conflictOf(row: PriceListRow, other: Numbered<PriceListRow>): Localized | null {
+  if (row.unitPrice !== other.unitPrice) {
+    const prices = { price: formatYuan(row.unitPrice), other: formatYuan(other.unitPrice) }
+    return worded(priceListText, 'twoPrices', { ...prices, row: other.row })
+  }
+  const agree = (['stock', 'minQty', 'deliveryDays'] as const).every((term) => row[term] === other[term])
+  return agree ? null : worded(priceListText, 'twoTerms', { row: other.row })
+}

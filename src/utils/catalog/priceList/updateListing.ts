@@ -1,0 +1,66 @@
+import type { SentPriceListRow } from '../../callables/catalog'
+import { priceListText } from '../../locales/priceList'
+import { inBothLanguages } from '../../locales/translate'
+import type { ManagedOffer, OfferTerms, SupplierListing } from '../../model/listings'
+import type { Localized } from '../../model/stored'
+import { formatYuan, type Fen } from '../../money/fen'
+import { listed } from '../../tables/problem'
+import type { CatalogDraft } from '../admin/draft'
+import { amendOffer } from '../admin/offers'
+import { describedBy, detailsOf } from '../build'
+import { listingOfRow } from './addListing'
+import { nameKey } from './identity'
+
+const TERMS = ['unitPrice', 'stock', 'minQty', 'deliveryDays'] as const
+
+interface ListingChange {
+  terms: Partial<OfferTerms>
+  /** Compared with the last file, not with the product, so that importing again never undoes an edit. */
+  words: Partial<SupplierListing>
+}
+
+/** What a row says that is news. Null if nothing is. */
+export function changeOf(offer: ManagedOffer, row: SentPriceListRow): ListingChange | null {
+  const terms = TERMS.filter((term) => row[term] !== null && row[term] !== offer[term]).map((term) => [term, row[term]])
+  const words = Object.entries(listingOfRow(row)).filter(
+    ([field, value]) => value && nameKey(value) !== nameKey(offer.listing?.[field as keyof SupplierListing] ?? ''),
+  )
+  return terms.length + words.length > 0 ? { terms: Object.fromEntries(terms), words: Object.fromEntries(words) } : null
+}
+
+/** A product follows the list that it was made from, and no other. */
+function redescribe(draft: CatalogDraft, offer: ManagedOffer, words: Partial<SupplierListing>): void {
+  if (offer.productId !== offer.id || Object.keys(words).length === 0) return
+  const before = detailsOf(draft.product(offer.productId))
+  const details = {
+    ...before,
+    spec: words.spec ?? before.spec,
+    brand: words.brand ?? before.brand,
+    model: words.model ?? before.model,
+    barcode: words.barcode ?? before.barcode,
+    scenario: words.scenario ?? before.scenario,
+    ...(words.unit && { unit: words.unit, unitEn: '' }),
+    ...(words.category && { category: words.category, categoryEn: '' }),
+    ...(words.imageUrl && { imageUrls: [words.imageUrl, ...before.imageUrls.slice(1)] }),
+  }
+  draft.changeProduct(offer.productId, describedBy(offer.enterpriseId, details))
+}
+
+/** Returns the change in words. */
+export function updateListing(
+  draft: CatalogDraft,
+  offer: ManagedOffer,
+  row: SentPriceListRow,
+  { terms, words }: ListingChange,
+): Localized {
+  redescribe(draft, offer, words)
+  amendOffer(draft, offer, { ...terms, listing: { ...(offer.listing ?? listingOfRow(row)), ...words } })
+
+  const notes = TERMS.filter((term) => term in terms).map((term) => {
+    const shown = (value: number): string => (term === 'unitPrice' ? formatYuan(value as Fen) : String(value))
+    return inBothLanguages(priceListText, term, { before: shown(offer[term]), after: shown(terms[term]!) })
+  })
+  if (Object.keys(words).length > 0) notes.push(inBothLanguages(priceListText, 'description'))
+  if (!offer.active) notes.push(inBothLanguages(priceListText, 'staysArchived'))
+  return listed(notes)
+}

@@ -1,0 +1,31 @@
+import { IMPORT_CHUNK_ROWS } from '../../catalog/limits'
+import { PRICE_LIST_COLUMNS, type PriceListColumn } from '../../catalog/priceList/columns'
+import { findCandidates } from '../../catalog/priceList/findCandidates'
+import { listingKey, nameKey } from '../../catalog/priceList/identity'
+import { conflictOf, readPriceListRow, type PriceListRow } from '../../catalog/priceList/readRow'
+import { formatYuan } from '../../money/fen'
+import type { ImportKind } from '../kind'
+
+export default {
+  name: 'catalog',
+  title: { en: 'Price list', zh: '报价单' },
+  role: 'catalog_admin',
+  callable: 'importCatalog',
+  chunkSize: IMPORT_CHUNK_ROWS,
+  columns: PRICE_LIST_COLUMNS,
+  readRow: readPriceListRow,
+  identityOf: (row) => `${nameKey(row.supplierName)}\n${listingKey(row)}`,
+  conflictOf,
+  describe: ({ name, spec, supplierName, unitPrice }) =>
+    [name, spec, supplierName, formatYuan(unitPrice)].filter(Boolean).join(' · '),
+
+  async prepare(rows, ask) {
+    const known = await ask('listKnownGoods', { after: null })
+    while (known.next !== null) {
+      const page = await ask('listKnownGoods', { after: known.next })
+      known.products.push(...page.products)
+      known.next = page.next
+    }
+    return findCandidates(rows, known)
+  },
+} satisfies ImportKind<PriceListColumn, PriceListRow>
