@@ -1,0 +1,19 @@
+import type { BudgetAlert } from '../model/budget'
+import { hasRole, type User } from '../model/people'
+import { formatYuan } from '../money/fen'
+import { wordNotice, type Delivery } from './wordNotice'
+
+/** For finance and the department's approvers, each led to a page that their role opens. */
+export function budgetNotices(alert: BudgetAlert, watchers: readonly User[]): Delivery[] {
+  const words = wordNotice('budgetWarning', () => ({
+    percent: alert.warnPercent,
+    budget: alert.budgetName,
+    department: alert.departmentName,
+    available: formatYuan(alert.available),
+  }))
+  const notice = { id: `alert_${alert.id}`, enterpriseId: alert.enterpriseId, ...words, read: false, at: alert.at }
+  return watchers.map((user) => ({
+    userId: user.id,
+    notice: { ...notice, link: hasRole(user, 'budget_admin') ? `/budgets/${alert.budgetId}` : '/approvals' },
+  }))
+}

@@ -1,0 +1,101 @@
+import { noticeText } from '../locales/notices'
+import { translate } from '../locales/translate'
+import { wordingOf } from '../model/catalog'
+import type { Fulfilment, GoodsSummary, Order, OrderEvent, OrderEventKind } from '../model/orders'
+import type { Locale } from '../model/stored'
+import { formatYuan, type Fen } from '../money/fen'
+import { wordNotice, type Delivery, type NoticeWording } from './wordNotice'
+
+type Audience = 'deciders' | 'receiver' | 'sellers'
+
+/** Who hears of each event, and in which words. */
+export const ORDER_AUDIENCES: Record<OrderEventKind, Partial<Record<Audience, NoticeWording>>> = {
+  submitted: { deciders: 'approvalNeeded' },
+  rerouted: { deciders: 'approvalNeeded' },
+  reminded: { deciders: 'reminder' },
+  escalated: { deciders: 'escalated' },
+  sent_to_finance: { deciders: 'approvalNeeded', receiver: 'sentToFinance' },
+  auto_approved: { sellers: 'newOrder' },
+  approved: { receiver: 'approved', sellers: 'newOrder' },
+  rejected: { receiver: 'rejected' },
+  cancelled: { sellers: 'cancelled' },
+  accepted: { receiver: 'accepted' },
+  declined: { receiver: 'declined' },
+  shipped: { receiver: 'shipped' },
+  received: { sellers: 'received' },
+  closed: { receiver: 'closed', sellers: 'closed' },
+  receiver_changed: { receiver: 'handedOver' },
+  return_requested: { sellers: 'returnRequested' },
+  return_accepted: { receiver: 'returnAccepted' },
+  return_refused: { receiver: 'returnRefused' },
+  return_completed: { receiver: 'returnCompleted' },
+  carried: {},
+  deleted: {},
+}
+
+/** One supplier's part of the order, and the people who handle it. */
+export interface Seller {
+  part: Fulfilment
+  userIds: string[]
+}
+
+/** What one audience may know of the order. A supplier's view holds nothing of a rival's part. */
+interface View {
+  userIds: string[]
+  link: string
+  total: Fen
+  goods: Pick<GoodsSummary, 'productName' | 'productNameEn'>[]
+  lineCount: number
+  supplierName: string
+}
+
+function goodsIn(locale: Locale, { goods: [item], lineCount }: View): string {
+  const first = item ? wordingOf(item, 'productName', locale) : ''
+  return lineCount > 1
+    ? translate(noticeText, locale, 'moreGoods', { first, count: lineCount - 1, all: lineCount })
+    : first
+}
+
+function deliver(event: OrderEvent, order: Order, wording: NoticeWording, view: View, cause: string): Delivery[] {
+  const words = wordNotice(wording, (locale) => ({
+    number: order.number,
+    buyer: order.buyerName,
+    actor: event.actorName,
+    note: event.note,
+    supplier: view.supplierName,
+    total: formatYuan(view.total),
+    goods: goodsIn(locale, view),
+  }))
+  const notice = {
+    id: `${order.id}_${cause}`,
+    enterpriseId: order.enterpriseId,
+    ...words,
+    link: view.link,
+    read: false,
+    at: event.at,
+  }
+  return view.userIds.filter((userId) => userId !== event.actorId).map((userId) => ({ userId, notice }))
+}
+
+/** `order` is as it stands now, which may be later than the event: nobody is asked to decide what is decided. */
+export function orderNotices(event: OrderEvent, order: Order, sellers: readonly Seller[]): Delivery[] {
+  const told = ORDER_AUDIENCES[event.kind]
+  const whole = { ...order, link: `/orders/${order.id}`, supplierName: event.supplierName ?? '' }
+  const deliveries: Delivery[] = []
+
+  if (told.deciders && order.route) {
+    // Asked once for each step, so a rerouted order is news only to its new deciders.
+    const cause = told.deciders === 'approvalNeeded' ? order.route.step : event.id
+    deliveries.push(...deliver(event, order, told.deciders, { ...whole, userIds: order.deciderIds }, cause))
+  }
+  if (told.receiver) {
+    deliveries.push(...deliver(event, order, told.receiver, { ...whole, userIds: [order.receiverId] }, event.id))
+  }
+  for (const { part, userIds } of sellers) {
+    if (!told.sellers || (told.sellers === 'newOrder' && part.state === 'cancelled')) continue
+    const link = event.kind === 'return_requested' ? '/supplier/returns' : `/supplier/orders/${part.id}`
+    const view = { ...part, userIds, link, goods: part.items, lineCount: part.items.length }
+    deliveries.push(...deliver(event, order, told.sellers, view, `${event.id}_${part.supplierId}`))
+  }
+  return deliveries
+}
