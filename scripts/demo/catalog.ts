@@ -3,11 +3,13 @@ import { withOffers } from '@/utils/catalog/quotes'
 import { buildScenarios } from '@/utils/catalog/scenarios'
 import { searchEntryWrites } from '@/utils/catalog/search/shards'
 import { PROCUREMENT_TYPES, type Offer, type Product, type Supplier } from '@/utils/model/catalog'
+import { fen } from '@/utils/money/fen'
 import { set, type Write } from '@/utils/plans/plan'
 import { DAY_MS, type Instant } from '@/utils/time/calendar'
+import { callAs } from '../../functions/dispatch'
 import type { DemoCompany } from './companies'
 import { readGoods, type DemoOffer } from './goods/readGoods'
-import { demoId } from './ids'
+import { DEMO_USERS, demoId } from './ids'
 
 // Today's prices are older than every demo order, so that each order paid the price that its history shows.
 const LATEST_PRICE_AGE_DAYS = 270
@@ -53,4 +55,10 @@ export function catalogWrites(company: DemoCompany, now: Instant): Write[] {
     ...stocked.flatMap(({ offers }) => offers).map((offer) => set('offers', offer)),
     ...searchEntryWrites(products),
   ]
+}
+
+/** Leaves the catalogue administrator something to decide. */
+export async function askForPriceRise(now: Instant): Promise<void> {
+  const rise = { offerId: demoId('ball-valve-tieshan'), unitPrice: fen(30_50) }
+  await callAs(DEMO_USERS.mroSupplier, 'changeOffer', rise, { now, attemptId: 'demo-price-rise' })
 }

@@ -3,8 +3,9 @@ import { readerFor } from '../../functions/core/reader'
 import { commitWrites } from '../../functions/core/writer'
 import { createAccounts } from './accounts'
 import { financialYear, openBudgets } from './budgets'
-import { catalogWrites } from './catalog'
+import { askForPriceRise, catalogWrites } from './catalog'
 import { DEMO_COMPANIES } from './companies'
+import { fillInboxes } from './inboxes'
 import { playOrders } from './orders/playOrders'
 import { organisationWrites } from './organisation'
 import { readSeedTime, seedOnce } from './seedOnce'
@@ -19,6 +20,8 @@ async function seed(seededAt: Instant): Promise<void> {
   await openBudgets(seededAt, addDays(financialYear(seededAt, today).periodStart, -1))
   await openBudgets(seededAt, today)
   await Promise.all([createAccounts(), playOrders(seededAt)])
+  await askForPriceRise(seededAt)
+  await Promise.all(DEMO_COMPANIES.map(({ id }) => fillInboxes(id, seededAt)))
 }
 
 /** Fills the emulators with the demo enterprises. Any number of callers may ask: it is done once, and all wait for it. */

@@ -53,9 +53,18 @@ describe('the demo catalogue', () => {
     expect(product(demoId('paper-a4')).lastPaid.unitPrice).toBe(109_00)
     expect((await list('offers')).filter((offer) => offer.priceHistory.length > 1).length).toBeGreaterThan(10)
   })
+
+  it('holds a price rise for the administrator to decide', async () => {
+    const rises = (await list('offers')).filter((offer) => offer.proposedPrice !== null)
+    expect(rises).toMatchObject([{ unitPrice: 28_00, proposedPrice: 30_50 }])
+  })
 })
 
 describe('the demo accounts', () => {
+  it.each(['buyer', 'approver', 'budgetAdmin', 'officeSupplier'])('give the %s notices to read', async (person) => {
+    expect(await list(`users/${DEMO_USERS[person]}/inbox`)).not.toEqual([])
+  })
+
   it("cover every role, the main buyer first, each linked to its enterprise's provider", async () => {
     const accounts = (await database().collection('demoAccounts').orderBy('order').get()).docs.map((row) => row.data())
     expect(accounts[0].id).toBe(DEMO_USERS.buyer)
