@@ -1,11 +1,16 @@
 import type { Budget } from '../model/budget'
 import { NO_MONEY } from '../money/fen'
+import type { Day } from '../time/calendar'
 
 export const DEFAULT_WARN_PERCENT = 80
 
 type Required = 'id' | 'enterpriseId' | 'name' | 'departmentId' | 'departmentName' | 'periodStart' | 'periodEnd'
 type BudgetFields = Pick<Budget, Required | 'allocated' | 'approvalAbove'> &
-  Partial<Pick<Budget, 'warnPercent' | 'hardStop' | 'isDefault'>>
+  Partial<Pick<Budget, 'warnPercent' | 'hardStop' | 'isDefault' | 'copiedFromId'>>
+
+export function orderPrefixOf(periodStart: Day, serial: number): string {
+  return `PO${periodStart.slice(2, 4)}${String(serial).padStart(2, '0')}`
+}
 
 /** `serial` counts the enterprise's budgets. It makes order numbers unique with no counter shared between orders. */
 export function newBudget(fields: BudgetFields, serial: number): Budget {
@@ -13,12 +18,13 @@ export function newBudget(fields: BudgetFields, serial: number): Budget {
     warnPercent: DEFAULT_WARN_PERCENT,
     hardStop: true,
     isDefault: false,
+    copiedFromId: null,
     ...fields,
     committed: NO_MONEY,
     spent: NO_MONEY,
     version: 1,
     closed: false,
-    orderPrefix: `PO${fields.periodStart.slice(2, 4)}${String(serial).padStart(2, '0')}`,
+    orderPrefix: orderPrefixOf(fields.periodStart, serial),
     orderCount: 0,
     entryCount: 0,
   }

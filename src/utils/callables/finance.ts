@@ -1,1 +1,140 @@
-export const financeCallables = {}
+import * as z from 'zod/mini'
+import { invoiceKey } from '../budget/invoiceMatch'
+import { BUDGETS_PER_CALL, ORDERS_PER_CARRY } from '../budget/limits'
+import type { RowOutcome } from '../imports/kind'
+import { MAX_COMMENT_CHARACTERS, MAX_NAME_CHARACTERS } from '../limits'
+import type { Reconciliation } from '../model/finance'
+import { callable } from './define'
+import { amountField, dayField, idField, requiredTextField, textField, wholeNumberField } from './fields'
+import { lineQuantitiesField } from './orders'
+
+const FINANCE = ['budget_admin'] as const
+const BUYER = ['buyer'] as const
+const SELLER = ['supplier', 'catalog_admin'] as const
+
+const nameField = requiredTextField(MAX_NAME_CHARACTERS)
+const reasonField = requiredTextField(MAX_COMMENT_CHARACTERS, 'reason_required')
+const commentField = z._default(textField(MAX_COMMENT_CHARACTERS), '')
+const warnPercentField = wholeNumberField(1, 100, 'invalid_percent')
+const optionalId = z._default(z.nullable(idField), null)
+
+// The length is checked before the items, so that a huge list is refused without being read.
+function listOf<Item extends z.ZodMiniType>(item: Item, max: number): z.ZodMiniType<z.output<Item>[], z.input<Item>[]> {
+  return z.pipe(z.array(z.any()).check(z.minLength(1), z.maxLength(max)), z.array(item))
+}
+
+/** Null where the file has no such cell: an existing budget keeps its value, and a new one gets the default. */
+const budgetRow = z.strictObject({
+  row: wholeNumberField(1, Number.MAX_SAFE_INTEGER),
+  department: nameField,
+  name: z.nullable(nameField),
+  periodStart: z.nullable(dayField),
+  periodEnd: z.nullable(dayField),
+  allocated: amountField(),
+  approvalAbove: z.nullable(amountField()),
+  warnPercent: z.nullable(warnPercentField),
+  hardStop: z.nullable(z.boolean()),
+  isDefault: z.nullable(z.boolean()),
+})
+export type BudgetRow = z.output<typeof budgetRow>
+
+export const financeCallables = {
+  /** Without `id` it creates a budget. With one, `version` is the version that was edited. */
+  saveBudget: callable<{ budgetId: string }>()(
+    FINANCE,
+    z
+      .strictObject({
+        id: optionalId,
+        version: z._default(wholeNumberField(0, Number.MAX_SAFE_INTEGER), 0),
+        name: nameField,
+        departmentId: idField,
+        periodStart: dayField,
+        periodEnd: dayField,
+        allocated: amountField(),
+        approvalAbove: amountField(),
+        warnPercent: warnPercentField,
+        hardStop: z.boolean(),
+        isDefault: z.boolean(),
+        /** Needed when an existing budget's allocation changes. */
+        reason: commentField,
+      })
+      .check(
+        z.refine((budget) => budget.periodStart <= budget.periodEnd, { error: 'period_reversed', path: ['periodEnd'] }),
+      ),
+  ),
+  adjustBudget: callable()(
+    FINANCE,
+    z.strictObject({
+      budgetId: idField,
+      direction: z.enum(['raise', 'lower']),
+      amount: amountField(1),
+      reason: reasonField,
+    }),
+  ),
+  transferBudget: callable()(
+    FINANCE,
+    z.strictObject({ fromBudgetId: idField, toBudgetId: idField, amount: amountField(1), reason: reasonField }),
+  ),
+  importBudgets: callable<RowOutcome[]>()(
+    FINANCE,
+    z.strictObject({ rows: listOf(budgetRow, BUDGETS_PER_CALL), dryRun: z.boolean() }),
+  ),
+
+  /** Asking again while a request waits changes its amount. */
+  requestFunds: callable<{ requestId: string }>()(BUYER, z.strictObject({ budgetId: idField, amount: amountField(1) })),
+  /** Without `fromBudgetId` the money is new allocation; with it, a transfer. */
+  grantFunds: callable()(
+    FINANCE,
+    z.strictObject({ requestId: idField, amount: amountField(1), fromBudgetId: optionalId, comment: commentField }),
+  ),
+  declineFunds: callable()(FINANCE, z.strictObject({ requestId: idField, comment: reasonField })),
+
+  /** Budgets that already have their next one are passed over. */
+  copyBudgets: callable<{ copied: number }>()(
+    FINANCE,
+    z.strictObject({
+      copies: listOf(z.strictObject({ budgetId: idField, name: nameField, allocated: amountField() }), BUDGETS_PER_CALL),
+    }),
+  ),
+  /** Without `orderIds`, the next open orders: call again while `more` is true. */
+  carryOrders: callable<{ carried: number; more: boolean }>()(
+    FINANCE,
+    z.strictObject({
+      fromBudgetId: idField,
+      toBudgetId: idField,
+      orderIds: z.optional(listOf(idField, ORDERS_PER_CARRY)),
+    }),
+  ),
+  closeBudgets: callable<{ closed: number }>()(
+    FINANCE,
+    z.strictObject({ budgetIds: listOf(idField, BUDGETS_PER_CALL) }),
+  ),
+
+  requestReturn: callable<{ returnId: string }>()(
+    BUYER,
+    z.strictObject({ orderId: idField, supplierId: idField, lines: lineQuantitiesField, reason: reasonField }),
+  ),
+  withdrawReturn: callable()(BUYER, z.strictObject({ returnId: idField })),
+  acceptReturn: callable()(SELLER, z.strictObject({ returnId: idField, answer: commentField })),
+  refuseReturn: callable()(SELLER, z.strictObject({ returnId: idField, answer: reasonField })),
+  /** The goods are back. Only now does money move. */
+  completeReturn: callable()(SELLER, z.strictObject({ returnId: idField })),
+
+  recordInvoice: callable<{ invoiceId: string }>()(
+    FINANCE,
+    z
+      .strictObject({
+        statementId: idField,
+        number: nameField.check(z.refine((number) => /^[A-Z\d]{1,40}$/.test(invoiceKey(number)), 'invalid_invoice_number')),
+        issuedOn: dayField,
+        gross: amountField(1),
+        tax: amountField(),
+        creditNote: z._default(z.boolean(), false),
+      })
+      .check(z.refine(({ gross, tax }) => tax < gross, { error: 'tax_above_gross', path: ['tax'] })),
+  ),
+  voidInvoice: callable()(FINANCE, z.strictObject({ invoiceId: idField, reason: reasonField })),
+
+  /** Checks the next few budgets: call again with the report's id until it is finished. */
+  reconcileBudgets: callable<Reconciliation>()(FINANCE, z.strictObject({ reportId: optionalId })),
+}

@@ -20,7 +20,10 @@ export interface Budget extends Stored {
   version: number
   /** Preferred by the budget chip and the cart when several are current. */
   isDefault: boolean
+  /** A closed budget takes no more orders or allocation, and what is available has lapsed. */
   closed: boolean
+  /** The previous period's budget, when year-end made this one. */
+  copiedFromId: string | null
   /** Starts this budget's order numbers. Unique in the enterprise. */
   orderPrefix: string
   orderCount: number
