@@ -1,0 +1,71 @@
+import { AggregateField, FieldPath, type Query } from 'firebase-admin/firestore'
+import { newReport, planFindings, type BudgetEvidence } from '@/utils/budget/reconcile'
+import type { Budget, BudgetLedgerEntry, BudgetTotals, LedgerKind } from '@/utils/model/budget'
+import type { AllocationChange, Reconciliation } from '@/utils/model/finance'
+import { LIVE_STATUSES } from '@/utils/orders/transitions'
+import type { ServerContext } from '../core/context'
+import { database } from '../core/database'
+import { readerFor } from '../core/reader'
+import { idsOfRole } from './people'
+
+const BUDGETS_PER_STEP = 10
+
+/**
+ * A read-only transaction sees one moment and locks nothing, so orders placed meanwhile neither wait nor show up as
+ * differences. The database does the adding, so a ledger of any length needs no memory here.
+ */
+function readEvidence(enterpriseId: string, budgetId: string): Promise<BudgetEvidence> {
+  const rowsOf = (collection: string): Query =>
+    database().collection(collection).where('enterpriseId', '==', enterpriseId).where('budgetId', '==', budgetId)
+
+  return database().runTransaction(
+    async (snapshot) => {
+      const read = readerFor(enterpriseId, snapshot)
+      const add = async (rows: Query, field = 'amount'): Promise<{ sum: number; count: number }> =>
+        (await snapshot.get(rows.aggregate({ sum: AggregateField.sum(field), count: AggregateField.count() }))).data()
+      const entries = (kind: LedgerKind): Query => rowsOf('budgetLedger').where('kind', '==', kind)
+
+      const [budget, totals, firstEntry] = await Promise.all([
+        read.get<Budget>('budgets', budgetId),
+        read.find<BudgetTotals>('budgetTotals', budgetId),
+        read.find<BudgetLedgerEntry>('budgetLedger', `${budgetId}_1`),
+      ])
+      const [commit, release, spend, open, spendLines, allocation, log] = await Promise.all([
+        add(entries('commit')),
+        add(entries('release')),
+        add(entries('spend')),
+        add(rowsOf('orders').where('status', 'in', LIVE_STATUSES), 'openAmount'),
+        add(rowsOf('spendLines')),
+        add(rowsOf('allocationLog'), 'change'),
+        snapshot.get(rowsOf('allocationLog').orderBy('version').limit(1)),
+      ])
+      return {
+        budget,
+        totals,
+        firstEntry,
+        ledger: { commit, release, spend },
+        openOrdersSum: open.sum,
+        spendLinesSum: spendLines.sum,
+        allocationSum: allocation.sum,
+        firstAllocation: (log.docs[0]?.data() as AllocationChange | undefined) ?? null,
+      }
+    },
+    { readOnly: true },
+  )
+}
+
+/** Checks the next few budgets of a run, or the first of a new one. */
+export async function reconcileStep(context: ServerContext, reportId: string | null): Promise<Reconciliation> {
+  const { read, enterprise } = context
+  const report = reportId ? await read.get<Reconciliation>('reconciliations', reportId) : newReport(context)
+  if (report.finished) return report
+
+  const next = await read.query<Budget>('budgets', (budgets) => {
+    const inOrder = budgets.orderBy(FieldPath.documentId()).limit(BUDGETS_PER_STEP + 1)
+    return report.lastBudgetId ? inOrder.startAfter(report.lastBudgetId) : inOrder
+  })
+  const checked = await Promise.all(next.slice(0, BUDGETS_PER_STEP).map(({ id }) => readEvidence(enterprise.id, id)))
+  const finished = next.length <= BUDGETS_PER_STEP
+  const financeIds = finished ? await idsOfRole(read, 'budget_admin') : []
+  return context.transact([], async () => planFindings(context, report, { checked, finished, financeIds }))
+}

@@ -1,0 +1,77 @@
+import {
+  planReturnAnswer,
+  planReturnCompletion,
+  planReturnRequest,
+  planReturnWithdrawal,
+} from '@/utils/budget/planReturn'
+import type { Budget, SpendLine } from '@/utils/model/budget'
+import type { GoodsReturn } from '@/utils/model/finance'
+import type { Order } from '@/utils/model/orders'
+import type { Stored } from '@/utils/model/stored'
+import type { OrderFacts } from '@/utils/orders/orderPlan'
+import type { Plan } from '@/utils/plans/plan'
+import type { Handler, ServerContext } from '../core/context'
+import type { Reader } from '../core/reader'
+import { locksOf, readOrderFacts } from '../orders/changeOrder'
+import { sellerIdsOf } from './people'
+
+/** Whatever writes an order's returns or spend lines writes the order too. So while it is held, these cannot change. */
+function ofHeldOrder<Row extends Stored>(
+  context: ServerContext,
+  collection: string,
+  { order }: OrderFacts,
+): Promise<Row[]> {
+  return context.read.query<Row>(collection, (rows) => rows.where('orderId', '==', order.id))
+}
+
+/** Like `changeOrder`, but with a result of its own: a supplier must not be told the order's status. */
+async function holdOrder<Result>(
+  context: ServerContext,
+  orderId: string,
+  planner: (facts: OrderFacts, read: Reader) => Promise<Plan<Result>>,
+): Promise<Result> {
+  const locks = locksOf(await context.read.get<Order>('orders', orderId))
+  return context.transact(locks, async (read) => planner(await readOrderFacts(read, orderId), read))
+}
+
+async function changeReturn(
+  context: ServerContext,
+  returnId: string,
+  planner: (facts: OrderFacts, goodsReturn: GoodsReturn, read: Reader) => Plan<null> | Promise<Plan<null>>,
+): Promise<null> {
+  const { orderId } = await context.read.get<GoodsReturn>('returns', returnId)
+  return holdOrder(context, orderId, async (facts, read) => planner(facts, await read.get('returns', returnId), read))
+}
+
+export const requestReturn: Handler<'requestReturn'> = (input, context) =>
+  holdOrder(context, input.orderId, async (facts) => {
+    const [returns, sellerIds] = await Promise.all([
+      ofHeldOrder<GoodsReturn>(context, 'returns', facts),
+      sellerIdsOf(context.read, input.supplierId),
+    ])
+    return planReturnRequest(context, { ...facts, returns, sellerIds }, input)
+  })
+
+export const withdrawReturn: Handler<'withdrawReturn'> = ({ returnId }, context) =>
+  changeReturn(context, returnId, async (facts, goodsReturn) => {
+    const sellerIds = await sellerIdsOf(context.read, goodsReturn.supplierId)
+    return planReturnWithdrawal(context, { ...facts, sellerIds }, goodsReturn)
+  })
+
+function answerWith(status: 'accepted' | 'refused') {
+  return ({ returnId, answer }: { returnId: string; answer: string }, context: ServerContext): Promise<null> =>
+    changeReturn(context, returnId, (facts, goodsReturn) =>
+      planReturnAnswer(context, facts, goodsReturn, { status, answer }),
+    )
+}
+
+export const acceptReturn: Handler<'acceptReturn'> = answerWith('accepted')
+export const refuseReturn: Handler<'refuseReturn'> = answerWith('refused')
+
+export const completeReturn: Handler<'completeReturn'> = ({ returnId }, context) =>
+  changeReturn(context, returnId, async (facts, goodsReturn, read) => {
+    const spendLines = await ofHeldOrder<SpendLine>(context, 'spendLines', facts)
+    const budgetIds = spendLines.map((line) => line.budgetId)
+    const charged = await read.findAll<Budget>('budgets', budgetIds)
+    return planReturnCompletion(context, { ...facts, spendLines, charged }, goodsReturn)
+  })

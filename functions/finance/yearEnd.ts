@@ -1,0 +1,46 @@
+import { ORDERS_PER_CARRY } from '@/utils/budget/limits'
+import { nextPeriod } from '@/utils/budget/periods'
+import { planCarry, planClosing, planCopy } from '@/utils/budget/planYearEnd'
+import type { Budget } from '@/utils/model/budget'
+import type { Order } from '@/utils/model/orders'
+import { LIVE_STATUSES } from '@/utils/orders/transitions'
+import type { Handler } from '../core/context'
+import type { Reader } from '../core/reader'
+import { changeBook } from './book'
+import { changePair } from './changePair'
+
+export const copyBudgets: Handler<'copyBudgets'> = async (input, context) => {
+  const originals = await Promise.all(input.copies.map(({ budgetId }) => context.read.get<Budget>('budgets', budgetId)))
+  const scope = {
+    departmentIds: originals.map((budget) => budget.departmentId),
+    newStarts: originals.map((budget) => nextPeriod(budget).periodStart),
+  }
+  return changeBook(context, scope, (book) => planCopy(book, input))
+}
+
+/** One more than a call carries, to learn whether more follow. */
+async function nextOpenOrderIds(read: Reader, budgetId: string): Promise<string[]> {
+  const open = await read.query<Order>('orders', (orders) =>
+    orders
+      .where('budgetId', '==', budgetId)
+      .where('status', 'in', LIVE_STATUSES)
+      .limit(ORDERS_PER_CARRY + 1),
+  )
+  return open.map((order) => order.id)
+}
+
+export const carryOrders: Handler<'carryOrders'> = (input, context) =>
+  changePair(context, input, async (pair, read) => {
+    const ids = input.orderIds ?? (await nextOpenOrderIds(context.read, pair.from.id))
+    const orders = await read.findAll<Order>('orders', ids.slice(0, ORDERS_PER_CARRY))
+    const { writes, result: carried } = planCarry(context, pair, orders)
+    return { writes, result: { carried, more: ids.length > ORDERS_PER_CARRY } }
+  })
+
+export const closeBudgets: Handler<'closeBudgets'> = ({ budgetIds }, context) => {
+  const ids = [...new Set(budgetIds)]
+  return context.transact(
+    ids.map((id) => `budgets/${id}`),
+    async (read) => planClosing(context, await Promise.all(ids.map((id) => read.get<Budget>('budgets', id)))),
+  )
+}

@@ -1,0 +1,27 @@
+import { financeNoticeText } from '../locales/financeNotices'
+import type { TextParams } from '../locales/text'
+import { inBothLanguages } from '../locales/translate'
+import { noticeWrite } from '../plans/notices'
+import type { PlanContext, Write } from '../plans/plan'
+
+interface FinanceNotice {
+  kind: Exclude<keyof typeof financeNoticeText.messages, `${string}Body`>
+  /** The id of what the notice is about. */
+  about: string
+  link: string
+  params: TextParams
+}
+
+/** One notice for each of `userIds` but the actor, who knows already. */
+export function notify(context: PlanContext, userIds: readonly string[], notice: FinanceNotice): Write[] {
+  const { kind, about, link, params } = notice
+  const content = {
+    id: `${about}_${kind}`,
+    enterpriseId: context.enterprise.id,
+    title: inBothLanguages(financeNoticeText, kind, params),
+    body: inBothLanguages(financeNoticeText, `${kind}Body`, params),
+    link,
+    at: context.now,
+  }
+  return userIds.filter((id) => id !== context.actor.id).map((id) => noticeWrite(id, content))
+}

@@ -1,0 +1,131 @@
+import { BUDGETS_PER_CALL } from '../../budget/limits'
+import { calendarYear } from '../../budget/periods'
+import { nameKey } from '../../budget/settings'
+import type { BudgetRow } from '../../callables/finance'
+import { budgetFieldText } from '../../locales/budgetFields'
+import { formatYuan } from '../../money/fen'
+import type { Cells } from '../../tables/cells'
+import { YES_OR_NO } from '../../tables/columnReader'
+import type { Column } from '../../tables/types'
+import type { ImportKind } from '../kind'
+
+type Row = Omit<BudgetRow, 'row'>
+type Key = keyof Row | 'year'
+
+const labels = budgetFieldText.messages
+// An exported list also has these figures, and none of them is the allocation.
+const OTHER_FIGURES = /已|可用|剩余|结余|上年|去年|审批|spent|used|committed|available|remaining|last year|approval/i
+
+const columns: Record<Key, Column> = {
+  department: {
+    label: labels.department,
+    aliases: ['department name', 'dept', 'cost centre', 'cost center', '部门名称', '所属部门', '预算部门', '成本中心'],
+    required: true,
+    hint: { en: 'A department that already exists', zh: '须为已建立的部门' },
+  },
+  name: {
+    label: labels.name,
+    aliases: ['name', 'title', '名称', '预算项目', '预算科目', '项目'],
+    hint: { en: "The department's name if left empty", zh: '留空则使用部门名称' },
+  },
+  periodStart: {
+    label: labels.periodStart,
+    aliases: ['start', 'start date', 'from', '起始日期', '开始时间', '期间开始', '开始', '生效日期'],
+    hint: {
+      en: 'Such as 2027-01-01. With no dates: the current budget, or this year',
+      zh: '如 2027-01-01；不填日期则指当前预算或本年度',
+    },
+  },
+  periodEnd: {
+    label: labels.periodEnd,
+    aliases: ['end', 'end date', 'to', 'until', '截止日期', '结束时间', '期间结束', '结束', '终止日期'],
+    hint: { en: 'Included. A year after the start if left empty', zh: '含当天；留空则为开始后一年' },
+  },
+  year: {
+    label: { en: 'Year', zh: '年度' },
+    aliases: ['budget year', '预算年度', '年份'],
+    hint: { en: 'A calendar year, instead of the two dates', zh: '自然年度，可代替起止日期' },
+  },
+  allocated: {
+    label: labels.allocated,
+    aliases: [
+      'allocation',
+      'budget amount',
+      'amount',
+      'budget',
+      '预算金额',
+      '预算额度',
+      '年度预算',
+      '额度',
+      '金额',
+      '预算',
+    ],
+    unless: OTHER_FIGURES,
+    required: true,
+    hint: { en: 'In yuan', zh: '单位：元' },
+  },
+  approvalAbove: {
+    label: labels.approvalAbove,
+    aliases: ['approval limit', 'approval threshold', '审批阈值', '审批门槛', '审批金额', '免审额度', '免审批额度'],
+    hint: {
+      en: 'In yuan. If left empty, every order of a new budget needs approval',
+      zh: '单位：元；新预算留空则每单都需审批',
+    },
+  },
+  warnPercent: {
+    label: labels.warnPercent,
+    aliases: ['warn percent', 'warning', 'warning level', '预警', '预警线', '预警阈值', '预警百分比'],
+    hint: { en: 'Per cent. 80 if left empty', zh: '百分比，留空为 80' },
+  },
+  hardStop: {
+    label: labels.hardStop,
+    aliases: ['block overspend', '禁止超支', '硬性控制', '刚性控制', '硬控制', '强控', '是否强控', '是否禁止超支'],
+    hint: { en: 'Yes or no. Yes if left empty', zh: '是或否，留空为“是”' },
+  },
+  isDefault: {
+    label: labels.isDefault,
+    aliases: ['default', '默认', '是否默认'],
+    hint: {
+      en: "Yes or no. A department's first budget in a period is its default",
+      zh: '是或否；部门在该期间的第一个预算即为默认',
+    },
+  },
+}
+
+/** A cell formatted as 80% is stored as 0.8. */
+function percentIn(cells: Cells<Key>): number {
+  const share = /^0[.,](\d\d?)$/.exec(cells.text('warnPercent'))?.[1]
+  return Number(share?.padEnd(2, '0')) || cells.wholeNumber('warnPercent', 1, 100)
+}
+
+function readRow(cells: Cells<Key>): Row {
+  const given = <Value>(key: Key, read: (key: Key) => Value): Value | null => (cells.has(key) ? read(key) : null)
+  const yesOrNo = (key: Key): boolean => cells.choice(key, YES_OR_NO)
+  const yearIn = (key: Key): number =>
+    Number(/^(20\d\d)\s*年度?$/.exec(cells.text(key))?.[1]) || cells.wholeNumber(key, 2000, 2099)
+  const year = cells.has('periodStart') ? null : given('year', (key) => calendarYear(yearIn(key)))
+  return {
+    department: cells.text('department'),
+    // Beside named rows, an empty name must not pass for one of them.
+    name: cells.inFile('name') ? cells.text('name') || cells.text('department') : null,
+    periodStart: given('periodStart', cells.day) ?? year?.periodStart ?? null,
+    periodEnd: given('periodEnd', cells.day) ?? year?.periodEnd ?? null,
+    allocated: cells.amount('allocated'),
+    approvalAbove: given('approvalAbove', cells.amount),
+    warnPercent: given('warnPercent', () => percentIn(cells)),
+    hardStop: given('hardStop', yesOrNo),
+    isDefault: given('isDefault', yesOrNo),
+  }
+}
+
+export default {
+  name: 'budgets',
+  title: { en: 'Budgets', zh: '预算' },
+  role: 'budget_admin',
+  callable: 'importBudgets',
+  chunkSize: BUDGETS_PER_CALL,
+  columns,
+  readRow,
+  identityOf: (row) => JSON.stringify([nameKey(row.department), nameKey(row.name ?? ''), row.periodStart]),
+  describe: (row) => [row.department, row.name, row.periodStart, formatYuan(row.allocated)].filter(Boolean).join(' · '),
+} satisfies ImportKind<Key, Row>
