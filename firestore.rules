@@ -230,6 +230,27 @@ service cloud.firestore {
       allow get: if missing();
       allow read: if member(resource.data) && readsMoney();
     }
+    match /allocationLog/{id} {
+      allow read: if member(resource.data) && readsMoney();
+    }
+    match /fundsRequests/{id} {
+      allow read: if member(resource.data) && (readsMoney() || resource.data.requesterId == request.auth.uid);
+    }
+    match /returns/{id} {
+      allow read: if member(resource.data) && (
+        supplies(resource.data.supplierId)
+        || holds(['catalog_admin'])
+        || readsOrder(orderById(resource.data.orderId)));
+    }
+    match /invoices/{id} {
+      allow read: if member(resource.data) && readsMoney();
+    }
+    match /splitOrders/{id} {
+      allow read: if member(resource.data) && (readsMoney() || approvesFor(resource.data));
+    }
+    match /reconciliations/{id} {
+      allow read: if member(resource.data) && readsMoney();
+    }
 
     // Customer service
 

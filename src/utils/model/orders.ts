@@ -148,6 +148,7 @@ export type OrderEventKind =
   | 'return_requested'
   | 'return_accepted'
   | 'return_refused'
+  | 'return_withdrawn'
   | 'return_completed'
 
 /** `orders/{orderId}/events/{id}`: the timeline. Append-only. */

@@ -1,0 +1,18 @@
+<script setup lang="ts">
+import { available } from '@/utils/budget/decideCharge'
+import type { BudgetBalance } from '@/utils/callables/orders'
+import BudgetBar from '../kit/BudgetBar.vue'
+import MoneyText from '../kit/MoneyText.vue'
+
+defineProps<{ budget: BudgetBalance; label: string }>()
+</script>
+
+<template>
+  <div class="stack-tight">
+    <div class="spread">
+      <span>{{ label }}</span>
+      <MoneyText :amount="available(budget)" size="price" />
+    </div>
+    <BudgetBar :budget="budget" legend />
+  </div>
+</template>

@@ -1,0 +1,27 @@
+<script setup lang="ts">
+import { wordingOf } from '@/utils/model/catalog'
+import type { FulfilmentItem, OrderLine } from '@/utils/model/orders'
+import { fen, formatYuan } from '@/utils/money/fen'
+import ListRow from '../kit/ListRow.vue'
+import MoneyText from '../kit/MoneyText.vue'
+import ProductPlate from '../kit/ProductPlate.vue'
+import { useText } from '../useText'
+import ItemProgress from './ItemProgress.vue'
+import QuoteEvidence from './QuoteEvidence.vue'
+
+/** A supplier has only the `item`; the enterprise has the `line`, and the item once the order is approved. */
+defineProps<{ goods: OrderLine | FulfilmentItem; line?: OrderLine; item?: FulfilmentItem }>()
+const { locale } = useText()
+</script>
+
+<template>
+  <ListRow :title="wordingOf(goods, 'productName', locale)" :subtitle="line?.supplierName">
+    <template v-if="line" #leading><ProductPlate :src="line.imageUrl" /></template>
+    <span class="small figure"
+      >{{ formatYuan(goods.unitPrice) }} × {{ goods.quantity }} {{ wordingOf(goods, 'unit', locale) }}</span
+    >
+    <ItemProgress v-if="item" :item="item" />
+    <template #trailing><MoneyText :amount="fen(goods.unitPrice * goods.quantity)" /></template>
+    <template v-if="line" #actions><QuoteEvidence :line="line" /></template>
+  </ListRow>
+</template>

@@ -1,0 +1,70 @@
+<script setup lang="ts">
+import { orderText } from '@/utils/locales/orders'
+import type { OrderEvent } from '@/utils/model/orders'
+import { formatYuan } from '@/utils/money/fen'
+import { useText } from '../useText'
+
+defineProps<{ events: readonly OrderEvent[] }>()
+const { t, formatTime } = useText(orderText)
+
+function actorOf({ kind, actorId, actorName, onBehalfOfName, supplierName }: OrderEvent): string {
+  if (actorId === 'system' || kind === 'auto_approved') return t('system')
+  if (onBehalfOfName) return t('onBehalf', { actor: actorName, principal: onBehalfOfName })
+  return supplierName ? `${actorName} · ${supplierName}` : actorName
+}
+</script>
+
+<template>
+  <ol>
+    <li v-for="event in [...events].reverse()" :key="event.id">
+      <div class="spread">
+        <span class="kind">{{ t(`event_${event.kind}`) }}</span>
+        <span v-if="event.amount !== null" class="small figure">{{ formatYuan(event.amount) }}</span>
+      </div>
+      <p class="soft small">
+        <span class="figure">{{ formatTime(event.at) }}</span> · {{ actorOf(event) }}
+      </p>
+      <p v-if="event.note" class="small user-text">{{ event.note }}</p>
+    </li>
+  </ol>
+</template>
+
+<style scoped>
+ol {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+li {
+  position: relative;
+  margin-left: 4px;
+  padding: 0 0 16px 18px;
+  overflow-wrap: anywhere;
+}
+li::before,
+li:not(:last-child)::after {
+  position: absolute;
+  top: 0.45rem;
+  content: '';
+}
+li::before {
+  z-index: 1;
+  left: -4px;
+  width: 9px;
+  height: 9px;
+  border: 1.5px solid var(--edge);
+  background: var(--page);
+}
+li:not(:last-child)::after {
+  left: 0;
+  height: 100%;
+  border-left: var(--hairline);
+}
+li:first-child::before {
+  border-color: var(--pine);
+  background: var(--pine);
+}
+li:first-child .kind {
+  font-weight: 600;
+}
+</style>

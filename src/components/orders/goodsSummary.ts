@@ -1,0 +1,14 @@
+import { orderListText } from '@/utils/locales/orderList'
+import { wordingOf } from '@/utils/model/catalog'
+import type { GoodsSummary } from '@/utils/model/orders'
+import { useText } from '../useText'
+
+type Goods = Omit<GoodsSummary, 'imageUrl'>
+
+/** "Copy paper × 10, Stapler × 2 and 3 more". */
+export function goodsSummary(shown: readonly Goods[], lineCount: number): string {
+  const { t, locale } = useText(orderListText)
+  const names = shown.map((goods) => `${wordingOf(goods, 'productName', locale.value)}\u00a0×\u00a0${goods.quantity}`)
+  const listed = names.join(locale.value === 'zh' ? '、' : ', ')
+  return lineCount > shown.length ? `${listed} ${t('andMore', { count: lineCount - shown.length })}` : listed
+}

@@ -1,0 +1,17 @@
+import type { Order } from '@/utils/model/orders'
+import { ownOrders, partsOf, recordsOf } from '@/utils/orders/orderQueries'
+import { readQuery } from '../data/readOnce'
+import { useSession } from '../session/useSession'
+
+/** Recent orders for the list, and all about those in progress: they are what someone at a loading dock looks up. */
+export async function prefetch(): Promise<void> {
+  const session = useSession()
+  if (!session.hasRole('buyer')) return
+  const [inProgress] = await Promise.all([
+    readQuery<Order>({ ...ownOrders(session.user, 'inProgress'), limit: 10 }),
+    readQuery<Order>({ ...ownOrders(session.user, 'all'), limit: 20 }),
+  ])
+  await Promise.all(
+    inProgress.flatMap(({ id }) => [recordsOf(id, 'lines'), recordsOf(id, 'events'), partsOf(id)].map(readQuery)),
+  )
+}

@@ -1,0 +1,53 @@
+import { computed, type ComputedRef, type Ref } from 'vue'
+import type { LoadState } from '@/utils/data/query'
+import type { Fulfilment, Order, OrderEvent, OrderLine } from '@/utils/model/orders'
+import { hasRole } from '@/utils/model/people'
+import { mayClose } from '@/utils/orders/fulfilment'
+import { partsOf, recordsOf } from '@/utils/orders/orderQueries'
+import { allowedActions, isOwnOrder, type OrderAction } from '@/utils/orders/transitions'
+import { useLiveDocument } from '../data/useLiveDocument'
+import { useLiveQuery } from '../data/useLiveQuery'
+import { useSession } from '../session/useSession'
+
+export interface OrderView {
+  order: ComputedRef<Order | null>
+  state: ComputedRef<LoadState>
+  lines: Readonly<Ref<OrderLine[]>>
+  linesState: Readonly<Ref<LoadState>>
+  parts: Readonly<Ref<Fulfilment[]>>
+  events: Readonly<Ref<OrderEvent[]>>
+  isMine: ComputedRef<boolean>
+  can: (action: OrderAction) => boolean
+  canClose: (part: Fulfilment) => boolean
+  retry: () => void
+}
+
+/** One order, live, with what the signed-in person may do to it. */
+export function useOrder(id: () => string): OrderView {
+  const session = useSession()
+  const stored = useLiveDocument<Order>(() => `orders/${id()}`)
+  const lines = useLiveQuery<OrderLine>(() => recordsOf(id(), 'lines'))
+  const events = useLiveQuery<OrderEvent>(() => recordsOf(id(), 'events'))
+  const parts = useLiveQuery<Fulfilment>(() => partsOf(id()))
+
+  const order = computed(() => {
+    const found = stored.data.value
+    const hidden = found?.deletedByBuyer && isOwnOrder(found, session.user.id)
+    return hidden && !hasRole(session.user, 'budget_admin', 'auditor') ? null : found
+  })
+  const actions = computed(() => (order.value ? allowedActions(order.value, session.user) : []))
+  const can = (action: OrderAction): boolean => actions.value.includes(action)
+
+  return {
+    order,
+    state: computed(() => (stored.state.value === 'ready' && !order.value ? 'empty' : stored.state.value)),
+    lines: lines.items,
+    linesState: lines.state,
+    parts: parts.items,
+    events: events.items,
+    isMine: computed(() => order.value?.receiverId === session.user.id && hasRole(session.user, 'buyer')),
+    can,
+    canClose: (part) => can('close') && mayClose(part, order.value!, session.user, session.today),
+    retry: () => [stored, lines, events, parts].forEach((live) => live.retry()),
+  }
+}

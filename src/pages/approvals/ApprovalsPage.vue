@@ -1,0 +1,105 @@
+<script setup lang="ts">
+import { checkmarkDoneOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import ApprovalRow from '@/components/approvals/ApprovalRow.vue'
+import BudgetGlance from '@/components/approvals/BudgetGlance.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import CheckField from '@/components/kit/CheckField.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import { askToConfirm, showToast } from '@/components/kit/overlays'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import RowList from '@/components/kit/RowList.vue'
+import { useText } from '@/components/useText'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { useApprovalBudgets } from '@/composables/orders/useApprovalBudgets'
+import { useApprovedForBudgets } from '@/composables/orders/useApprovedForBudgets'
+import { useBatchApproval } from '@/composables/orders/useBatchApproval'
+import { useSession } from '@/composables/session/useSession'
+import { approvalText } from '@/utils/locales/approvals'
+import type { Order } from '@/utils/model/orders'
+import { formatYuan, sumFen } from '@/utils/money/fen'
+import { ordersToDecide } from '@/utils/orders/orderQueries'
+
+const { t, explain } = useText(approvalText)
+const session = useSession()
+const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Order>(
+  () => ordersToDecide(session.user),
+  20,
+)
+const budgetOf = useApprovalBudgets(() => items.value)
+const budgets = useApprovedForBudgets()
+const { selectable, selected, allSelected, select, approve, failures, busy, enabled } = useBatchApproval(items)
+const selectedIds = computed(() => new Set(selected.value.map((order) => order.id)))
+const sizeOf = (orders: Order[]) => ({
+  count: orders.length,
+  amount: formatYuan(sumFen(orders, (order) => order.total)),
+})
+
+// Asked even for one: rows move up as others are decided, and a second tap must not approve the next order.
+async function confirmAndApprove(orders: Order[]): Promise<void> {
+  const size = sizeOf(orders)
+  if (
+    !(await askToConfirm({
+      title: t('approveTitle', size),
+      message: t('approveMessage', size),
+      confirmLabel: t('approve'),
+    }))
+  )
+    return
+  const count = await approve(orders)
+  if (count > 0) showToast(t('approvedMany', { count }))
+}
+</script>
+
+<template>
+  <PageFrame :title="t('approvals')" width="wide">
+    <NoticeBar v-if="failures.length" tone="danger" :title="t('notApproved')">
+      <p v-for="{ number, refusal } in failures" :key="number">{{ number }}: {{ explain(refusal) }}</p>
+    </NoticeBar>
+    <LoadState
+      :state="state"
+      :empty-icon="checkmarkDoneOutline"
+      :empty-title="t('none')"
+      :empty-text="t('noneHint')"
+      @retry="retry"
+    >
+      <PageSection :title="t('waiting')">
+        <template v-if="selectable.length > 1" #action
+          ><CheckField v-model="allSelected" :label="t('selectAll')"
+        /></template>
+        <RowList>
+          <ApprovalRow
+            v-for="order in items"
+            :key="order.id"
+            :order="order"
+            :budget="budgetOf(order)"
+            :decider-id="session.user.id"
+            :selected="selectedIds.has(order.id)"
+            :disabled="!enabled"
+            @update:selected="select(order, $event)"
+            @approve="confirmAndApprove([order])"
+          />
+        </RowList>
+        <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+      </PageSection>
+    </LoadState>
+    <template v-if="budgets.length" #aside>
+      <PageSection :title="t('budgets')">
+        <BudgetGlance
+          v-for="budget in budgets"
+          :key="budget.id"
+          :budget="budget"
+          :label="`${budget.departmentName} · ${budget.name}`"
+        />
+      </PageSection>
+    </template>
+    <template v-if="selected.length" #footer>
+      <AppButton variant="primary" :busy="busy" :disabled="!enabled && !busy" @click="confirmAndApprove(selected)">{{
+        t('approveMany', sizeOf(selected))
+      }}</AppButton>
+    </template>
+  </PageFrame>
+</template>

@@ -1,0 +1,27 @@
+import { checkmarkDoneOutline } from 'ionicons/icons'
+import type { RouteRecordRaw } from 'vue-router'
+
+const badge = () => import('@/composables/orders/badges').then((badges) => badges.useApprovalsBadge)
+const component = () => import('./ApprovalsPage.vue')
+
+export const routes: RouteRecordRaw[] = [
+  {
+    path: '/approvals',
+    component,
+    meta: {
+      title: { en: 'Approvals', zh: '审批' },
+      roles: ['approver', 'budget_admin'],
+      nav: { icon: checkmarkDoneOutline, place: 'tab', group: 'work', order: 40, roles: ['approver'], badge },
+    },
+  },
+  // The Approvals tab is the approver's alone, so finance reaches its second step as a workbench.
+  {
+    path: '/finance-approvals',
+    component,
+    meta: {
+      title: { en: 'Finance approvals', zh: '财务复核' },
+      roles: ['budget_admin'],
+      nav: { icon: checkmarkDoneOutline, place: 'workbench', group: 'finance', order: 69, badge },
+    },
+  },
+]

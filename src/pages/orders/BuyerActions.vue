@@ -1,0 +1,57 @@
+<script setup lang="ts">
+import { ref } from 'vue'
+import { useRouter } from 'vue-router'
+import AppButton from '@/components/kit/AppButton.vue'
+import { askToConfirm, showToast } from '@/components/kit/overlays'
+import { useText } from '@/components/useText'
+import { useReorder } from '@/composables/buying/useReorder'
+import { useAction } from '@/composables/data/useAction'
+import { orderListText } from '@/utils/locales/orderList'
+import { orderText } from '@/utils/locales/orders'
+import type { Fulfilment, Order } from '@/utils/model/orders'
+import { formatYuan } from '@/utils/money/fen'
+import type { OrderAction } from '@/utils/orders/transitions'
+import ReceiptDialog from './ReceiptDialog.vue'
+import { useOrderDeletion } from './useOrderDeletion'
+
+const { order } = defineProps<{ order: Order; parts: readonly Fulfilment[]; can: (action: OrderAction) => boolean }>()
+const { t } = useText(orderText)
+const { t: list } = useText(orderListText)
+const router = useRouter()
+const { run: cancelOrder, busy, enabled } = useAction('cancelOrder')
+const { remove, enabled: canRemove } = useOrderDeletion()
+const { backToCart } = useReorder()
+const receiving = ref(false)
+
+async function cancel(): Promise<void> {
+  const agreed = await askToConfirm({
+    title: t('cancelTitle', { number: order.number }),
+    message: t('cancelMessage', { amount: formatYuan(order.openAmount) }),
+    confirmLabel: t('cancel'),
+    cancelLabel: t('keep'),
+    danger: true,
+  })
+  if (agreed && (await cancelOrder({ orderId: order.id })).ok) showToast(t('wasCancelled'))
+}
+
+async function removeAndLeave(): Promise<void> {
+  if (await remove(order)) await router.replace('/orders')
+}
+</script>
+
+<template>
+  <AppButton v-if="can('cancel')" variant="danger" :busy="busy" :disabled="!enabled && !busy" @click="cancel">{{
+    t('cancel')
+  }}</AppButton>
+  <AppButton v-if="can('delete')" variant="danger" :disabled="!canRemove" @click="removeAndLeave">{{
+    list('delete')
+  }}</AppButton>
+  <AppButton v-if="order.status === 'rejected'" variant="primary" @click="backToCart(order.id)">{{
+    t('backToCart')
+  }}</AppButton>
+  <AppButton v-else-if="!order.route" :to="`/checkout?again=${order.id}`">{{ list('buyAgain') }}</AppButton>
+  <AppButton v-if="can('receive')" variant="primary" :disabled="!enabled || !parts.length" @click="receiving = true">{{
+    t('receive')
+  }}</AppButton>
+  <ReceiptDialog v-if="receiving" :order-id="order.id" :parts="parts" @done="receiving = false" />
+</template>

@@ -1,0 +1,85 @@
+<script setup lang="ts">
+import { chatbubbleEllipsesOutline, printOutline } from 'ionicons/icons'
+import { computed, defineAsyncComponent, shallowRef } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import IconButton from '@/components/kit/IconButton.vue'
+import ListRow from '@/components/kit/ListRow.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import RowList from '@/components/kit/RowList.vue'
+import GoodsRow from '@/components/orders/GoodsRow.vue'
+import OrderFacts from '@/components/orders/OrderFacts.vue'
+import OrderSummary from '@/components/orders/OrderSummary.vue'
+import OrderTimeline from '@/components/orders/OrderTimeline.vue'
+import PartProgress from '@/components/orders/PartProgress.vue'
+import PartStateTag from '@/components/orders/PartStateTag.vue'
+import { useText } from '@/components/useText'
+import { useOrder } from '@/composables/orders/useOrder'
+import { useOrderSheet } from '@/composables/orders/useOrderSheet'
+import { useConnection } from '@/composables/session/useConnection'
+import { orderText } from '@/utils/locales/orders'
+import type { Fulfilment } from '@/utils/model/orders'
+import BuyerActions from './BuyerActions.vue'
+
+const DecisionPanel = defineAsyncComponent(() => import('../approvals/DecisionPanel.vue'))
+const CloseDialog = defineAsyncComponent(() => import('./CloseDialog.vue'))
+
+const props = defineProps<{ id: string }>()
+const { t } = useText(orderText)
+const { online } = useConnection()
+const { order, state, lines, linesState, parts, events, isMine, can, canClose, retry } = useOrder(() => props.id)
+const print = useOrderSheet()
+const items = computed(() => new Map(parts.value.flatMap((part) => part.items).map((item) => [item.lineId, item])))
+const closing = shallowRef<Fulfilment | null>(null)
+</script>
+
+<template>
+  <PageFrame :title="order?.number ?? t('order')" :back="isMine ? '/orders' : '/'" width="wide">
+    <template v-if="order" #actions>
+      <IconButton v-if="isMine" :icon="chatbubbleEllipsesOutline" :label="t('help')" :to="`/support?order=${id}`" />
+      <IconButton
+        :icon="printOutline"
+        :label="t('print')"
+        :disabled="lines.length < order.lineCount"
+        @click="print(order, lines)"
+      />
+    </template>
+
+    <LoadState
+      v-if="!order"
+      :state="state"
+      skeleton="detail"
+      :empty-title="t('missing')"
+      :empty-text="t('missingHint')"
+      @retry="retry"
+    />
+    <template v-else>
+      <OrderSummary :order="order" :events="events" />
+      <PageSection :title="t('goods')">
+        <LoadState :state="linesState" @retry="retry">
+          <RowList>
+            <GoodsRow v-for="line in lines" :key="line.id" :goods="line" :line="line" :item="items.get(line.id)" />
+          </RowList>
+        </LoadState>
+      </PageSection>
+      <DecisionPanel v-if="can('approve')" :order="order" />
+      <PageSection v-if="parts.length" :title="t('deliveries')">
+        <RowList>
+          <ListRow v-for="part in parts" :key="part.id" :title="part.supplierName">
+            <PartProgress :part="part" />
+            <template #trailing><PartStateTag :state="part.state" /></template>
+            <template v-if="canClose(part)" #actions>
+              <AppButton small :disabled="!online" @click="closing = part">{{ t('close') }}</AppButton>
+            </template>
+          </ListRow>
+        </RowList>
+      </PageSection>
+      <PageSection v-if="events.length" :title="t('timeline')"><OrderTimeline :events="events" /></PageSection>
+      <CloseDialog v-if="closing" :part="closing" @done="closing = null" />
+    </template>
+
+    <template v-if="order" #aside><OrderFacts :order="order" /></template>
+    <template v-if="order && isMine" #footer><BuyerActions :order="order" :parts="parts" :can="can" /></template>
+  </PageFrame>
+</template>

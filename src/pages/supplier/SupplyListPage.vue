@@ -1,0 +1,64 @@
+<script setup lang="ts">
+import { cubeOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import ChipGroup from '@/components/kit/ChipGroup.vue'
+import ListRow from '@/components/kit/ListRow.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import MoneyText from '@/components/kit/MoneyText.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import RowList from '@/components/kit/RowList.vue'
+import { goodsSummary } from '@/components/orders/goodsSummary'
+import PartStateTag from '@/components/orders/PartStateTag.vue'
+import { useText } from '@/components/useText'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { useChoiceParam } from '@/composables/navigation/useChoiceParam'
+import { useSession } from '@/composables/session/useSession'
+import { supplierText } from '@/utils/locales/supplier'
+import type { Fulfilment } from '@/utils/model/orders'
+import { partsToSupply, SUPPLY_STAGES, type SupplyStage } from '@/utils/orders/orderQueries'
+
+const { t, formatDay } = useText(supplierText)
+const session = useSession()
+const stage = useChoiceParam('stage', SUPPLY_STAGES, 'to_do')
+const stages = computed(() =>
+  (Object.keys(SUPPLY_STAGES) as SupplyStage[]).map((value) => ({ value, label: t(value) })),
+)
+const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Fulfilment>(
+  () => partsToSupply(session.user, stage.value),
+  20,
+)
+</script>
+
+<template>
+  <PageFrame :title="t('workbench')">
+    <template #toolbar><ChipGroup v-model="stage" :options="stages" :label="t('stage')" one-line /></template>
+    <LoadState
+      :state="state"
+      :empty-icon="cubeOutline"
+      :empty-title="t('none')"
+      :empty-text="t('noneHint')"
+      @retry="retry"
+    >
+      <RowList :label="t('workbench')">
+        <ListRow
+          v-for="part in items"
+          :key="part.id"
+          :title="part.orderNumber"
+          :subtitle="part.supplierId === session.user.supplierId ? undefined : part.supplierName"
+          :to="`/supplier/orders/${part.id}`"
+        >
+          <span class="small clamp">{{ goodsSummary(part.items.slice(0, 3), part.items.length) }}</span>
+          <span class="soft small"
+            >{{ part.site.name }} · {{ t('neededBy', { day: formatDay(part.requiredBy) }) }}</span
+          >
+          <template #trailing>
+            <MoneyText :amount="part.total" size="price" />
+            <PartStateTag :state="part.state" />
+          </template>
+        </ListRow>
+      </RowList>
+      <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+    </LoadState>
+  </PageFrame>
+</template>
