@@ -12,6 +12,8 @@ export async function prefetch(): Promise<void> {
     readQuery<Order>({ ...ownOrders(session.user, 'all'), limit: 20 }),
   ])
   await Promise.all(
-    inProgress.flatMap(({ id }) => [recordsOf(id, 'lines'), recordsOf(id, 'events'), partsOf(id)].map(readQuery)),
+    inProgress.flatMap(({ id }) =>
+      [recordsOf(id, 'lines'), recordsOf(id, 'events'), partsOf(id)].map((spec) => readQuery(spec)),
+    ),
   )
 }
