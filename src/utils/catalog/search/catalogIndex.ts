@@ -17,8 +17,9 @@ export class CatalogIndex {
 
   /** Product ids, best first; or cheapest first, with whatever is out of stock last. */
   search(text: string, filters: SearchFilters = {}): string[] {
-    const ids = this.index.search(text, entryFilter(filters))
+    const byPrice = filters.sort === 'price'
+    const ids = this.index.search(text, { accept: entryFilter(filters), equalsOnly: byPrice })
     const priceOf = (id: string): number => this.index.get(id)?.lowestPrice ?? Number.MAX_SAFE_INTEGER
-    return filters.sort === 'price' ? ids.sort((one, other) => priceOf(one) - priceOf(other)) : ids
+    return byPrice ? ids.sort((one, other) => priceOf(one) - priceOf(other)) : ids
   }
 }

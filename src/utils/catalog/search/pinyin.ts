@@ -1,51 +1,62 @@
 import { polyphonic } from 'pinyin-pro'
 import { isHan } from '../text/normalize'
-import type { Guess } from './spelling'
+import { guess, type Guess } from './guess'
 
-const BEAM = 60
-const MAX_GUESSES = 16
+const BEAM = 400
+const MAX_GUESSES = 24
 const MAX_LETTERS = 30
-/** What each shortcut costs a reading, against the logarithm of how common its rarest pair of characters is. */
-const INITIAL_COST = 0.4
-const MIXED_COST = 2
-const JUMP_COST = 5
+const MAX_INITIALS = 10
+const TRIPLE_BITS = 22
 
 interface Path {
-  characters: string[]
-  /** How many characters were typed in full. */
-  spelt: number
+  text: string
+  /** How often the rarest stretch of it occurs. */
   rarest: number
+  /** How often a new word was begun, and the characters since. */
   jumps: number
-  /** Characters since the last jump. */
   run: number
 }
 
-function merit({ characters, spelt, rarest, jumps }: Path): number {
-  const initials = characters.length - spelt
-  return (
-    Math.log(rarest) -
-    INITIAL_COST * initials -
-    (spelt > 0 ? MIXED_COST * Math.max(0, initials - 1) : 0) -
-    JUMP_COST * jumps
-  )
+/** For the letters that are left: the characters that may come next, grouped by how many letters they take. */
+type Steps = (rest: string) => [letters: number, characters: ReadonlySet<string>][]
+
+function best(paths: Path[], limit: number): Path[] {
+  return paths.sort((one, other) => one.jumps - other.jumps || other.rarest - one.rarest).slice(0, limit)
+}
+
+function file(sets: Map<string, Set<string>>, key: string, character: string): void {
+  sets.set(key, (sets.get(key) ?? new Set<string>()).add(character))
+}
+
+function slotOf(first: string, second: string, third: string): number {
+  const pair = Math.imul((first.charCodeAt(0) << 16) | second.charCodeAt(0), 0x9e3779b1)
+  return Math.imul(pair ^ third.charCodeAt(0), 0x85ebca6b) >>> (32 - TRIPLE_BITS)
 }
 
 /**
- * Reads "dayinzhi" and "dyz" as 打印纸, as an input method would, but knows only the pairs of characters that
+ * Reads "dayinzhi" and "dyz" as 打印纸, as an input method would, but knows only the characters that
  * stand together in the catalogue. Products therefore need no pinyin terms of their own.
  */
 export class PinyinReader {
-  private readonly followers = new Map<string, Map<string, number>>()
-  private readonly counts = new Map<string, number>()
-  private readonly bySyllable = new Map<string, string[]>()
+  /** How often each character follows another. Every character also follows ''. */
+  private readonly followers = new Map([['', new Map<string, number>()]])
+  /** Hashed counts of three characters in a row. A collision only lets through a guess that then finds nothing. */
+  private readonly triples = new Uint8ClampedArray(2 ** TRIPLE_BITS)
+  private readonly bySyllable = new Map<string, Set<string>>()
+  private readonly byBeginning = new Map<string, Set<string>>()
 
   learn(terms: readonly string[]): void {
+    const count = (first: string, second: string): void => {
+      const followers = this.followers.get(first)!
+      followers.set(second, (followers.get(second) ?? 0) + 1)
+    }
     terms.forEach((character, index) => {
       if (!isHan(character)) return
-      const followers = this.followers.get(character) ?? this.meet(character)
-      this.counts.set(character, (this.counts.get(character) ?? 0) + 1)
-      const next = terms[index + 1] ?? ''
-      if (isHan(next)) followers.set(next, (followers.get(next) ?? 0) + 1)
+      if (!this.followers.has(character)) this.meet(character)
+      count('', character)
+      const [second, third] = [terms[index + 1] ?? '', terms[index + 2] ?? '']
+      if (isHan(second)) count(character, second)
+      if (isHan(second) && isHan(third)) this.triples[slotOf(character, second, third)]!++
     })
   }
 
@@ -53,75 +64,69 @@ export class PinyinReader {
     return this.bySyllable.has(letters)
   }
 
-  read(letters: string): Guess[] {
-    if (letters.length > MAX_LETTERS || this.counts.size === 0) return []
-    const paths = Array.from({ length: letters.length + 1 }, (): Path[] => [])
-    const best = (position: number, limit: number): Path[] =>
-      paths[position]!.map((path) => ({ path, merit: merit(path) }))
-        .sort((one, other) => other.merit - one.merit)
-        .slice(0, limit)
-        .map(({ path }) => path)
-    paths[0]!.push({ characters: [], spelt: 0, rarest: Infinity, jumps: 0, run: 0 })
-
-    for (let position = 0; position < letters.length; position++) {
-      const steps = this.stepsFrom(letters.slice(position))
-      const extend = (path: Path, character: string, count: number, jump: boolean): void => {
-        for (const { length, spelt } of steps.get(character) ?? []) {
-          if (jump && !spelt) continue
-          paths[position + length]!.push({
-            characters: [...path.characters, character],
-            spelt: path.spelt + Number(spelt),
-            rarest: Math.min(path.rarest, count),
-            jumps: path.jumps + Number(jump),
-            run: jump ? 1 : path.run + 1,
-          })
-        }
-      }
-      best(position, position === 1 ? BEAM * 4 : BEAM).forEach((path, rank) => {
-        const last = path.characters.at(-1)
-        if (last) this.followers.get(last)!.forEach((count, character) => extend(path, character, count, false))
-        // A new word may begin anywhere: 得力 and 中性笔 need not be neighbours in any name.
-        const mayJump = rank < 2 && path.run > 1 && path.spelt === path.characters.length
-        if (!last || mayJump)
-          for (const character of steps.keys()) extend(path, character, this.counts.get(character)!, mayJump)
-      })
-    }
-    const found = best(letters.length, MAX_GUESSES).filter(
-      ({ run, spelt, jumps }) => run > 1 || (spelt > 0 && jumps === 0),
+  /** Whole syllables, of which the last may still be being typed. */
+  readSpelt(letters: string): Guess[] {
+    return this.read(letters, 0.95, (rest) =>
+      [1, 2, 3, 4, 5, 6].flatMap((length) => {
+        const source = length === rest.length && rest !== letters ? this.byBeginning : this.bySyllable
+        const characters = length <= rest.length && source.get(rest.slice(0, length))
+        return characters ? [[length, characters]] : []
+      }),
     )
-    return found.map((path) => ({
-      terms: path.characters,
-      weight: Math.max(0.6, (path.spelt > 0 ? 0.95 : 0.85) - 0.03 * (merit(found[0]!) - merit(path))),
-    }))
   }
 
-  /** The characters that `rest` may begin with, each with how many letters it would take. */
-  private stepsFrom(rest: string): Map<string, { length: number; spelt: boolean }[]> {
-    const steps = new Map<string, { length: number; spelt: boolean }[]>()
-    this.bySyllable.forEach((characters, syllable) => {
-      if (syllable[0] !== rest[0]) return
-      // In full, by its initial, by zh, ch or sh, or still being typed.
-      const spellings = new Set([
-        syllable,
-        syllable[0]!,
-        /^[zcs]h/.exec(syllable)?.[0],
-        syllable.startsWith(rest) ? rest : null,
-      ])
-      const ways = [...spellings].flatMap((spelling) =>
-        spelling && rest.startsWith(spelling) ? { length: spelling.length, spelt: spelling === syllable } : [],
+  readInitials(letters: string): Guess[] {
+    if (letters.length < 2 || letters.length > MAX_INITIALS || /[iuv]/.test(letters)) return []
+    return this.read(letters, 0.92, (rest) =>
+      [rest[0]!, ...(rest.match(/^[zcs]h(?=.)/) ?? [])].map((initial) => [
+        initial.length,
+        this.byBeginning.get(initial) ?? new Set(),
+      ]),
+    )
+  }
+
+  private read(letters: string, weight: number, stepsFor: Steps): Guess[] {
+    if (letters.length > MAX_LETTERS) return []
+    const paths = Array.from({ length: letters.length + 1 }, (): Path[] => [])
+    paths[0]!.push({ text: '', rarest: Infinity, jumps: 0, run: 0 })
+    for (let position = 0; position < letters.length; position++) {
+      const open = best(paths[position]!, BEAM)
+      // A new word may begin anywhere: 得力 and 中性笔 need not be neighbours in any name.
+      const afresh = open
+        .slice(0, 1)
+        .filter(({ run }) => run > 1)
+        .map((path) => ({ ...path, jumps: path.jumps + 1, run: 0 }))
+      for (const [length, characters] of stepsFor(letters.slice(position))) {
+        for (const path of [...open, ...afresh]) this.extend(path, characters, paths[position + length]!)
+      }
+    }
+    const found = best(
+      paths[letters.length]!.filter(({ jumps, run }) => jumps === 0 || run > 1),
+      MAX_GUESSES,
+    )
+    return found
+      .filter(({ jumps }) => jumps === found[0]!.jumps)
+      .map(({ text, rarest, jumps }) =>
+        guess(weight - 0.05 * jumps - 0.02 * Math.log(found[0]!.rarest / rarest), ...text),
       )
-      for (const character of characters)
-        steps.set(character, steps.has(character) ? [...steps.get(character)!, ...ways] : ways)
-    })
-    return steps
   }
 
-  private meet(character: string): Map<string, number> {
-    const [syllables = []] = polyphonic(character, { toneType: 'none', type: 'array', v: true })
-    for (const syllable of new Set(syllables))
-      this.bySyllable.set(syllable, [...(this.bySyllable.get(syllable) ?? []), character])
-    const followers = new Map<string, number>()
-    this.followers.set(character, followers)
-    return followers
+  private extend({ text, rarest, jumps, run }: Path, characters: ReadonlySet<string>, into: Path[]): void {
+    const followers = this.followers.get(run > 0 ? text.at(-1)! : '')!
+    for (const character of followers.size < characters.size ? followers.keys() : characters) {
+      const pairs = characters.has(character) && followers.get(character)
+      const count =
+        pairs && run > 1 ? Math.min(pairs, this.triples[slotOf(text.at(-2)!, text.at(-1)!, character)]!) : pairs
+      if (count) into.push({ text: text + character, rarest: Math.min(rarest, count), jumps, run: run + 1 })
+    }
+  }
+
+  private meet(character: string): void {
+    this.followers.set(character, new Map())
+    for (const syllable of polyphonic(character, { toneType: 'none', type: 'array', v: true }).flat()) {
+      file(this.bySyllable, syllable, character)
+      for (let length = 1; length <= syllable.length; length++)
+        file(this.byBeginning, syllable.slice(0, length), character)
+    }
   }
 }

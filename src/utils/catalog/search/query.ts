@@ -1,16 +1,19 @@
-import { findCodes } from '../text/codes'
+import { findCodes, type Code } from '../text/codes'
 import { normalize } from '../text/normalize'
 import { tokenize, type Token } from '../text/tokens'
-import type { Guess } from './spelling'
+import { guess, scaled, type Guess } from './guess'
+import { numberGuesses, sizeGuesses } from './numberGuesses'
 import { LONGEST_SYNONYM, synonymsOf } from './synonyms'
-import { sidesAt, STOP_WORDS } from './terms'
-import { guess, joinedGuesses, numberGuesses, sizeGuesses, wordGuesses, type Lexicon } from './wordGuesses'
+import { sidesAt, STOP_WORDS, WEAK_HEADS } from './terms'
+import { joinedGuesses, wordGuesses, type Lexicon } from './wordGuesses'
 
 const MAX_QUERY_CHARACTERS = 120
-const MAX_PARTS = 24
-const SYNONYM_WEIGHT = 0.8
-/** A Chinese character says little away from its neighbours, and a side of a size little without the other. */
-const LONE_WEIGHT = 0.5
+/** Ranking keeps one bit for each. */
+const MAX_PARTS = 30
+const MAX_CODE_COMPLETIONS = 20
+const SPELT_FRACTION = /\b(?:half|quarter)(?=[ -](?:inch|gal|hp|horse))/g
+/** A Chinese character says little away from its neighbours. So does one side of a size, or the letters of a model number. */
+const FRAGMENT_WEIGHT = 0.5
 
 /** A reading of the query's parts `from` to `to`, both included. */
 export interface Sense extends Guess {
@@ -28,96 +31,134 @@ export interface Query {
   targetFrom: number
 }
 
-function findHead(tokens: Token[], parts: Token[]): Pick<Query, 'head' | 'targetFrom'> {
-  const opener = (words: string[]): number =>
-    tokens.find(({ text }, index) => index > 0 && index < tokens.length - 1 && words.includes(text))?.start ?? Infinity
-  const mainEnd = opener(['for', 'with', 'without', 'w'])
-  const targetFrom = parts.findIndex(({ start }) => start > opener(['for']))
+interface Typed extends Lexicon {
+  text: string
+  tokens: Token[]
+  /** The tokens less punctuation. */
+  pieces: Token[]
+  /** The pieces less stop words. */
+  parts: Token[]
+  codes: Code[]
+}
+
+/** Some neighbouring tokens, and what they may mean together. */
+type Readings = Iterable<[span: readonly Token[], guesses: Guess[]]>
+
+function writtenAs({ text }: Typed, token: Token): string {
+  return text.slice(token.start, token.end)
+}
+
+function* modelNumbers({ codes, pieces, vocabulary }: Typed): Readings {
+  for (const { text, start, end } of codes) {
+    const longer = vocabulary.completions(text, MAX_CODE_COMPLETIONS).map((term) => guess(1, term))
+    yield [pieces.filter((piece) => piece.start >= start && piece.start < end), [guess(1.2, text), ...longer]]
+  }
+}
+
+function* singleParts(typed: Typed): Readings {
+  const { text, tokens, parts, codes, vocabulary } = typed
+  for (const [index, part] of parts.entries()) {
+    const unfinished = part.end === text.length
+    if (part.kind === 'word') {
+      const inCode = part.text.length < 3 && codes.some(({ start, end }) => part.start >= start && part.end <= end)
+      yield [
+        [part],
+        inCode ? [guess(0.8, part.text)] : wordGuesses(part.text, writtenAs(typed, part), unfinished, typed),
+      ]
+    } else if (part.kind === 'han') {
+      const [before, after] = [parts[index - 1], parts[index + 1]]
+      yield [[part], [guess(before?.kind === 'han' || after?.kind === 'han' ? FRAGMENT_WEIGHT : 1, part.text)]]
+      if (after?.kind === 'han') yield [[part, after], [guess(1, part.text, after.text)]]
+    } else {
+      const position = tokens.indexOf(part)
+      const sides = sidesAt(tokens, position)
+      if (sides) yield [sides, sizeGuesses(sides)]
+      const isSide = sides ?? sidesAt(tokens, position - 2)
+      yield [[part], scaled(isSide ? FRAGMENT_WEIGHT : 1, numberGuesses(part, unfinished, vocabulary))]
+    }
+  }
+}
+
+function* synonyms({ parts }: Typed): Readings {
+  for (const [index, part] of parts.entries()) {
+    // The 2 of "2 handle" may be "double", but not that of "2 x 4".
+    if (
+      part.kind === 'number' &&
+      (part.unit || parts[index + 1]?.kind !== 'word' || parts[index - 1]?.kind === 'number')
+    )
+      continue
+    for (let length = 1; length <= LONGEST_SYNONYM && index + length <= parts.length; length++) {
+      const phrase = parts.slice(index, index + length)
+      yield [phrase, synonymsOf(phrase.map(({ text }) => text)).map((terms) => guess(length > 1 ? 0.9 : 0.8, ...terms))]
+    }
+  }
+}
+
+function* wordsTypedApart(typed: Typed): Readings {
+  const { pieces, vocabulary } = typed
+  for (const length of [2, 3]) {
+    for (let index = 0; index + length <= pieces.length; index++) {
+      const run = pieces.slice(index, index + length)
+      const isLatin = run.some(({ kind }) => kind === 'word') && run.every(({ kind }) => kind !== 'han')
+      if (isLatin)
+        yield [
+          run,
+          joinedGuesses(
+            run.map((piece) => writtenAs(typed, piece)),
+            vocabulary,
+          ),
+        ]
+    }
+  }
+}
+
+/** "da yin zhi". */
+function* spacedPinyin(typed: Typed): Readings {
+  let run: Token[] = []
+  for (const piece of [...typed.pieces, null]) {
+    if (piece && typed.pinyin.isSyllable(writtenAs(typed, piece))) run.push(piece)
+    else {
+      if (run.length > 1)
+        yield [run, scaled(1.1, typed.pinyin.readSpelt(run.map((one) => writtenAs(typed, one)).join('')))]
+      run = []
+    }
+  }
+}
+
+function findHead({ pieces, parts }: Typed): Pick<Query, 'head' | 'targetFrom'> {
+  const startOf = (words: string[]): number =>
+    pieces.slice(1, -1).find(({ text }) => words.includes(text))?.start ?? Infinity
+  const mainEnd = startOf(['for', 'with', 'without', 'w', 'in'])
+  const isNoun = ({ kind, text }: Token): boolean =>
+    kind === 'han' || (kind === 'word' && text.length > 1 && !WEAK_HEADS.has(text))
   return {
-    head: parts.findLastIndex(
-      ({ kind, text, start }) => start < mainEnd && (kind === 'han' || (kind === 'word' && text.length > 1)),
-    ),
-    targetFrom: targetFrom < 0 ? parts.length : targetFrom,
+    head: parts.findLastIndex((part) => part.start < mainEnd && isNoun(part)),
+    targetFrom: parts.filter(({ start }) => start < startOf(['for'])).length,
   }
 }
 
 /** Works out what each part of a query may mean, given the words that the catalogue has. */
-export function readQuery(typed: string, lexicon: Lexicon): Query {
-  const text = normalize(typed.slice(0, MAX_QUERY_CHARACTERS))
+export function readQuery(query: string, lexicon: Lexicon): Query {
+  const text = normalize(query.slice(0, MAX_QUERY_CHARACTERS)).replace(SPELT_FRACTION, (word) =>
+    word === 'half' ? '1/2' : '1/4',
+  )
   const tokens = tokenize(text)
-  const meaningful = tokens.filter(({ kind }) => kind !== 'break' && kind !== 'times')
-  const telling = meaningful.filter((token) => !STOP_WORDS.has(token.text))
+  const pieces = tokens.filter(({ kind }) => kind !== 'break' && kind !== 'times').slice(0, MAX_PARTS)
+  const telling = pieces.filter((piece) => !STOP_WORDS.has(piece.text))
   // "for" alone may be the start of "forklift".
-  const parts = (telling.length > 0 ? telling : meaningful).slice(0, MAX_PARTS)
-  const written = (token: Token): string => text.slice(token.start, token.end)
+  const parts = telling.length > 0 ? telling : pieces
+  const typed: Typed = { ...lexicon, text, tokens, pieces, parts, codes: findCodes(text, tokens) }
 
   const senses: Sense[] = []
-  const offer = (first: Token, last: Token, guesses: Guess[]): void => {
-    const from = parts.findIndex(({ start }) => start >= first.start)
-    const to = parts.findLastIndex(({ start }) => start <= last.start)
-    const possible = guesses.filter(({ terms }) => terms.every((term) => lexicon.vocabulary.count(term) > 0))
-    if (from >= 0 && from <= to) senses.push(...possible.map((one) => ({ ...one, from, to })))
+  for (const reader of [modelNumbers, singleParts, synonyms, wordsTypedApart, spacedPinyin]) {
+    for (const [span, guesses] of reader(typed)) {
+      const [from, to] = [
+        parts.findIndex((part) => span.includes(part)),
+        parts.findLastIndex((part) => span.includes(part)),
+      ]
+      const possible = guesses.filter(({ terms }) => terms.every((term) => lexicon.vocabulary.count(term) > 0))
+      if (from >= 0) senses.push(...possible.map((one) => ({ ...one, from, to })))
+    }
   }
-
-  const codes = findCodes(text, tokens)
-  for (const code of codes) {
-    const inside = meaningful.filter(({ start }) => start >= code.start && start < code.end)
-    const longer = code.text.length > 2 ? lexicon.vocabulary.completions(code.text, 10) : []
-    if (inside.length > 0)
-      offer(inside[0]!, inside.at(-1)!, [guess(1.2, code.text), ...longer.map((term) => guess(1, term))])
-  }
-
-  parts.forEach((part, index) => {
-    const unfinished = part.end === text.length
-    const [before, after] = [parts[index - 1], parts[index + 1]]
-    if (part.kind === 'word') {
-      const isFragment = part.text.length < 4 && codes.some(({ start, end }) => part.start >= start && part.end < end)
-      offer(part, part, isFragment ? [guess(1, part.text)] : wordGuesses(part.text, written(part), unfinished, lexicon))
-    } else if (part.kind === 'han') {
-      const alone = before?.kind !== 'han' && after?.kind !== 'han'
-      offer(part, part, [guess(alone ? 1 : LONE_WEIGHT, part.text)])
-      if (after?.kind === 'han') offer(part, after, [guess(1, part.text, after.text)])
-    } else {
-      const position = tokens.indexOf(part)
-      const sides = sidesAt(tokens, position)
-      if (sides) offer(...sides, sizeGuesses(sides))
-      const share = sides || sidesAt(tokens, position - 2) ? LONE_WEIGHT : 1
-      offer(
-        part,
-        part,
-        numberGuesses(part, unfinished, lexicon).map(({ terms, weight }) => guess(weight * share, ...terms)),
-      )
-    }
-    for (let length = 1; length <= LONGEST_SYNONYM && index + length <= parts.length; length++) {
-      const phrase = parts.slice(index, index + length)
-      offer(
-        part,
-        phrase.at(-1)!,
-        synonymsOf(phrase.map((one) => one.text)).map((terms) =>
-          guess(SYNONYM_WEIGHT + (length > 1 ? 0.1 : 0), ...terms),
-        ),
-      )
-    }
-  })
-
-  meaningful.forEach((first, index) => {
-    for (const length of [2, 3]) {
-      const run = meaningful.slice(index, index + length)
-      if (run.length < length || run.some(({ kind }) => kind === 'han')) continue
-      if (run.some(({ kind }) => kind === 'word')) offer(first, run.at(-1)!, joinedGuesses(run.map(written), lexicon))
-    }
-    // Pinyin typed with spaces: "da yin zhi".
-    const isSyllable = (token?: Token): boolean => token?.kind === 'word' && lexicon.pinyin.isSyllable(written(token))
-    if (!isSyllable(first) || isSyllable(meaningful[index - 1])) return
-    const end = meaningful.findIndex((token, at) => at > index && !isSyllable(token))
-    const run = meaningful.slice(index, end < 0 ? undefined : end)
-    if (run.length > 1)
-      offer(
-        first,
-        run.at(-1)!,
-        lexicon.pinyin.read(run.map(written).join('')).map(({ terms, weight }) => guess(weight + 0.1, ...terms)),
-      )
-  })
-
-  return { parts, senses, ...findHead(tokens, parts) }
+  return { parts, senses, ...findHead(typed) }
 }

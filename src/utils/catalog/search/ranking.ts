@@ -22,14 +22,16 @@ const NOTHING_ELSE = 0.08
 const HEAD_IMPORTANCE = 1.2
 const NUMBER_IMPORTANCE = 0.85
 
-export interface Relevance {
+const NO_SENSES: Sense[] = []
+
+interface Relevance {
   score: number
   /** The weighted share of the query that is matched. */
   coverage: number
 }
 
 /** At most this many products hold a sense. */
-export function reachOf({ terms }: Sense, vocabulary: Vocabulary): number {
+function reachOf({ terms }: Sense, vocabulary: Vocabulary): number {
   return Math.min(...terms.map((term) => vocabulary.count(term)))
 }
 
@@ -67,24 +69,26 @@ export function rankerFor(query: Query, vocabulary: Vocabulary, products: number
 
   return ({ terms, roles }) => {
     const matched = shares.map(() => 0)
+    const matchedInRole = shares.map(() => 0)
     // Bit n is set where part n follows part n − 1 in the product too.
     let inOrder = 0
     const partsEndingAt: number[] = []
     let [headsAgree, headAskedFor, named, mainTerms] = [0, 0, 0, 0]
 
     terms.forEach((term, start) => {
-      const role = roles[start]!
-      const isMain = role <= Role.main
+      const role = roles[start] as Role
+      const isMain = role === Role.main || role === Role.head
       if (isMain) mainTerms++
       let isNamed = false
-      for (const sense of sensesByOpening.get(term) ?? []) {
+      for (const sense of sensesByOpening.get(term) ?? NO_SENSES) {
         const { from, to } = sense
         const weight = sense.weight * togetherness(sense, terms, start)
         if (weight === 0) continue
         const end = start + sense.terms.length - 1
         const worth = weight * (from >= query.targetFrom ? 1 : ROLE_WEIGHTS[role])
         for (let part = from; part <= to; part++) {
-          matched[part] = Math.max(matched[part]!, worth)
+          matched[part] = Math.max(matched[part]!, weight)
+          matchedInRole[part] = Math.max(matchedInRole[part]!, worth)
           if (part > from) inOrder |= 1 << part
         }
         if (from > 0 && (partsEndingAt[start - 1] ?? 0) & (1 << (from - 1))) inOrder |= 1 << from
@@ -97,13 +101,16 @@ export function rankerFor(query: Query, vocabulary: Vocabulary, products: number
       if (isMain && isNamed) named++
     })
 
-    const coverage = shares.reduce((sum, share, part) => sum + share * matched[part]!, 0)
+    const shareOf = (weights: number[]): number => shares.reduce((sum, share, part) => sum + share * weights[part]!, 0)
+    const coverage = shareOf(matched)
+    // "Filter for Ridgid Vacs" is a full answer to "ridgid vac filter", since a filter is what was asked for.
+    const base = shareOf(matchedInRole) * (1 - 0.7 * headsAgree) + coverage * 0.7 * headsAgree
     const order = shares.filter((_, part) => inOrder & (1 << part)).length / Math.max(1, shares.length - 1)
     const bonus =
       HEADS_AGREE * headsAgree +
       HEAD_ASKED_FOR * headAskedFor +
       IN_ORDER * order +
       (NOTHING_ELSE * named) / Math.max(1, mainTerms)
-    return { coverage, score: coverage + bonus * Math.sqrt(coverage) }
+    return { coverage, score: base + bonus * Math.sqrt(coverage) }
   }
 }

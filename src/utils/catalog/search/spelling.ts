@@ -1,12 +1,10 @@
+import { singular } from '../text/normalize'
+import { guess, type Guess } from './guess'
+import { STOP_WORDS } from './terms'
 import type { Vocabulary } from './vocabulary'
 
-/** One way to read part of a query: terms that should stand together, and how sure the reading is, up to 1. */
-export interface Guess {
-  terms: string[]
-  weight: number
-}
-
-const MAX_CORRECTIONS = 4
+const MAX_CORRECTIONS = 5
+const LONGEST_WORD = 30
 const VOWELS = 'aeiouy'
 const KEY_ROWS = 'qwertyuiop asdfghjkl zxcvbnm'
 const SOUND_ALIKES = 'ck cs sz kq gj dt mn bp fv bv'
@@ -46,30 +44,40 @@ function slipCost(typed: string, meant: string): number {
 }
 
 /** The likeliest words that a misspelt one was meant to be. The other words of the query decide among them. */
-export function corrections(word: string, vocabulary: Vocabulary): Guess[] {
-  if (word.length < 3) return []
-  const near = vocabulary.neighbours(word, word.length < 4 ? 1 : 2)
-  const candidates = (word.length > 5 && near.length < 2 ? vocabulary.neighbours(word, word.length > 9 ? 4 : 3) : near)
-    .map((term) => ({ term, cost: slipCost(word, term) }))
-    .filter(({ cost }) => cost <= Math.min(2.7, 0.2 + word.length * 0.28))
+export function corrections(word: string, vocabulary: Vocabulary, maxCost: number): Guess[] {
+  if (word.length < 3 || word.length > LONGEST_WORD) return []
+  const allowed = Math.min(maxCost, 3, 0.2 + word.length * 0.28)
+  const within = (edits: number): { term: string; cost: number }[] =>
+    vocabulary
+      .neighbours(word, edits)
+      .map((term) => ({ term, cost: slipCost(word, term) }))
+      .filter(({ cost }) => cost <= allowed)
+  const near = within(word.length < 4 ? 1 : 2)
+  const lookFurther = allowed > 1.8 && near.every(({ cost }) => cost > 1.3)
+  const candidates = (lookFurther ? within(word.length > 9 ? 4 : 3) : near)
     .map(({ term, cost }) => ({ term, cost, doubt: cost - 0.09 * Math.log(vocabulary.count(term)) }))
     .sort((one, other) => one.doubt - other.doubt)
     .slice(0, MAX_CORRECTIONS)
   return candidates
-    .map(({ term, cost, doubt }) => ({ terms: [term], weight: 1 - 0.1 * cost - 0.5 * (doubt - candidates[0]!.doubt) }))
-    .filter(({ weight }) => weight > 0.4)
+    .map(({ term, cost, doubt }) => guess(1 - (0.7 * cost) / word.length - 0.35 * (doubt - candidates[0]!.doubt), term))
+    .filter(({ weight }) => weight > 0.45)
 }
 
-/** The ways in which a word may be several run together: "showerhead", "rainbird", "toprail". */
-export function splits(word: string, vocabulary: Vocabulary, parts = 3): string[][] {
-  const found: string[][] = []
-  for (let cut = 2; cut <= word.length - 2; cut++) {
-    const [start, rest] = [word.slice(0, cut), word.slice(cut)]
-    const first = [start, start.replace(/s$/, '')].find((term) => vocabulary.count(term) > 0)
-    if (!first) continue
-    if (vocabulary.count(rest) > 0) found.push([first, rest])
-    else if (parts > 2 && cut > 2)
-      found.push(...splits(rest, vocabulary, parts - 1).map((others) => [first, ...others]))
+/** The ways in which a word may be several run together: "showerhead", "tpost", "walkin". Stop words are left out. */
+export function splits(word: string, vocabulary: Vocabulary, most = 3): string[][] {
+  const termsFor = (piece: string): string[] | undefined => {
+    if (piece.length > 1 && STOP_WORDS.has(piece)) return []
+    return [[piece], [singular(piece)]].find(([term]) => vocabulary.count(term!) > 0)
   }
-  return found
+  const found: string[][] = []
+  if (word.length < 4 || word.length > LONGEST_WORD) return found
+  for (let cut = 1; cut <= word.length - 2; cut++) {
+    const first = termsFor(word.slice(0, cut))
+    if (!first) continue
+    const last = termsFor(word.slice(cut))
+    const endings = last ? [last] : most > 2 && cut > 1 ? splits(word.slice(cut), vocabulary, most - 1) : []
+    found.push(...endings.map((ending) => [...first, ...ending]))
+  }
+  // What is left of "cabin" without its "in" is no reading of it.
+  return found.filter((terms) => terms.length > 1 || (terms.length === 1 && vocabulary.count(word) === 0))
 }

@@ -1,7 +1,8 @@
 /** Everyday and trade names for one thing. Groups are parted by lines or semicolons, and names by commas. */
 export const SYNONYM_GROUPS = `
+1, one, single; 2, two, double, dual; 3, three, triple; 4, four; 5, five; 6, six; 8, eight; 10, ten; 12, dozen
 refrigerator, fridge, frig; range, stove; cooktop, stove top, stovetop; range hood, vent hood, stove hood, exhaust hood
-washer, washing machine; disposal, disposer, garbage disposal; air conditioner, ac, air conditioning, aircon
+washer, washing machine; disposal, disposer, garbage disposal; air conditioner, ac, ac unit, air conditioning, aircon
 water heater, hot water tank, hot water heater; vacuum, vac; wet dry vacuum, shop vac; television, tv; grill, bbq, barbecue, barbeque
 over range, otr, over stove; exhaust fan, bath fan, bathroom fan, vent fan, ventilation fan; evaporative cooler, swamp cooler
 bath, bathroom, lavatory; bathtub, tub; toilet, commode; faucet, tap; spigot, hose bibb, sillcock; sofa, couch; patio, outdoor
@@ -13,7 +14,7 @@ plexiglass, acrylic sheet, plexiglas; lumber, wood; plywood, sheathing; osb, ori
 pressure treated, pt; stainless steel, ss; galvanized, galv; aluminum, aluminium; gray, grey; color, colour; fiber, fibre
 caulk, sealant; glue, adhesive; sealer, sealant; sandpaper, sanding sheet, abrasive paper; weatherstrip, weather stripping, weather seal
 polyethylene, poly; plastic sheeting, visqueen; tarp, tarpaulin; fence, fencing; poultry netting, chicken wire; paver, paving stone, patio stone
-string trimmer, weed eater, weed wacker, weed whacker, weedeater, weedwacker, grass trimmer; riding mower, lawn tractor, riding lawn mower
+string trimmer, weed eater, weed wacker, weed whacker,  grass trimmer; riding mower, lawn tractor, riding lawn mower
 pressure washer, power washer; snow blower, snow thrower; tiller, cultivator, rototiller; weed killer, herbicide; lawn, grass
 insect, bug; mouse, mice, rodent; planter, flower pot; soil, dirt; landscape fabric, weed barrier, weed block; sprinkler, irrigation
 reciprocating saw, sawzall; circular saw, skill saw, skilsaw; miter, mitre; cut off saw, chop saw; nailer, nail gun; stapler, staple gun

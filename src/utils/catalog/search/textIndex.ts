@@ -1,39 +1,38 @@
-import MiniSearch, { type Query as IndexQuery } from 'minisearch'
 import type { SearchText } from './entries'
 import { PinyinReader } from './pinyin'
-import { readQuery, type Query } from './query'
+import { readQuery } from './query'
 import { rankerFor } from './ranking'
+import { Retrieval } from './retrieval'
 import { readProduct, type Reading } from './terms'
 import { withVariety } from './variety'
 import { Vocabulary } from './vocabulary'
 
-export const MAX_HITS = 300
-/** How many of MiniSearch's best are ranked properly. */
-const MAX_CANDIDATES = 1500
-/** A hit is dropped when it matches less than this share of what the best one does. */
-const LEAST_RELATIVE_COVERAGE = 0.6
-const LEAST_COVERAGE = 0.3
+const MAX_HITS = 300
+const FIRST_SCREEN = 10
+/** How much of what the best hit matches another must match: to fill the first screen, to follow it, and to be its equal. */
+const LEAST_COVERAGE = { filler: 0.4, further: 0.6, equal: 0.85 }
+/** Below this share of the query, even the best hit is chance. */
+const CHANCE_COVERAGE = 0.3
 
-interface Indexed<Item> {
+interface SearchOptions<Item> {
+  accept?: (item: Item) => boolean
+  /** Leaves out partial matches, for a list that will be put in another order. */
+  equalsOnly?: boolean
+}
+
+interface Indexed<Item> extends Reading {
   key: number
   id: string
   item: Item
-  reading: Reading
 }
 
-/** MiniSearch finds the products that hold a query's terms, and `rankerFor` puts them in order. */
+/** Searches anything that has a name: `Retrieval` finds candidates, and `rankerFor` puts them in order. */
 export class TextIndex<Item extends SearchText> {
-  private readonly lexicon = { vocabulary: new Vocabulary(), pinyin: new PinyinReader() }
+  private readonly vocabulary = new Vocabulary()
+  private readonly pinyin = new PinyinReader()
+  private readonly retrieval = new Retrieval(this.vocabulary)
   private readonly byId = new Map<string, Indexed<Item>>()
-  private readonly byKey: (Indexed<Item> | undefined)[] = []
-  private readonly index = new MiniSearch<Indexed<Item>>({
-    idField: 'key',
-    fields: ['terms'],
-    extractField: ({ key, reading }, field) => (field === 'key' ? key : [...new Set(reading.terms)].join(' ')),
-    tokenize: (terms) => terms.split(' '),
-    processTerm: (term) => term,
-    searchOptions: { bm25: { k: 1.2, b: 0.1, d: 0.5 } },
-  })
+  private readonly byKey: Indexed<Item>[] = []
 
   get(id: string): Item | undefined {
     return this.byId.get(id)?.item
@@ -43,9 +42,9 @@ export class TextIndex<Item extends SearchText> {
     const key = this.byId.get(id)?.key ?? this.byKey.length
     this.delete(id)
     const { terms, roles } = readProduct(item)
-    const indexed = { key, id, item, reading: { terms: this.lexicon.vocabulary.add(terms), roles: roles.slice() } }
-    this.lexicon.pinyin.learn(terms)
-    this.index.add(indexed)
+    const indexed = { key, id, item, terms: this.vocabulary.add(terms), roles }
+    this.pinyin.learn(terms)
+    this.retrieval.add(indexed)
     this.byId.set(id, indexed)
     this.byKey[key] = indexed
   }
@@ -53,29 +52,29 @@ export class TextIndex<Item extends SearchText> {
   delete(id: string): void {
     const indexed = this.byId.get(id)
     if (!indexed) return
-    this.index.remove(indexed)
-    this.lexicon.vocabulary.remove(indexed.reading.terms)
+    this.retrieval.remove(indexed)
+    this.vocabulary.remove(indexed.terms)
     this.byId.delete(id)
-    this.byKey[indexed.key] = undefined
   }
 
-  /** Product ids, best first. */
-  search(text: string, accept: (item: Item) => boolean = () => true): string[] {
-    const query = readQuery(text, this.lexicon)
-    const rank = rankerFor(query, this.lexicon.vocabulary, this.byId.size)
-    const hits = this.candidatesFor(query, accept).map((indexed) => ({ ...indexed, ...rank(indexed.reading) }))
-    const least = Math.max(LEAST_COVERAGE, ...hits.map(({ coverage }) => coverage * LEAST_RELATIVE_COVERAGE))
+  /** Ids, best first. */
+  search(text: string, { accept = () => true, equalsOnly = false }: SearchOptions<Item> = {}): string[] {
+    const query = readQuery(text, { vocabulary: this.vocabulary, pinyin: this.pinyin })
+    const rank = rankerFor(query, this.vocabulary, this.byId.size)
+    const hits = this.retrieval
+      .candidates(query, (key) => accept(this.byKey[key]!.item))
+      .map((key) => ({ product: this.byKey[key]!, relevance: rank(this.byKey[key]!) }))
+    const fullest = hits.reduce((most, { relevance }) => Math.max(most, relevance.coverage), 0)
+    const leastAt = (place: number): number =>
+      Math.max(
+        CHANCE_COVERAGE,
+        fullest * LEAST_COVERAGE[equalsOnly ? 'equal' : place < FIRST_SCREEN ? 'filler' : 'further'],
+      )
     const best = hits
-      .filter(({ coverage }) => coverage >= least)
-      .sort((one, other) => other.score - one.score || one.key - other.key)
-    return withVariety(best.slice(0, MAX_HITS)).map(({ id }) => id)
-  }
-
-  private candidatesFor({ senses }: Query, accept: (item: Item) => boolean): Indexed<Item>[] {
-    const queries = senses.map(({ terms }): IndexQuery => ({ combineWith: 'AND', queries: terms }))
-    return this.index
-      .search({ combineWith: 'OR', queries }, { boostDocument: (key: number) => Number(accept(this.byKey[key]!.item)) })
-      .slice(0, MAX_CANDIDATES)
-      .map(({ id }) => this.byKey[id as number]!)
+      .sort((one, other) => other.relevance.score - one.relevance.score || one.product.key - other.product.key)
+      .filter(({ relevance }, place) => relevance.coverage >= leastAt(place))
+      .slice(0, MAX_HITS)
+      .map(({ product: { id, terms }, relevance: { score } }) => ({ id, terms, score }))
+    return withVariety(best, FIRST_SCREEN).map(({ id }) => id)
   }
 }

@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap'
 import { stemmer } from 'stemmer'
-import { isHan } from '../text/normalize'
+
+const SHORTEST_CODE = 3
 
 /** One string for each term, which all products share, and the number of products that hold it. */
 interface Usage {
@@ -16,7 +17,8 @@ function isWord(term: string): boolean {
 export class Vocabulary {
   private readonly usages = new Map<string, Usage>()
   private readonly words = new SearchableMap<Usage>()
-  private readonly codes = new SearchableMap<Usage>()
+  /** By their first characters. There are too many for a tree. */
+  private readonly codes = new Map<string, Usage[]>()
   private readonly families = new Map<string, string[]>()
 
   /** Counts one product's terms, and returns them as the shared strings. */
@@ -35,9 +37,8 @@ export class Vocabulary {
 
   /** The commonest terms that continue `prefix`. */
   completions(prefix: string, limit: number): string[] {
-    const source = isWord(prefix) ? [this.words, ...(prefix.length > 2 ? [this.codes] : [])] : [this.codes]
-    return source
-      .flatMap((terms) => [...terms.atPrefix(prefix).values()])
+    const codes = (this.codes.get(prefix.slice(0, SHORTEST_CODE)) ?? []).filter(({ term }) => term.startsWith(prefix))
+    return [...this.words.atPrefix(prefix).values(), ...codes]
       .filter(({ term, products }) => products > 0 && term !== prefix)
       .sort((one, other) => other.products - one.products)
       .slice(0, limit)
@@ -61,7 +62,11 @@ export class Vocabulary {
       this.words.set(term, usage)
       const stem = stemmer(term)
       this.families.set(stem, [...(this.families.get(stem) ?? []), term])
-    } else if (term.length > 2 && !isHan(term)) this.codes.set(term, usage)
+    } else if (term.length > SHORTEST_CODE) {
+      const opening = term.slice(0, SHORTEST_CODE)
+      if (!this.codes.has(opening)) this.codes.set(opening, [])
+      this.codes.get(opening)!.push(usage)
+    }
     return usage
   }
 }

@@ -36,6 +36,7 @@ export function isHan(text: string): boolean {
 
 /** Not always a real word, but the same for both numbers of a noun. */
 export function singular(word: string): string {
+  if (word.length > 4 && word.endsWith('ie')) return `${word.slice(0, -2)}y`
   if (word.length < 4 || !word.endsWith('s') || /(ss|us|is)$/.test(word)) return word
   if (word.length > 4 && word.endsWith('ies')) return `${word.slice(0, -3)}y`
   if (/(ss|x|ch|sh|ato)es$/.test(word)) return word.slice(0, -2)
