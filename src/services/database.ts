@@ -62,6 +62,8 @@ export async function pendingWritesSettled(): Promise<void> {
   return (await backend()).firestore.pendingWritesSettled()
 }
 
+/** A dead token also keeps Firestore from connecting, so that is looked into as well. */
 export async function reconnect(): Promise<void> {
-  return (await backend()).firestore.reconnect()
+  const { auth, firestore } = await backend()
+  await Promise.allSettled([auth.verifyIdentity(), firestore.reconnect()])
 }

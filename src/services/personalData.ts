@@ -1,24 +1,39 @@
+import { promisifyRequest } from 'idb-keyval'
 import { backend } from './backend'
 import { isNative } from './platform'
 import { erasePersonalPreferences } from './preferences'
 
-/** Firebase's own and the service worker's, which hold nothing of a person once they are signed out. */
-const IMPERSONAL_DATABASES = /^(firebase|workbox)/
+/** Firebase and the service worker look after their own. */
+const OTHERS_DATABASES = /^(firebase|firestore|workbox)/
 
-async function eraseDatabases(): Promise<void> {
-  for (const { name } of await indexedDB.databases()) {
-    // Not awaited: an open connection holds up the deletion until the reload that follows closes it.
-    if (name && !IMPERSONAL_DATABASES.test(name)) indexedDB.deleteDatabase(name)
-  }
+/** Emptied rather than deleted, because any open connection would hold up a deletion. */
+async function emptyDatabase(name: string): Promise<void> {
+  const database = await promisifyRequest(indexedDB.open(name))
+  const stores = [...database.objectStoreNames]
+  const transaction = database.transaction(stores, 'readwrite')
+  for (const store of stores) transaction.objectStore(store).clear()
+  await promisifyRequest(transaction)
 }
 
-/** Erases all that this device holds of the last person, then restarts the app at `path` to empty its memory. */
-export async function erasePersonalDataAndRestart(path: string): Promise<void> {
-  await (await backend()).firestore.eraseCache().catch(() => null)
-  await eraseDatabases().catch(() => null)
-  if (isNative()) await import('./native/filesystem').then((files) => files.eraseTemporaryFiles()).catch(() => null)
-  // Last, because the remembered session is what makes the next start finish an erasure that was cut short.
-  await erasePersonalPreferences()
-  history.replaceState(null, '', path)
-  location.reload()
+async function emptyOwnDatabases(): Promise<void> {
+  const names = (await indexedDB.databases()).map(({ name }) => name!).filter((name) => !OTHERS_DATABASES.test(name))
+  await Promise.allSettled(names.map(emptyDatabase))
+}
+
+/**
+ * Erases all that this device holds of the last person. The app has to be restarted afterwards.
+ * Every tab hears of a sign-out, so they take turns, and `shouldErase` keeps a late one from erasing the next person's.
+ */
+export async function erasePersonalData(shouldErase: () => Promise<boolean>): Promise<void> {
+  await navigator.locks.request('erasePersonalData', async () => {
+    if (!(await shouldErase())) return
+    // Storage that is unavailable holds nothing, and must not keep anyone from signing out.
+    await Promise.allSettled([
+      backend().then(({ firestore }) => firestore.eraseCache()),
+      emptyOwnDatabases(),
+      isNative() && import('./native/filesystem').then((files) => files.eraseTemporaryFiles()),
+    ])
+    // Last, because the remembered session is what makes the next start finish an erasure that was cut short.
+    await erasePersonalPreferences()
+  })
 }

@@ -20,7 +20,7 @@ export interface Form<Values, Checked> {
   readonly dirty: boolean
   reset: (values?: Values) => void
   validate: () => Checked | null
-  submit: <Name extends CallableName>(action: Pick<Action<Name>, 'run'>) => Promise<Outcome<ResultOf<Name>>>
+  submit: <Name extends CallableName>(action: Action<Name>) => Promise<Outcome<ResultOf<Name>>>
 }
 
 const drafts = new Map<string, string>()
@@ -86,9 +86,7 @@ export function useForm<Schema extends z.ZodMiniType, Values extends object>(
     return checked.ok ? checked.value : null
   }
 
-  async function submit<Name extends CallableName>(
-    action: Pick<Action<Name>, 'run'>,
-  ): Promise<Outcome<ResultOf<Name>>> {
+  async function submit<Name extends CallableName>(action: Action<Name>): Promise<Outcome<ResultOf<Name>>> {
     const checked = check()
     if (!checked.ok) return checked
     const sent = typed.value

@@ -90,7 +90,7 @@ export function useListeners<Row>(sources: () => Source[], subject: () => unknow
   const waiting = computed(() => snapshots.value.includes(null))
   const shown = computed<{ subject: unknown; rows: Row[] }>((previous) => {
     if (waiting.value && online.value)
-      return previous?.subject === subject() ? previous : { subject: subject(), rows: [] }
+      return previous && previous.subject === subject() ? previous : { subject: subject(), rows: [] }
     return { subject: subject(), rows: snapshots.value.flatMap((snapshot) => snapshot?.rows ?? []) }
   })
   const items = computed(() => shown.value.rows)

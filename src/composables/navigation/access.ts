@@ -8,8 +8,8 @@ import { destinationsOf } from './routeMeta'
  * there afterwards and its page loads meanwhile; the shell asks again before it shows anything.
  */
 export function detourFrom(to: RouteLocationNormalized, router: Router): string | undefined {
-  const user = useAccount().profile?.user
-  if (!user) return undefined
-  if (to.path === '/') return chooseTabs(destinationsOf(user, router.getRoutes()))[0]?.path
-  return isOpenTo(user, to.meta.roles) ? undefined : '/no-access'
+  const { profile } = useAccount()
+  if (!profile) return undefined
+  if (to.path === '/') return chooseTabs(destinationsOf(profile, router.getRoutes()))[0]?.path
+  return isOpenTo(profile.user, to.meta.roles) ? undefined : '/no-access'
 }

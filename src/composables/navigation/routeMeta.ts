@@ -1,14 +1,17 @@
 import type { Ref } from 'vue'
 import type { RouteRecordNormalized } from 'vue-router'
-import type { Role, User } from '@/utils/model/people'
+import type { Enterprise, Role } from '@/utils/model/people'
 import type { Localized } from '@/utils/model/stored'
 import { isOpenTo, type Destination } from '@/utils/navigation/destinations'
+import type { Profile } from '../session/rememberedSession'
 
 interface NavEntry extends Pick<Destination, 'icon' | 'place' | 'group' | 'order'> {
   /** When shorter than the title. */
   label?: Localized
   /** Who sees the entry, when fewer than may open the page. */
   roles?: readonly Role[]
+  /** For a page that is of use only under some of the enterprise's settings. */
+  when?: (enterprise: Enterprise) => boolean
   /** Loads a composable that counts what is waiting. The shell runs it once. */
   badge?: () => Promise<() => Readonly<Ref<number>>>
 }
@@ -24,10 +27,10 @@ declare module 'vue-router' {
   }
 }
 
-export function destinationsOf(user: User, routes: readonly RouteRecordNormalized[]): Destination[] {
+export function destinationsOf({ user, enterprise }: Profile, routes: readonly RouteRecordNormalized[]): Destination[] {
   return routes
     .flatMap(({ path, meta: { nav, roles, title } }): Destination[] => {
-      if (!nav || !isOpenTo(user, roles) || !isOpenTo(user, nav.roles)) return []
+      if (!nav || !isOpenTo(user, roles) || !isOpenTo(user, nav.roles) || nav.when?.(enterprise) === false) return []
       const { icon, place, group, order, label = title! } = nav
       return [{ path, icon, place, group, order, label }]
     })

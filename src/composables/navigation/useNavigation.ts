@@ -11,7 +11,7 @@ export const useNavigation = defineStore('navigation', () => {
   const router = useRouter()
   const session = useSession()
   const atDesk = useMediaQuery('(min-width: 992px)')
-  const destinations = computed(() => destinationsOf(session.user, router.getRoutes()))
+  const destinations = computed(() => destinationsOf(session, router.getRoutes()))
   const tabs = computed(() => chooseTabs(destinations.value))
   const workbenches = computed(() => destinations.value.filter((destination) => !tabs.value.includes(destination)))
 
@@ -44,7 +44,7 @@ export const useNavigation = defineStore('navigation', () => {
 
   /** Called once the first screen has its data, so that badges never compete with it. */
   function startCounting(): void {
-    watch(() => session.user.roles.join(), count, { immediate: true })
+    watch(() => destinations.value.map(({ path }) => path).join(), count, { immediate: true })
   }
 
   const badgeOf = (path: string): number => counts.get(path)?.value ?? 0

@@ -4,29 +4,12 @@ import { backend } from '@/services/backend'
 import { call } from '@/services/callables'
 import { backendConfig } from '@/services/config'
 import type { Identity } from '@/services/firebase/auth'
-import { erasePersonalDataAndRestart } from '@/services/personalData'
-import { readPreference, writePreference } from '@/services/preferences'
-import { stopPush } from '@/services/push'
 import type { Refusal } from '@/utils/callables/refusal'
-import type { Enterprise, User } from '@/utils/model/people'
+import { forgetSession, recallSession, rememberSession, type Profile } from './rememberedSession'
 import { startConnection } from './useConnection'
-import { watchProfile } from './watchProfile'
+import { watchProfile, type ProfileProblem } from './watchProfile'
 
-export type AccountStatus =
-  'loading' | 'unconfigured' | 'signed_out' | 'no_profile' | 'deactivated' | 'failed' | 'ready'
-
-interface Profile {
-  user: User
-  enterprise: Enterprise
-}
-
-/** Whose data this device holds. With the profile, the first screen can draw before Firebase has loaded. */
-interface Remembered {
-  uid: string
-  profile: Profile | null
-}
-
-const REMEMBERED = 'session'
+type AccountStatus = 'loading' | 'unconfigured' | 'signed_out' | 'ready' | ProfileProblem
 
 /** Who is signed in, and whether they may come in. Screens behind the sign-in use `useSession`. */
 export const useAccount = defineStore('account', () => {
@@ -37,21 +20,26 @@ export const useAccount = defineStore('account', () => {
   const claimRefusal = shallowRef<Refusal | null>(null)
   let ownerOfData: string | undefined
   let stopProfile: (() => void) | undefined
+  let claimTried = false
   let leaving = false
 
-  function remember(uid: string, known: Profile | null): void {
-    ownerOfData = uid
-    void writePreference(REMEMBERED, { uid, profile: known } satisfies Remembered)
+  async function leave(how: { signOut: boolean }): Promise<void> {
+    leaving = true
+    stopProfile?.()
+    status.value = 'loading'
+    await forgetSession(ownerOfData!, how)
   }
 
-  function onProfile(user: User, enterprise: Enterprise): void {
-    const next = { user, enterprise }
-    if (JSON.stringify(next) !== JSON.stringify(profile.value)) profile.value = next
+  function onProfile(next: Profile): void {
     status.value = 'ready'
-    remember(user.id, next)
+    if (JSON.stringify(next) === JSON.stringify(profile.value)) return
+    profile.value = next
+    rememberSession({ uid: next.user.id, profile: next })
   }
 
   async function claimInvitation(): Promise<void> {
+    claimTried = true
+    status.value = 'loading'
     const outcome = await call('claimInvitation', {})
     // On success the profile's listener takes over.
     if (outcome.ok || status.value !== 'loading') return
@@ -59,52 +47,37 @@ export const useAccount = defineStore('account', () => {
     status.value = outcome.refusal.reason === 'retry' ? 'failed' : 'no_profile'
   }
 
-  function loadProfile(): void {
-    const { uid } = identity.value!
-    let claimed = false
-    stopProfile?.()
-    if (status.value !== 'ready') status.value = 'loading'
-    stopProfile = watchProfile(uid, {
-      onProfile,
-      onProblem(problem) {
-        // A remembered profile still serves when the cache has none.
-        if (problem === 'failed' && status.value === 'ready') return
-        remember(uid, null)
-        if (problem !== 'no_profile' || claimed) return void (status.value = problem)
-        claimed = true
-        status.value = 'loading'
-        void claimInvitation()
-      },
-    })
+  function onProblem(problem: ProfileProblem): void {
+    // A remembered profile serves until the server says otherwise. Then the company's data leaves the device.
+    if (profile.value) return void (problem === 'failed' || leave({ signOut: false }))
+    if (problem === 'no_profile' && !claimTried) void claimInvitation()
+    else status.value = problem
   }
 
-  async function leave(path: string, endSession?: () => Promise<void>): Promise<void> {
-    leaving = true
+  function loadProfile(uid: string): void {
     stopProfile?.()
-    status.value = 'loading'
-    // First, because deleting the token's document needs the session.
-    if (ownerOfData) await stopPush(ownerOfData)
-    await endSession?.()
-    await erasePersonalDataAndRestart(path)
+    claimTried = false
+    if (!profile.value) status.value = 'loading'
+    stopProfile = watchProfile(uid, { onProfile, onProblem })
   }
 
   function onIdentity(next: Identity | null): void {
     if (leaving) return
-    if (ownerOfData && ownerOfData !== next?.uid) {
-      // The token died, or another tab signed out.
-      return void leave(location.pathname + location.search)
-    }
+    // The token has died, or another tab has signed out.
+    if (ownerOfData && ownerOfData !== next?.uid) return void leave({ signOut: false })
     identity.value = next
     if (!next) return void (status.value = 'signed_out')
-    remember(next.uid, profile.value)
-    loadProfile()
+    ownerOfData = next.uid
+    rememberSession({ uid: next.uid, profile: profile.value })
+    loadProfile(next.uid)
   }
 
+  /** Resolves as soon as the device's own storage has been read. */
   async function start(): Promise<void> {
     if (!backendConfig) return
     const loading = backend()
     startConnection()
-    const remembered = await readPreference<Remembered>(REMEMBERED)
+    const remembered = await recallSession()
     ownerOfData = remembered?.uid
     profile.value = remembered?.profile ?? null
     if (profile.value) status.value = 'ready'
@@ -115,11 +88,9 @@ export const useAccount = defineStore('account', () => {
   }
 
   function retry(): void {
-    if (identity.value) loadProfile()
+    if (identity.value) loadProfile(identity.value.uid)
     else location.reload()
   }
 
-  const signOut = (): Promise<void> => leave('/', async () => (await backend()).auth.forgetIdentity())
-
-  return { status, identity, profile, claimRefusal, start, retry, signOut }
+  return { status, identity, profile, claimRefusal, start, retry, signOut: () => leave({ signOut: true }) }
 })

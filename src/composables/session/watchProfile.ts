@@ -1,13 +1,16 @@
 import { getDocument, listen } from '@/services/database'
 import type { Enterprise, User } from '@/utils/model/people'
+import type { Profile } from './rememberedSession'
 import { reportBackend } from './useConnection'
 
 /** A listener also falls back on the cache for a moment while it renews its connection. */
 const PROBE_AFTER_MS = 1000
 
-export interface ProfileEvents {
-  onProfile: (user: User, enterprise: Enterprise) => void
-  onProblem: (problem: 'no_profile' | 'deactivated' | 'failed') => void
+export type ProfileProblem = 'no_profile' | 'deactivated' | 'failed'
+
+interface ProfileEvents {
+  onProfile: (profile: Profile) => void
+  onProblem: (problem: ProfileProblem) => void
 }
 
 /**
@@ -26,7 +29,7 @@ export function watchProfile(uid: string, { onProfile, onProblem }: ProfileEvent
   const probe = (): Promise<unknown> => getDocument(path, { fromServer: true }).catch(() => reportBackend(answered))
 
   const publish = (): void => {
-    if (user?.active && enterprise) onProfile(user, enterprise)
+    if (user?.active && enterprise) onProfile({ user, enterprise })
   }
 
   const followEnterprise = (id: string): (() => void) =>

@@ -19,17 +19,24 @@ export interface Identity {
 /** Gives null once the token is dead. A refresh that fails for want of a network changes nothing. */
 export function watchIdentity(onChange: (identity: Identity | null) => void): void {
   onAuthStateChanged(auth, (user) => onChange(user && { uid: user.uid, email: user.email ?? '' }))
+  void auth.authStateReady().then(verifyIdentity)
 }
 
-/** Makes the SDK find out whether the token is dead, in which case it signs out. */
+const DEAD_TOKEN_ERRORS = /user-token-expired|user-disabled|invalid-user-token|invalid-refresh-token/
+
+/** Signs out if the server says that the token is dead, and for no other failure. */
 export async function verifyIdentity(): Promise<void> {
-  await auth.currentUser?.getIdToken(true).catch(() => null)
+  await auth.currentUser
+    ?.reload()
+    .catch((error: { code?: string }) => DEAD_TOKEN_ERRORS.test(error.code ?? '') && signOut(auth))
 }
 
 export async function redirectToProvider(providerId: string): Promise<void> {
   // Without the prompt, the provider would let the next person on a shared device in as the last one.
-  const provider = new OAuthProvider(providerId).setCustomParameters({ prompt: 'login' })
-  await signInWithRedirect(auth, provider.addScope('email').addScope('profile'), browserPopupRedirectResolver)
+  const provider = new OAuthProvider(providerId)
+  provider.setCustomParameters({ prompt: 'login' })
+  for (const scope of ['email', 'profile']) provider.addScope(scope)
+  await signInWithRedirect(auth, provider, browserPopupRedirectResolver)
 }
 
 export async function finishRedirect(): Promise<void> {

@@ -50,6 +50,11 @@ export const noticeText = defineText('notices', {
     en: '{actor} asks to return goods from {number}.',
     zh: '{actor}申请退回订单 {number} 的货物。',
   },
+  returnWithdrawn: { en: 'Return withdrawn', zh: '退货申请已撤回' },
+  returnWithdrawnBody: {
+    en: '{actor} no longer asks to return goods from {number}.',
+    zh: '{actor}撤回了订单 {number} 的退货申请。',
+  },
   returnAccepted: { en: 'Return accepted', zh: '退货申请已同意' },
   returnAcceptedBody: {
     en: '{supplier} will take back goods from {number}.',

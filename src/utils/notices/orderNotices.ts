@@ -29,6 +29,7 @@ export const ORDER_AUDIENCES: Record<OrderEventKind, Partial<Record<Audience, No
   return_accepted: { receiver: 'returnAccepted' },
   return_refused: { receiver: 'returnRefused' },
   return_completed: { receiver: 'returnCompleted' },
+  return_withdrawn: { sellers: 'returnWithdrawn' },
   carried: {},
   deleted: {},
 }
@@ -93,7 +94,7 @@ export function orderNotices(event: OrderEvent, order: Order, sellers: readonly 
   }
   for (const { part, userIds } of sellers) {
     if (!told.sellers || (told.sellers === 'newOrder' && part.state === 'cancelled')) continue
-    const link = event.kind === 'return_requested' ? '/supplier/returns' : `/supplier/orders/${part.id}`
+    const link = event.kind.startsWith('return_') ? '/supplier/returns' : `/supplier/orders/${part.id}`
     const view = { ...part, userIds, link, goods: part.items, lineCount: part.items.length }
     deliveries.push(...deliver(event, order, told.sellers, view, `${event.id}_${part.supplierId}`))
   }

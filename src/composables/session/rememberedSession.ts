@@ -1,0 +1,48 @@
+import { backend } from '@/services/backend'
+import { pendingWritesSettled } from '@/services/database'
+import { erasePersonalData } from '@/services/personalData'
+import { readPreference, writePreference } from '@/services/preferences'
+import { stopPush } from '@/services/push'
+import { withinTime } from '@/services/timeLimit'
+import type { Enterprise, User } from '@/utils/model/people'
+import { useConnection } from './useConnection'
+
+export interface Profile {
+  user: User
+  enterprise: Enterprise
+}
+
+/** Whose data this device holds. With the profile, the first screen can draw before Firebase has loaded. */
+interface RememberedSession {
+  uid: string
+  profile: Profile | null
+}
+
+const KEY = 'session'
+const UNSENT_WRITES_PATIENCE_MS = 3000
+
+export function recallSession(): Promise<RememberedSession | null> {
+  return readPreference(KEY)
+}
+
+export function rememberSession(session: RememberedSession): void {
+  void writePreference(KEY, session)
+}
+
+/** Erases what the device holds of `uid`, and restarts the app, which empties its memory too. */
+export async function forgetSession(uid: string, { signOut }: { signOut: boolean }): Promise<void> {
+  if (signOut && useConnection().online.value) {
+    await withinTime(pendingWritesSettled(), UNSENT_WRITES_PATIENCE_MS).catch(() => null)
+  }
+  // Before signing out, because deleting the token's document needs the session.
+  await stopPush(uid)
+  await erasePersonalData(async () => {
+    if (!signOut) return (await recallSession())?.uid === uid
+    // Within this tab's turn, so that the others hear of it only when they have nothing left to do.
+    await (await backend()).auth.forgetIdentity()
+    return true
+  })
+  // After a dead token the address stays, so that signing in again leads back to it.
+  if (signOut) history.replaceState(null, '', '/')
+  location.reload()
+}

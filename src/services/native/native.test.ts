@@ -1,0 +1,291 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest'
+
+// No phone is at hand, so each plugin is stood in for by what its README and source say that it does.
+const phone = vi.hoisted(() => ({ platform: 'android', stored: new Map(), listeners: new Map(), storageFails: false }))
+const plugins = vi.hoisted(() => {
+  const addListener = async (event, listener) => void phone.listeners.set(event, listener)
+  const methods = (...names) => Object.fromEntries(names.map((name) => [name, vi.fn(async () => {})]))
+  return {
+    push: {
+      addListener,
+      ...methods(
+        'checkPermissions',
+        'requestPermissions',
+        'register',
+        'unregister',
+        'removeAllListeners',
+        'removeAllDeliveredNotifications',
+      ),
+    },
+    auth: methods('signInWithOpenIdConnect', 'getIdToken', 'signOut'),
+    crashlytics: methods('recordException', 'setUserId'),
+    filesystem: methods('writeFile'),
+    share: methods('share'),
+    statusBar: methods('setStyle'),
+    keyboard: { addListener, ...methods('setAccessoryBarVisible') },
+    device: methods('getLanguageCode'),
+    network: { addListener, ...methods('getStatus') },
+  }
+})
+const server = vi.hoisted(() => ({
+  setDocument: vi.fn(async () => {}),
+  deleteDocument: vi.fn(async () => {}),
+  call: vi.fn(),
+  auth: { signInWithToken: vi.fn(), redirectToProvider: vi.fn() },
+}))
+
+vi.mock('@capacitor/core', () => ({
+  Capacitor: { isNativePlatform: () => phone.platform !== 'web', getPlatform: () => phone.platform },
+}))
+vi.mock('@capacitor/preferences', () => {
+  const storage = (use) => async (options) => (phone.storageFails ? Promise.reject(new Error('Quota')) : use(options))
+  return {
+    Preferences: {
+      get: storage(({ key }) => ({ value: phone.stored.get(key) ?? null })),
+      set: storage(({ key, value }) => phone.stored.set(key, value)),
+      remove: storage(({ key }) => phone.stored.delete(key)),
+      keys: storage(() => ({ keys: [...phone.stored.keys()] })),
+    },
+  }
+})
+vi.mock('@capacitor/push-notifications', () => ({ PushNotifications: plugins.push }))
+vi.mock('@capacitor-firebase/authentication', () => ({ FirebaseAuthentication: plugins.auth }))
+vi.mock('@capacitor-firebase/crashlytics', () => ({ FirebaseCrashlytics: plugins.crashlytics }))
+vi.mock('@capacitor/filesystem', () => ({ Filesystem: plugins.filesystem, Directory: { Cache: 'CACHE' } }))
+vi.mock('@capacitor/share', () => ({ Share: plugins.share }))
+vi.mock('@capacitor/status-bar', () => ({ StatusBar: plugins.statusBar, Style: { Dark: 'DARK', Light: 'LIGHT' } }))
+vi.mock('@capacitor/keyboard', () => ({ Keyboard: plugins.keyboard }))
+vi.mock('@capacitor/device', () => ({ Device: plugins.device }))
+vi.mock('@capacitor/network', () => ({ Network: plugins.network }))
+vi.mock('../database', () => server)
+vi.mock('../callables', () => server)
+vi.mock('../backend', () => ({ backend: async () => server }))
+
+import { attributeCrashesTo, reportUncaughtErrors } from '../crashReports'
+import { deviceLocale } from '../device'
+import { printOrShare } from '../files'
+import { watchNetwork } from '../network'
+import { DEVICE_PREFERENCES, erasePersonalPreferences, readPreference, writePreference } from '../preferences'
+import { startPush, stopPush } from '../push'
+import { signInWithProvider } from '../signIn'
+import { watchKeyboard } from './keyboard'
+import { matchStatusBarTo } from './statusBar'
+
+const emit = (event, data) => phone.listeners.get(event)(data)
+
+beforeEach(() => {
+  vi.resetAllMocks()
+  vi.useRealTimers()
+  Object.assign(phone, { platform: 'android', stored: new Map(), listeners: new Map(), storageFails: false })
+})
+
+describe('signing in', () => {
+  beforeEach(() => void plugins.auth.getIdToken.mockResolvedValue({ token: 'native' }))
+
+  it("trades the native SDK's token for the web SDK's, and ends the native session", async () => {
+    server.call.mockResolvedValue({ ok: true, value: { customToken: 'custom' } })
+    await signInWithProvider('oidc.acme')
+
+    expect(plugins.auth.signInWithOpenIdConnect).toHaveBeenCalledWith(
+      expect.objectContaining({ providerId: 'oidc.acme', skipNativeAuth: false }),
+    )
+    expect(server.call).toHaveBeenCalledWith('exchangeNativeToken', { idToken: 'native' })
+    expect(server.auth.signInWithToken).toHaveBeenCalledWith('custom')
+    expect(plugins.auth.signOut).toHaveBeenCalled()
+    expect(server.auth.redirectToProvider).not.toHaveBeenCalled()
+  })
+
+  it('fails, with nobody signed in, when the sheet is closed or the server refuses', async () => {
+    plugins.auth.signInWithOpenIdConnect.mockRejectedValueOnce(new Error('The web operation was canceled by the user.'))
+    await expect(signInWithProvider('oidc.acme')).rejects.toThrow('canceled')
+    server.call.mockResolvedValue({ ok: false, refusal: { reason: 'sign_in_failed' } })
+    await expect(signInWithProvider('oidc.acme')).rejects.toThrow('sign_in_failed')
+
+    expect(server.auth.signInWithToken).not.toHaveBeenCalled()
+  })
+
+  it('redirects on the web', async () => {
+    phone.platform = 'web'
+    await signInWithProvider('oidc.acme')
+
+    expect(server.auth.redirectToProvider).toHaveBeenCalledWith('oidc.acme')
+    expect(plugins.auth.signInWithOpenIdConnect).not.toHaveBeenCalled()
+  })
+})
+
+describe('push', () => {
+  const user = { id: 'u1', enterpriseId: 'e1' }
+  const onOpen = vi.fn()
+
+  async function registered(token) {
+    plugins.push.requestPermissions.mockResolvedValue({ receive: 'granted' })
+    // The token comes as an event, some time after `register`.
+    plugins.push.register.mockImplementation(async () => emit('registration', { value: token }))
+    expect(await startPush(user, { ask: true, onOpen })).toBe('granted')
+    await vi.waitFor(() =>
+      expect(server.setDocument).toHaveBeenCalledWith(`users/u1/fcmTokens/${token}`, expect.anything()),
+    )
+  }
+
+  it('stores the token, replaces it when it changes, and opens the link of a tapped notice', async () => {
+    await registered('first')
+    await registered('second')
+    emit('pushNotificationActionPerformed', { actionId: 'tap', notification: { data: { link: '/orders/1' } } })
+
+    expect(server.setDocument.mock.lastCall[1]).toEqual({
+      id: 'second',
+      enterpriseId: 'e1',
+      platform: 'android',
+      at: expect.any(Number),
+    })
+    expect(server.deleteDocument.mock.calls).toEqual([['users/u1/fcmTokens/first']])
+    expect(onOpen).toHaveBeenCalledWith('/orders/1')
+  })
+
+  it.each([
+    ['denied', 'denied'],
+    ['prompt-with-rationale', 'prompt'],
+  ])('registers nothing and asks nothing while permission is %s', async (receive, expected) => {
+    plugins.push.checkPermissions.mockResolvedValue({ receive })
+
+    expect(await startPush(user, { ask: false, onOpen })).toBe(expected)
+    expect(plugins.push.requestPermissions).not.toHaveBeenCalled()
+    expect(plugins.push.register).not.toHaveBeenCalled()
+  })
+
+  it('is unavailable on the web, and on a phone whose plugin fails', async () => {
+    plugins.push.requestPermissions.mockRejectedValue(new Error('Not implemented'))
+    expect(await startPush(user, { ask: true, onOpen })).toBe('unavailable')
+    phone.platform = 'web'
+    expect(await startPush(user, { ask: true, onOpen })).toBe('unavailable')
+    expect(plugins.push.requestPermissions).toHaveBeenCalledOnce()
+  })
+
+  it('is stopped at sign-out, even when the server never answers', async () => {
+    await registered('token')
+    server.deleteDocument.mockReturnValue(new Promise(() => {}))
+    vi.useFakeTimers()
+    const stopped = stopPush('u1')
+    await vi.waitFor(() => expect(plugins.push.unregister).toHaveBeenCalled())
+    await vi.runAllTimersAsync()
+    await stopped
+
+    expect(server.deleteDocument).toHaveBeenCalledWith('users/u1/fcmTokens/token')
+    expect(plugins.push.removeAllDeliveredNotifications).toHaveBeenCalled()
+  })
+})
+
+describe('sharing a sheet', () => {
+  beforeEach(() => {
+    plugins.filesystem.writeFile.mockResolvedValue({ uri: 'file:///cache/sheet.html' })
+    // Node has no FileReader.
+    vi.stubGlobal(
+      'FileReader',
+      class {
+        async readAsDataURL(blob) {
+          this.result = `data:${blob.type};base64,${Buffer.from(await blob.arrayBuffer()).toString('base64')}`
+          this.onload()
+        }
+      },
+    )
+  })
+
+  it('writes it to the cache under a safe name and shares that file', async () => {
+    await printOrShare('<p>采购单</p>', 'IT/2027:1.html')
+
+    const [{ data, ...where }] = plugins.filesystem.writeFile.mock.lastCall
+    expect(where).toEqual({ path: 'shared/IT_2027_1.html', directory: 'CACHE', recursive: true })
+    expect(Buffer.from(data, 'base64').toString()).toBe('<p>采购单</p>')
+    expect(plugins.share.share).toHaveBeenCalledWith(expect.objectContaining({ files: ['file:///cache/sheet.html'] }))
+  })
+
+  it('takes a dismissed sheet for no error, and a full disk for one', async () => {
+    plugins.share.share.mockRejectedValue(new Error('Share canceled'))
+    await expect(printOrShare('', 'a.html')).resolves.toBeUndefined()
+    plugins.filesystem.writeFile.mockRejectedValue(new Error('No space left'))
+    await expect(printOrShare('', 'a.html')).rejects.toThrow('No space left')
+  })
+})
+
+describe('crash reports', () => {
+  beforeEach(() => void vi.stubGlobal('addEventListener', (event, listener) => phone.listeners.set(event, listener)))
+
+  it('record uncaught errors and the uid', async () => {
+    reportUncaughtErrors()
+    await attributeCrashesTo('u1')
+    emit('error', { error: new RangeError('too far') })
+    await vi.waitFor(() =>
+      expect(plugins.crashlytics.recordException).toHaveBeenCalledWith({
+        message: expect.stringContaining('RangeError: too far'),
+      }),
+    )
+    emit('unhandledrejection', { reason: 'lost' })
+    await vi.waitFor(() => expect(plugins.crashlytics.recordException).toHaveBeenCalledWith({ message: 'lost' }))
+
+    expect(plugins.crashlytics.setUserId).toHaveBeenCalledWith({ userId: 'u1' })
+  })
+
+  it('leave the plugin alone on the web, where it throws', async () => {
+    phone.platform = 'web'
+    reportUncaughtErrors()
+    await attributeCrashesTo('u1')
+
+    expect(phone.listeners.size).toBe(0)
+    expect(plugins.crashlytics.setUserId).not.toHaveBeenCalled()
+  })
+})
+
+describe('preferences', () => {
+  it("keep only the device's own at sign-out", async () => {
+    await writePreference(DEVICE_PREFERENCES.locale, 'en')
+    await writePreference('lastSite', { id: 's1' })
+    await erasePersonalPreferences()
+
+    expect([...phone.stored]).toEqual([[DEVICE_PREFERENCES.locale, '"en"']])
+  })
+
+  it('carry on without storage', async () => {
+    phone.storageFails = true
+    await writePreference('lastSite', 's1')
+    await erasePersonalPreferences()
+
+    expect(await readPreference('lastSite')).toBeNull()
+  })
+})
+
+it.each([
+  ['zh', 'zh'],
+  ['en', 'en'],
+  ['de', 'en'],
+])('a device in %s starts in %s', async (value, locale) => {
+  plugins.device.getLanguageCode.mockResolvedValue({ value })
+  expect(await deviceLocale()).toBe(locale)
+})
+
+it("reports the network's state, then its changes", async () => {
+  const onChange = vi.fn()
+  plugins.network.getStatus.mockResolvedValue({ connected: false, connectionType: 'none' })
+  await watchNetwork(onChange)
+  emit('networkStatusChange', { connected: true, connectionType: 'wifi' })
+
+  expect(onChange.mock.calls).toEqual([[false], [true]])
+})
+
+it.each([
+  ['ios', 1],
+  ['android', 0],
+])('follows the keyboard on %s, whose accessory bar only iOS has', async (platform, barCalls) => {
+  phone.platform = platform
+  const onChange = vi.fn()
+  await watchKeyboard(onChange)
+  emit('keyboardWillShow', { keyboardHeight: 300 })
+  emit('keyboardWillHide')
+
+  expect(onChange.mock.calls).toEqual([[true], [false]])
+  expect(plugins.keyboard.setAccessoryBarVisible).toHaveBeenCalledTimes(barCalls)
+})
+
+it('asks for light status-bar text, which the plugin calls Dark, over a dark ground', async () => {
+  await matchStatusBarTo('dark')
+  expect(plugins.statusBar.setStyle).toHaveBeenCalledWith({ style: 'DARK' })
+})

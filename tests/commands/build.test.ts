@@ -1,0 +1,61 @@
+import { execFile } from 'node:child_process'
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { gzipSync } from 'node:zlib'
+import { afterAll, beforeAll, expect, it } from 'vitest'
+import { packageBin } from '../../scripts/lib/processes'
+
+const folder = mkdtempSync(join(tmpdir(), 'procurement-build-'))
+afterAll(() => rmSync(folder, { recursive: true }))
+
+async function build(name, mode, config) {
+  const [outDir, configFile] = [join(folder, name), join(folder, `${name}.json`)]
+  if (config) writeFileSync(configFile, JSON.stringify(config))
+  const env = { ...process.env, NODE_ENV: 'production', PROCUREMENT_DEPLOY_CONFIG: configFile }
+  const vite = [packageBin('vite', 'vite'), 'build', '--mode', mode, '--outDir', outDir]
+  const { stderr } = await promisify(execFile)(process.execPath, vite, { env })
+  const read = (path) => readFileSync(join(outDir, path))
+  const scripts = readdirSync(join(outDir, 'assets')).filter((file) => file.endsWith('.js'))
+  return { stderr, read, scripts, code: scripts.map((file) => read(`assets/${file}`)).join('\n') }
+}
+
+const firebase = {
+  projectId: 'acme-buying',
+  apiKey: 'key',
+  appId: 'app',
+  authDomain: 'buy.example.com',
+  messagingSenderId: '1',
+}
+let production
+beforeAll(async () => {
+  production = await build('production', 'production', { firebase })
+})
+
+it('loads at most 200 kB gzip before the first screen', () => {
+  const page = production.read('index.html')
+  const linked = [...page.toString().matchAll(/(?:src|href)="\/([^"]+\.(?:js|css))"/g)].map(([, path]) => path)
+  const bytes = [page, ...linked.map(production.read)].reduce((sum, file) => sum + gzipSync(file).length, 0)
+
+  expect(linked.some((path) => path.endsWith('.js'))).toBe(true)
+  expect(bytes).toBeLessThanOrEqual(200_000)
+})
+
+it('gives the service worker every script, so that any screen opens offline', () => {
+  const worker = production.read('sw.js').toString()
+  expect(production.scripts.filter((file) => !worker.includes(file))).toEqual([])
+})
+
+it('leaves out of production all that the emulator build has for demo sign-in', async () => {
+  const emulator = await build('emulator', 'emulator')
+  const marks = ['demoAccounts', 'Trial sign-in', 'email_verified:', 'demo-procurement', '/oobCodes']
+
+  expect(marks.filter((mark) => emulator.code.includes(mark))).toEqual(marks)
+  expect(marks.filter((mark) => production.code.includes(mark))).toEqual([])
+  expect(production.code).toContain('acme-buying')
+})
+
+it('says what is missing when there is no config', async () => {
+  expect((await build('unconfigured', 'production')).stderr).toContain('deploy.config.json is missing')
+})
