@@ -1,6 +1,14 @@
-import { compile, createCoreContext, translate as format, type CoreContext } from '@intlify/core-base'
+import {
+  compile,
+  createCoreContext,
+  registerMessageCompiler,
+  translate as format,
+  type CoreContext,
+} from '@intlify/core-base'
 import type { Locale, Localized } from '../model/stored'
 import { messagesIn, type TextArea, type TextParams } from './text'
+
+registerMessageCompiler(compile)
 
 const contexts = new WeakMap<TextArea, CoreContext>()
 
@@ -14,7 +22,7 @@ export function translate<Key extends string>(
   let context = contexts.get(area)
   if (!context) {
     const messages: Record<string, Record<string, string>> = { zh: messagesIn(area, 'zh'), en: messagesIn(area, 'en') }
-    context = createCoreContext({ messages, messageCompiler: compile, warnHtmlMessage: false }) as CoreContext
+    context = createCoreContext({ messages, warnHtmlMessage: false }) as CoreContext
     contexts.set(area, context)
   }
   return format(context, key as string, params, { locale }) as string
