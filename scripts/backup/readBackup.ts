@@ -1,0 +1,70 @@
+import { open } from 'node:fs/promises'
+import { isDeepStrictEqual } from 'node:util'
+import { getAuth, type UserImportRecord } from 'firebase-admin/auth'
+import type { Write } from '@/utils/plans/plan'
+import { database } from '../../functions/core/database'
+import { commitWrites } from '../../functions/core/writer'
+import { requireKnownFormat } from '../lib/formatGuard'
+import { BACKUP_KIND, decodeLine, type BackupLine, type Counts } from './format'
+
+const BATCH = 400
+// Well under the 10 MiB that one request may hold, even at three bytes a character.
+const BATCH_CHARACTERS = 2_000_000
+
+async function* linesOf(file: string): AsyncGenerator<{ line: BackupLine; characters: number }> {
+  let number = 0
+  for await (const text of (await open(file)).readLines()) {
+    const line = tryDecoding(text)
+    if (++number === 1 && !(line && 'kind' in line && line.kind === BACKUP_KIND)) throw new Error(`${file} was not written by npm run backup.`)
+    if (line) yield { line, characters: text.length }
+    else if (text !== '') throw new Error(`${file} is damaged at line ${number}. Nothing was changed.`)
+  }
+}
+
+function tryDecoding(text: string): BackupLine | null {
+  try {
+    const line = decodeLine(text)
+    return typeof line === 'object' ? line : null
+  } catch {
+    return null
+  }
+}
+
+/** Reads the whole file and writes nothing, so that a damaged backup is found out before a restore begins. */
+export async function checkBackup(file: string): Promise<Counts> {
+  const found = { documents: 0, accounts: 0 }
+  let stated: Counts | undefined
+  for await (const { line } of linesOf(file)) {
+    if ('kind' in line) requireKnownFormat(line.formatVersion, file)
+    else if ('path' in line) found.documents++
+    else if ('account' in line) found.accounts++
+    else stated = line.end
+  }
+  if (!isDeepStrictEqual(found, stated)) throw new Error(`${file} is incomplete. Nothing was changed.`)
+  return found
+}
+
+async function importAccounts(accounts: UserImportRecord[]): Promise<void> {
+  if (accounts.length === 0) return
+  database()
+  const { errors } = await getAuth().importUsers(accounts)
+  for (const { index, error } of errors) throw new Error(`Account ${accounts[index]?.uid} was not restored: ${error.message}`)
+}
+
+export async function loadBackup(file: string): Promise<void> {
+  const writes: Write[] = []
+  const accounts: UserImportRecord[] = []
+  let size = 0
+  const flush = async (): Promise<void> => {
+    size = 0
+    await commitWrites(writes.splice(0))
+    await importAccounts(accounts.splice(0))
+  }
+  for await (const { line, characters } of linesOf(file)) {
+    if ('path' in line) writes.push({ op: 'set', ...line })
+    if ('account' in line) accounts.push(line.account)
+    size += characters
+    if (writes.length + accounts.length === BATCH || size > BATCH_CHARACTERS) await flush()
+  }
+  await flush()
+}

@@ -1,0 +1,64 @@
+import { createWriteStream, mkdirSync, renameSync, rmSync } from 'node:fs'
+import { dirname } from 'node:path'
+import { pipeline } from 'node:stream/promises'
+import { getAuth, type UserImportRecord, type UserRecord } from 'firebase-admin/auth'
+import { FieldPath, type QueryDocumentSnapshot } from 'firebase-admin/firestore'
+import { DATA_FORMAT_VERSION } from '@/utils/model/stored'
+import { database } from '../../functions/core/database'
+import { atExit } from '../lib/exit'
+import { BACKUP_KIND, encodeLine, type Counts } from './format'
+
+const PAGE = 5000
+
+/** Every page is read as of the first one's moment, so that balances and ledgers agree while people go on working. */
+async function* everyDocument(): AsyncGenerator<QueryDocumentSnapshot> {
+  // A group with no name is every collection at every depth, so a new collection cannot be forgotten.
+  const all = database().collectionGroup('').orderBy(FieldPath.documentId()).limit(PAGE)
+  const first = await all.get()
+  let page = first.docs
+  yield* page
+  while (page.length === PAGE) {
+    const next = all.startAfter(page.at(-1))
+    page = (await database().runTransaction((moment) => moment.get(next), { readOnly: true, readTime: first.readTime })).docs
+    yield* page
+  }
+}
+
+// Nobody has a password: staff sign in through their provider, and suppliers by an emailed link.
+function importable({ uid, email, emailVerified, displayName, disabled, providerData }: UserRecord): UserImportRecord {
+  const providers = providerData.filter(({ providerId }) => providerId !== 'password')
+  return {
+    ...{ uid, email, emailVerified, displayName, disabled },
+    providerData: providers.map(({ providerId, uid, email }) => ({ providerId, uid, email })),
+  }
+}
+
+async function* everyAccount(pageToken?: string): AsyncGenerator<UserImportRecord> {
+  const page = await getAuth().listUsers(1000, pageToken)
+  yield* page.users.map(importable)
+  if (page.pageToken) yield* everyAccount(page.pageToken)
+}
+
+/** The file appears under its name only once it is whole, readable by its owner alone. */
+export async function writeBackup(file: string): Promise<Counts> {
+  const counts = { documents: 0, accounts: 0 }
+  async function* lines(): AsyncGenerator<string> {
+    yield encodeLine({ kind: BACKUP_KIND, formatVersion: DATA_FORMAT_VERSION, takenAt: new Date().toISOString() })
+    for await (const document of everyDocument()) {
+      counts.documents++
+      yield encodeLine({ path: document.ref.path, data: document.data() })
+    }
+    for await (const account of everyAccount()) {
+      counts.accounts++
+      yield encodeLine({ account })
+    }
+    yield encodeLine({ end: counts })
+  }
+
+  const partial = `${file}.partial`
+  mkdirSync(dirname(file), { recursive: true })
+  atExit(() => rmSync(partial, { force: true }))
+  await pipeline(lines, createWriteStream(partial, { mode: 0o600 }))
+  renameSync(partial, file)
+  return counts
+}
