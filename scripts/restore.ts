@@ -30,9 +30,13 @@ async function restoreLocally(file: string, replace: boolean): Promise<void> {
 async function restoreToFirebase(file: string): Promise<void> {
   const { region, firebase } = requireDeployConfig()
   await connectToBackend({ firebase: true })
-  if (!(await isDatabaseEmpty())) throw new Error(`${firebase.projectId} already holds data. Restore into an empty database (see docs/data.md).`)
+  if (!(await isDatabaseEmpty()))
+    throw new Error(`${firebase.projectId} already holds data. Restore into an empty database (see docs/data.md).`)
   const { status } = await fetch(`https://${region}-${firebase.projectId}.cloudfunctions.net/${SHARED_ENDPOINT}`)
-  if (status !== 404) throw new Error('Restore before deploying the functions, which would send every old notice again (see docs/data.md).')
+  if (status !== 404)
+    throw new Error(
+      'Restore before deploying the functions, which would send every old notice again (see docs/data.md).',
+    )
   await loadBackup(file)
 }
 
@@ -42,7 +46,8 @@ runCommand(async () => {
     options: { firebase: { type: 'boolean' }, replace: { type: 'boolean', default: false } },
   })
   const [name, extra] = positionals
-  if (!name || extra || (values.firebase && values.replace)) throw new Error('Usage: npm run restore -- FILE [--replace | --firebase]')
+  if (!name || extra || (values.firebase && values.replace))
+    throw new Error('Usage: npm run restore -- FILE [--replace | --firebase]')
 
   const file = userPath(name)
   const counts = await checkBackup(file)

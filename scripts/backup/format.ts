@@ -20,7 +20,11 @@ const isPlainObject = (value: unknown): value is Record<string, unknown> =>
 
 // Some maps have users' words as keys, so a key that starts with "$" gets a second one and never passes for a tag.
 const rekeyed = (map: Record<string, unknown>, rename: (key: string) => string): object =>
-  Object.fromEntries(Object.keys(map).sort().map((key) => [rename(key), map[key]]))
+  Object.fromEntries(
+    Object.keys(map)
+      .sort()
+      .map((key) => [rename(key), map[key]]),
+  )
 
 /** Keys are sorted, so the same data always gives the same text. */
 export function encodeLine(line: BackupLine): string {

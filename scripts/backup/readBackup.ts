@@ -15,7 +15,8 @@ async function* linesOf(file: string): AsyncGenerator<{ line: BackupLine; charac
   let number = 0
   for await (const text of (await open(file)).readLines()) {
     const line = tryDecoding(text)
-    if (++number === 1 && !(line && 'kind' in line && line.kind === BACKUP_KIND)) throw new Error(`${file} was not written by npm run backup.`)
+    if (++number === 1 && !(line && 'kind' in line && line.kind === BACKUP_KIND))
+      throw new Error(`${file} was not written by npm run backup.`)
     if (line) yield { line, characters: text.length }
     else if (text !== '') throw new Error(`${file} is damaged at line ${number}. Nothing was changed.`)
   }
@@ -48,7 +49,8 @@ async function importAccounts(accounts: UserImportRecord[]): Promise<void> {
   if (accounts.length === 0) return
   database()
   const { errors } = await getAuth().importUsers(accounts)
-  for (const { index, error } of errors) throw new Error(`Account ${accounts[index]?.uid} was not restored: ${error.message}`)
+  for (const { index, error } of errors)
+    throw new Error(`Account ${accounts[index]?.uid} was not restored: ${error.message}`)
 }
 
 export async function loadBackup(file: string): Promise<void> {

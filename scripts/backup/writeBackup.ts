@@ -19,7 +19,8 @@ async function* everyDocument(): AsyncGenerator<QueryDocumentSnapshot> {
   yield* page
   while (page.length === PAGE) {
     const next = all.startAfter(page.at(-1))
-    page = (await database().runTransaction((moment) => moment.get(next), { readOnly: true, readTime: first.readTime })).docs
+    page = (await database().runTransaction((moment) => moment.get(next), { readOnly: true, readTime: first.readTime }))
+      .docs
     yield* page
   }
 }

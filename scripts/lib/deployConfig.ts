@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs'
 import * as z from 'zod/mini'
 import { projectPath } from './paths.ts'
 
+/** The emulators always use it. */
 export const DEFAULT_REGION = 'asia-east2'
 
 export const MISSING_DEPLOY_CONFIG =
@@ -34,10 +35,6 @@ export function requireDeployConfig(): DeployConfig {
   const config = readDeployConfig()
   if (!config) throw new Error(MISSING_DEPLOY_CONFIG)
   return config
-}
-
-export function functionsRegion(): string {
-  return readDeployConfig()?.region ?? DEFAULT_REGION
 }
 
 function parseJson(file: string): unknown {

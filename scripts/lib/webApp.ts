@@ -1,4 +1,3 @@
-import { functionsRegion } from './deployConfig.ts'
 import type { EmulatorName } from './emulators/workspace.ts'
 import { packageBin, runNode } from './processes.ts'
 
@@ -8,7 +7,6 @@ export async function buildApp(folder: string, ports?: Record<EmulatorName, numb
     VITE_EMULATOR_AUTH_PORT: String(ports.auth),
     VITE_EMULATOR_FIRESTORE_PORT: String(ports.firestore),
     VITE_EMULATOR_FUNCTIONS_PORT: String(ports.functions),
-    VITE_FUNCTIONS_REGION: functionsRegion(),
   }
   const mode = ports ? 'emulator' : 'production'
   const { ok, output } = await runNode(

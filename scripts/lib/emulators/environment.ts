@@ -1,4 +1,4 @@
-import { functionsRegion } from '../deployConfig.ts'
+import { DEFAULT_REGION } from '../deployConfig.ts'
 import { HOST } from '../ports.ts'
 import type { EmulatorPorts } from './workspace.ts'
 
@@ -17,5 +17,5 @@ export function useEmulators(ports: EmulatorPorts): void {
 }
 
 export function functionsUrl(port: number): string {
-  return `http://${HOST}:${port}/${PROJECT_ID}/${functionsRegion()}`
+  return `http://${HOST}:${port}/${PROJECT_ID}/${DEFAULT_REGION}`
 }

@@ -1,6 +1,6 @@
 import { copyFileSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { functionsRegion } from '../deployConfig.ts'
+import { DEFAULT_REGION } from '../deployConfig.ts'
 import { bundleFunctions } from '../functionsBundle.ts'
 import { projectPath } from '../paths.ts'
 import { freePort, HOST } from '../ports.ts'
@@ -37,7 +37,7 @@ export async function prepareWorkspace(
   copyFileSync(projectPath('firestore.rules'), join(folder, 'firestore.rules'))
   if (!hasFunctions) return
   symlinkSync(projectPath('node_modules'), join(folder, 'node_modules'), 'junction')
-  await bundleFunctions(join(folder, 'functions'), functionsRegion())
+  await bundleFunctions(join(folder, 'functions'), DEFAULT_REGION)
 }
 
 /** Ends what a killed firebase-tools left running in `folder`, and removes the folder. */
