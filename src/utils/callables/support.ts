@@ -1,1 +1,53 @@
-export const supportCallables = {}
+import * as z from 'zod/mini'
+import { ROLES } from '../model/people'
+import {
+  MAX_FAQ_ANSWER_CHARACTERS,
+  MAX_FAQ_QUESTION_CHARACTERS,
+  MAX_FAQ_QUESTIONS,
+  MAX_MESSAGE_LENGTH,
+} from '../support/limits'
+import { callable } from './define'
+import { idField, requiredTextField, textField } from './fields'
+
+const AGENT = ['agent'] as const
+
+/** The caller's own chat: the one about this order, or with null their general one. */
+const ownChat = z.strictObject({ orderId: z.nullable(idField) })
+const aChat = { sessionId: z.string().check(z.regex(/^[^/~]{1,128}~[\w-]{1,200}$/)) }
+const answerField = textField(MAX_FAQ_ANSWER_CHARACTERS)
+
+export const supportCallables = {
+  requestAgent: callable()(ROLES, ownChat),
+  leaveAgent: callable()(ROLES, ownChat),
+  setDuty: callable()(AGENT, z.strictObject({ onDuty: z.boolean() })),
+  claimChat: callable()(AGENT, z.strictObject(aChat)),
+  releaseChat: callable()(AGENT, z.strictObject(aChat)),
+  replyToChat: callable()(
+    AGENT,
+    z.strictObject({ ...aChat, text: requiredTextField(MAX_MESSAGE_LENGTH, 'empty_message') }),
+  ),
+  closeChat: callable()(AGENT, z.strictObject(aChat)),
+  saveFaqEntry: callable()(
+    AGENT,
+    z
+      .strictObject({
+        /** Null for a new entry. */
+        id: z.nullable(idField),
+        questions: z
+          .array(requiredTextField(MAX_FAQ_QUESTION_CHARACTERS))
+          .check(z.minLength(1, 'required'), z.maxLength(MAX_FAQ_QUESTIONS, 'too_many_faq_questions')),
+        answerZh: answerField,
+        answerEn: answerField,
+        /** The missed question that this entry answers, which then leaves the list. */
+        missedId: z._default(z.nullable(idField), null),
+      })
+      .check(
+        z.refine(({ answerZh, answerEn }) => answerZh !== '' || answerEn !== '', {
+          error: 'faq_answer_required',
+          path: ['answerZh'],
+        }),
+      ),
+  ),
+  deleteFaqEntry: callable()(AGENT, z.strictObject({ id: idField })),
+  dismissMissedQuestion: callable()(AGENT, z.strictObject({ id: idField })),
+}

@@ -2,7 +2,7 @@ import type { HelpTopic } from '../support/topics'
 import type { Instant } from '../time/calendar'
 import type { Localized, Stored } from './stored'
 
-/** `chatSessions/{id}`: one for each person and order, and one for their general questions. Only the server writes it. */
+/** `chatSessions/{id}`: one for each person and order, and one for general questions. Only the server writes it. */
 export interface ChatSession extends Stored {
   userId: string
   userName: string
@@ -16,6 +16,8 @@ export interface ChatSession extends Stored {
   focusOrderId: string | null
   /** What a follow-up such as "and the other one?" refers to. */
   lastTopic: HelpTopic | null
+  /** The orders just offered as choices, so that "the second one" can be understood. */
+  offeredOrderIds: string[]
   /** Questions in a row that the bot did not understand. */
   misses: number
   queuedAt: Instant | null
@@ -44,6 +46,7 @@ export interface UserMessage extends Stored {
   text: string
   /** The device's clock until the server takes the message in; from then on the server's, rising within a chat. */
   sentAt: Instant
+  /** `failed` exists only in the sender's outbox: a refused write leaves nothing on the server. */
   state: 'pending' | 'sent' | 'failed'
   /** Set when a choice was tapped instead of typed. The server trusts neither. */
   topic: HelpTopic | null
@@ -118,4 +121,10 @@ export function partsOfChatSessionId(sessionId: string): { userId: string; order
 
 export function messagesPathOf(sessionId: string): string {
   return `chatSessions/${sessionId}/messages`
+}
+
+/** The app's path of a chat. */
+export function chatLinkOf(sessionId: string): string {
+  const { orderId } = partsOfChatSessionId(sessionId)
+  return orderId ? `/support?order=${orderId}` : '/support'
 }

@@ -1,0 +1,67 @@
+import { available, decideCharge } from '../../budget/decideCharge'
+import { commonText } from '../../locales/common'
+import { inBothLanguages } from '../../locales/translate'
+import type { Budget } from '../../model/budget'
+import { PROCUREMENT_TYPES, wordingOf, type CartLine, type Offer, type Product } from '../../model/catalog'
+import type { Localized } from '../../model/stored'
+import { formatYuan, sumFen } from '../../money/fen'
+import { linkButton, localized, say, type Answer } from './answer'
+
+const MAX_LISTED = 5
+
+export interface CartItem {
+  line: CartLine
+  offer: Offer
+  product: Product
+}
+
+function balanceLine(budget: Budget): Localized {
+  return say('budgetLeft', {
+    name: budget.name,
+    available: formatYuan(available(budget)),
+    allocated: formatYuan(budget.allocated),
+    committed: formatYuan(budget.committed),
+    spent: formatYuan(budget.spent),
+    approvalAbove: formatYuan(budget.approvalAbove),
+  })
+}
+
+function verdictLines(budget: Budget, cart: readonly CartItem[]): Localized[] {
+  return PROCUREMENT_TYPES.flatMap((type) => {
+    const items = cart.filter(({ line }) => line.procurementType === type)
+    if (items.length === 0) return []
+    const total = sumFen(items, ({ line, offer }) => line.quantity * offer.unitPrice)
+    const values = { group: inBothLanguages(commonText, type), total: formatYuan(total) }
+    const decision = decideCharge(budget, total)
+    if (decision.outcome === 'blocked') return say('cartBlocked', { ...values, shortfall: formatYuan(decision.shortfall) })
+    if (decision.outcome === 'approved') return say('cartFits', values)
+    return say(decision.overspend ? 'cartOverspends' : 'cartNeedsApproval', values)
+  })
+}
+
+const cartButtons = (cart: readonly CartItem[]): Answer['buttons'] =>
+  cart.length > 0 ? [linkButton('openCart', '/cart')] : []
+
+/** `budgets` are those that can be charged today, the default first. */
+export function answerAboutBudget(budgets: readonly Budget[], cart: readonly CartItem[]): Answer {
+  if (!budgets[0]) return { lines: [say('noBudget')], buttons: [] }
+  return {
+    lines: [...verdictLines(budgets[0], cart), ...budgets.slice(0, MAX_LISTED).map(balanceLine)],
+    buttons: cartButtons(cart),
+  }
+}
+
+export function answerAboutPrices(cart: readonly CartItem[]): Answer {
+  const moves = cart
+    .filter(({ line, offer }) => line.unitPrice !== offer.unitPrice)
+    .slice(0, MAX_LISTED)
+    .map(({ line, offer, product }) =>
+      say('priceMoved', {
+        product: localized((locale) => wordingOf(product, 'name', locale)),
+        was: formatYuan(line.unitPrice),
+        now: formatYuan(offer.unitPrice),
+      }),
+    )
+  const unmoved = cart.length > 0 && moves.length === 0 ? [say('noPriceMoved')] : []
+  return { lines: [...moves, ...unmoved, say('price_changed')], buttons: cartButtons(cart) }
+}
