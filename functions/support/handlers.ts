@@ -1,4 +1,87 @@
 import type { supportCallables } from '@/utils/callables/support'
-import type { Handlers } from '../core/context'
+import type { User } from '@/utils/model/people'
+import {
+  chatSessionIdOf,
+  type AgentDuty,
+  type AgentOrderAccess,
+  type ChatSession,
+  type Faq,
+  type MissedQuestion,
+} from '@/utils/model/support'
+import { remove, type Write } from '@/utils/plans/plan'
+import { dutyWrite, planAgentReply, planClaim, planClose, planHandOver, planRelease } from '@/utils/support/chat/planDesk'
+import { planDeleteFaqEntry, planSaveFaqEntry } from '@/utils/support/chat/planFaq'
+import type { Handlers, ServerContext } from '../core/context'
+import type { Reader } from '../core/reader'
+import { readOwnSession } from './sessions'
 
-export const handlers: Handlers<typeof supportCallables> = {}
+const MAX_NOTIFIED_AGENTS = 50
+
+function write(context: ServerContext, lock: string, planner: (read: Reader) => Promise<Write[]>): Promise<null> {
+  return context.transact([lock], async (read) => ({ writes: await planner(read), result: null }))
+}
+
+function changeChat(
+  context: ServerContext,
+  sessionId: string,
+  planner: (session: ChatSession, read: Reader) => Write[] | Promise<Write[]>,
+): Promise<null> {
+  return write(context, `chatSessions/${sessionId}`, async (read) =>
+    planner(await read.get<ChatSession>('chatSessions', sessionId), read),
+  )
+}
+
+async function readAccess(read: Reader, { focusOrderId }: ChatSession): Promise<AgentOrderAccess | null> {
+  return focusOrderId ? read.find<AgentOrderAccess>('agentOrderAccess', focusOrderId) : null
+}
+
+function changeFaq(context: ServerContext, planner: (faq: Faq, read: Reader) => Write[] | Promise<Write[]>): Promise<null> {
+  const { id } = context.enterprise
+  return write(context, `faqs/${id}`, async (read) =>
+    planner((await read.find<Faq>('faqs', id)) ?? { id, enterpriseId: id, entries: [] }, read),
+  )
+}
+
+async function dismissal(read: Reader, id: string | null): Promise<Write[]> {
+  return id && (await read.find<MissedQuestion>('missedQuestions', id)) ? [remove('missedQuestions', id)] : []
+}
+
+export const handlers: Handlers<typeof supportCallables> = {
+  async requestAgent({ orderId }, context) {
+    const sessionId = chatSessionIdOf(context.actor.id, orderId)
+    const agents = await context.read.query<User>('users', (query) =>
+      query.where('roles', 'array-contains', 'agent').where('active', '==', true).limit(MAX_NOTIFIED_AGENTS),
+    )
+    return write(context, `chatSessions/${sessionId}`, async (read) => {
+      const resumed = await readOwnSession(context, read, sessionId)
+      const session = { ...resumed, focusOrderId: resumed.orderId ?? resumed.focusOrderId }
+      return planHandOver(context, session, await readAccess(read, session), agents)
+    })
+  },
+  leaveAgent: ({ orderId }, context) =>
+    changeChat(context, chatSessionIdOf(context.actor.id, orderId), async (session, read) =>
+      planClose(context, session, await readAccess(read, session), 'user'),
+    ),
+
+  setDuty: ({ onDuty }, context) =>
+    write(context, `agentDuty/${context.enterprise.id}`, () => Promise.resolve([dutyWrite(context, onDuty)])),
+  claimChat: ({ sessionId }, context) =>
+    changeChat(context, sessionId, async (session, read) =>
+      planClaim(context, session, await read.find<AgentDuty>('agentDuty', context.enterprise.id)),
+    ),
+  releaseChat: ({ sessionId }, context) => changeChat(context, sessionId, (session) => planRelease(context, session)),
+  replyToChat: ({ sessionId, text }, context) =>
+    changeChat(context, sessionId, (session) => planAgentReply(context, session, text)),
+  closeChat: ({ sessionId }, context) =>
+    changeChat(context, sessionId, async (session, read) =>
+      planClose(context, session, await readAccess(read, session), 'agent'),
+    ),
+
+  saveFaqEntry: ({ id, questions, answerZh, answerEn, missedId }, context) =>
+    changeFaq(context, async (faq, read) => {
+      const entry = { id: id ?? context.newId(), questions, answer: { zh: answerZh, en: answerEn } }
+      return [planSaveFaqEntry(faq, entry, id === null), ...(await dismissal(read, missedId))]
+    }),
+  deleteFaqEntry: ({ id }, context) => changeFaq(context, (faq) => [planDeleteFaqEntry(faq, id)]),
+  dismissMissedQuestion: ({ id }, context) => write(context, `missedQuestions/${id}`, (read) => dismissal(read, id)),
+}

@@ -1,6 +1,6 @@
 import type { HelpTopic } from '../support/topics'
 import type { Instant } from '../time/calendar'
-import type { Localized, Stored } from './stored'
+import type { Locale, Localized, Stored } from './stored'
 
 /** `chatSessions/{id}`: one for each person and order, and one for general questions. Only the server writes it. */
 export interface ChatSession extends Stored {
@@ -30,7 +30,7 @@ export interface ChatSession extends Stored {
   lastMessageAt: Instant
 }
 
-export type ChatAction = 'cancel' | 'confirm_receipt' | 'delete'
+export type ChatAction = 'cancel' | 'receive' | 'delete'
 
 /** What can be tapped under a bot's message. */
 export type ChatButton =
@@ -105,6 +105,10 @@ export interface MissedQuestion extends Stored {
   text: string
   count: number
   lastAskedAt: Instant
+}
+
+export function faqAnswerIn({ answer }: FaqEntry, locale: Locale): string {
+  return answer[locale] || answer.zh || answer.en
 }
 
 const GENERAL = 'general'

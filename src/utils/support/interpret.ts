@@ -24,6 +24,8 @@ export interface Intent {
   /** The likeliest topics, to offer when the bot cannot tell or is only guessing. */
   ranked: HelpTopic[]
   isGuess: boolean
+  /** The message says that the last answer was no help. */
+  isComplaint: boolean
   faq: FaqEntry | null
 }
 
@@ -42,9 +44,9 @@ export function interpret(
   known: { faq: readonly FaqEntry[]; recent: readonly Order[] },
 ): Intent {
   const { topic, confidence, ranked } = matchTopic(text)
-  const certainly = (sure: Topic): Intent => ({ topic: sure, ranked, isGuess: false, faq: null })
+  const certainly = (sure: Topic): Intent => ({ topic: sure, ranked, isGuess: false, isComplaint: false, faq: null })
   if (tapped && isHelpTopic(tapped)) return certainly(tapped)
-  if (memory.lastTopic && isDissatisfied(text)) return certainly('unknown')
+  if (memory.lastTopic && isDissatisfied(text)) return { ...certainly('unknown'), isComplaint: true }
   if (memory.lastTopic && asksForMore(text)) return certainly(memory.lastTopic)
 
   const isConfident = isHelpTopic(topic) && confidence >= CONFIDENT
@@ -57,7 +59,7 @@ export function interpret(
   const match = matchFaq(text, known.faq)
   const needed = isConfident ? FAQ_LIKENESS.withOwnAnswer : FAQ_LIKENESS.without
   const faq = match && match.likeness >= needed ? match.entry : null
-  return { topic, ranked, isGuess: isHelpTopic(topic) && !isConfident, faq }
+  return { topic, ranked, isGuess: isHelpTopic(topic) && !isConfident, isComplaint: false, faq }
 }
 
 function isBareReference(text: string): boolean {

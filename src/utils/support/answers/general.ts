@@ -3,7 +3,7 @@ import { translate } from '../../locales/translate'
 import { wordingOf } from '../../model/catalog'
 import type { Order } from '../../model/orders'
 import { hasRole, type User } from '../../model/people'
-import type { ChatButton, FaqEntry } from '../../model/support'
+import { faqAnswerIn, type ChatButton, type FaqEntry } from '../../model/support'
 import type { HelpTopic, OrderTopic } from '../topics'
 import { linkButton, localized, say, topicButton, type Answer } from './answer'
 
@@ -42,8 +42,9 @@ export function answerSmallTalk(text: string): Answer {
   return { lines: [say('greeting')], buttons: [topicButton('order_status'), topicButton('budget')] }
 }
 
-export function answerFromFaq({ answer }: FaqEntry): Answer {
-  return { lines: [{ zh: answer.zh || answer.en, en: answer.en || answer.zh }], buttons: [] }
+/** `ownTopic` is offered too, when the bot could have answered from live data. */
+export function answerFromFaq(entry: FaqEntry, ownTopic: HelpTopic | null): Answer {
+  return { lines: [localized((locale) => faqAnswerIn(entry, locale))], buttons: ownTopic ? [topicButton(ownTopic)] : [] }
 }
 
 /** `misses` includes this one. */
@@ -52,6 +53,12 @@ export function admitMiss(ranked: readonly HelpTopic[], misses: number): Answer 
   const buttons = guesses.map((topic) => topicButton(topic))
   if (misses < MISSES_BEFORE_AGENT) return { lines: [say('unsure')], buttons }
   return { lines: [say('stillUnsure')], buttons: [{ kind: 'agent' }, ...buttons] }
+}
+
+/** A doubtful answer comes with the next two topics, so that three are on offer. */
+export function admitGuess({ lines, buttons }: Answer, ranked: readonly HelpTopic[]): Answer {
+  const others = ranked.slice(1).filter((topic) => topic !== 'agent')
+  return { lines: [...lines, say('guessed')], buttons: [...buttons, ...others.slice(0, 2).map((topic) => topicButton(topic))] }
 }
 
 function orderButton(topic: OrderTopic, order: Order): ChatButton {

@@ -1,0 +1,44 @@
+import type { Product } from '@/utils/model/catalog'
+import type { Order } from '@/utils/model/orders'
+import type { User } from '@/utils/model/people'
+import { isOwnOrder } from '@/utils/orders/transitions'
+import type { Reader } from '../core/reader'
+
+const RECENT_ORDERS = 20
+const MAX_FURTHER_PRODUCTS = 100
+
+/** The one gate between a chat and an order: someone else's looks exactly like one that does not exist. */
+function ifOwn(order: Order | null | undefined, user: User): Order | null {
+  return order && isOwnOrder(order, user.id) && !order.deletedByBuyer ? order : null
+}
+
+export async function findOwnOrder(read: Reader, user: User, orderId: string | null): Promise<Order | null> {
+  return orderId ? ifOwn(await read.find<Order>('orders', orderId), user) : null
+}
+
+export async function findOwnOrderByNumber(read: Reader, user: User, number: string): Promise<Order | null> {
+  const [order] = await read.query<Order>('orders', (query) => query.where('number', '==', number).limit(1))
+  return ifOwn(order, user)
+}
+
+export function readRecentOrders(read: Reader, user: User): Promise<Order[]> {
+  return read.query<Order>('orders', (query) =>
+    query
+      .where('receiverId', '==', user.id)
+      .where('deletedByBuyer', '==', false)
+      .orderBy('createdAt', 'desc')
+      .limit(RECENT_ORDERS),
+  )
+}
+
+/** An order itself names only its first goods. This adds the others, so that any of them can locate it. */
+export async function withAllGoods(read: Reader, orders: readonly Order[]): Promise<Order[]> {
+  const ids = orders.filter((order) => order.lineCount > order.goods.length).flatMap((order) => order.productIds)
+  const products = await read.findAll<Product>('products', [...new Set(ids)].slice(0, MAX_FURTHER_PRODUCTS))
+  return orders.map((order) => {
+    const further = products
+      .filter(({ id }) => order.productIds.includes(id))
+      .map(({ name, nameEn }) => ({ productName: name, productNameEn: nameEn, quantity: 0, imageUrl: '' }))
+    return { ...order, goods: [...order.goods, ...further] }
+  })
+}

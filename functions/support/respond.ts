@@ -1,0 +1,96 @@
+import type { Order } from '@/utils/model/orders'
+import { hasRole } from '@/utils/model/people'
+import type { ChatSession, FaqEntry, UserMessage } from '@/utils/model/support'
+import { answerAboutBudget, answerAboutPrices } from '@/utils/support/answers/aboutMoney'
+import { answerAboutOrder } from '@/utils/support/answers/aboutOrder'
+import { say, type Answer } from '@/utils/support/answers/answer'
+import {
+  admitGuess,
+  admitMiss,
+  answerFromFaq,
+  answerInGeneral,
+  answerSmallTalk,
+  askWhichOrder,
+} from '@/utils/support/answers/general'
+import { interpret, locate } from '@/utils/support/interpret'
+import { orderChoices } from '@/utils/support/locateOrder'
+import { isHelpTopic, isOrderTopic, type HelpTopic, type OrderTopic } from '@/utils/support/topics'
+import { asksForAnotherOrder } from '@/utils/support/understanding/followUps'
+import type { ServerContext } from '../core/context'
+import { findOwnOrder, findOwnOrderByNumber, readRecentOrders, withAllGoods } from './ownOrders'
+import { readAfterSales, readBudgets, readCart, readOrderCase } from './readFacts'
+
+export interface Reply {
+  answer: Answer
+  /** What the bot should bear in mind for the next message. */
+  memory: Partial<ChatSession>
+  /** The question, when the agents should learn that the bot had no answer to it. */
+  missed?: string
+}
+
+interface Turn {
+  /** Its actor is the person who asks. */
+  context: ServerContext
+  session: ChatSession
+  message: UserMessage
+  recent: Order[]
+}
+
+async function replyAboutOrder(topic: OrderTopic, { context, session, message, recent }: Turn): Promise<Reply> {
+  const { read, actor } = context
+  const where = locate(topic, message, session, message.topic ? recent : await withAllGoods(read, recent))
+  const order =
+    where.by === 'id'
+      ? await findOwnOrder(read, actor, where.orderId)
+      : where.by === 'number' && (await findOwnOrderByNumber(read, actor, where.number))
+  if (!order) {
+    const choices = where.by === 'choice' ? where.choices : orderChoices(topic, await readRecentOrders(read, actor))
+    const memory = { focusOrderId: null, offeredOrderIds: choices.map(({ id }) => id) }
+    return { answer: askWhichOrder(topic, choices, where.by !== 'choice'), memory }
+  }
+
+  const [orderCase, afterSales] = await Promise.all([readOrderCase(context, order), readAfterSales(context, order, topic)])
+  const answer = answerAboutOrder(topic, { ...orderCase, ...afterSales, user: actor })
+  if (recent.length > 1) answer.buttons.push({ kind: 'ask', topic, orderId: null, label: say('anotherOrder') })
+  return { answer, memory: { focusOrderId: order.id } }
+}
+
+async function replyOn(topic: HelpTopic, turn: Turn): Promise<Reply> {
+  if (isOrderTopic(topic)) return replyAboutOrder(topic, turn)
+  const { context, message } = turn
+  if (topic !== 'budget' && topic !== 'price_changed') {
+    return { answer: answerInGeneral(topic, message.topic ? '' : message.text, context.actor), memory: {} }
+  }
+  if (!hasRole(context.actor, 'buyer')) return { answer: { lines: [say('notABuyer')], buttons: [] }, memory: {} }
+  const cart = await readCart(context)
+  return { answer: topic === 'budget' ? answerAboutBudget(await readBudgets(context), cart) : answerAboutPrices(cart), memory: {} }
+}
+
+/** The bot's reply to one message. It reads outside the chat's transaction, so that it never holds up an order. */
+export async function respond(
+  context: ServerContext,
+  session: ChatSession,
+  message: UserMessage,
+  faq: readonly FaqEntry[],
+): Promise<Reply> {
+  const needsOthers = !session.orderId || asksForAnotherOrder(message.text)
+  const recent = needsOthers ? await readRecentOrders(context.read, context.actor) : []
+  const intent = interpret(message, session, { faq, recent })
+  const { topic, ranked } = intent
+
+  if (intent.faq) {
+    const ownTopic = isHelpTopic(topic) && !intent.isGuess ? topic : null
+    return { answer: answerFromFaq(intent.faq, ownTopic), memory: { misses: 0 } }
+  }
+  if (topic === 'smalltalk') return { answer: answerSmallTalk(message.text), memory: {} }
+  if (topic === 'unknown') {
+    const misses = session.misses + 1
+    return { answer: admitMiss(ranked, misses), memory: { misses }, missed: intent.isComplaint ? session.lastQuestion : message.text }
+  }
+
+  const { answer, memory } = await replyOn(topic, { context, session, message, recent })
+  return {
+    answer: intent.isGuess ? admitGuess(answer, ranked) : answer,
+    memory: { lastTopic: topic, offeredOrderIds: [], misses: intent.isGuess ? session.misses : 0, ...memory },
+  }
+}

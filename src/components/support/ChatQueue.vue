@@ -1,0 +1,29 @@
+<script setup lang="ts">
+import { deskText } from '@/utils/locales/desk'
+import type { ChatSession } from '@/utils/model/support'
+import ListRow from '../kit/ListRow.vue'
+import PageSection from '../kit/PageSection.vue'
+import RowList from '../kit/RowList.vue'
+import { useText } from '../useText'
+import WaitingTime from './WaitingTime.vue'
+
+defineProps<{ groups: Record<'mine' | 'unclaimed' | 'others', ChatSession[]> }>()
+
+const { t } = useText(deskText)
+</script>
+
+<template>
+  <template v-for="(chats, group) in groups" :key="group">
+    <PageSection v-if="chats.length > 0" :title="t(group)">
+      <RowList :label="t(group)">
+        <ListRow v-for="chat in chats" :key="chat.id" :title="chat.userName" :to="`/desk/${encodeURIComponent(chat.id)}`">
+          <span class="soft small clamp">{{ chat.lastQuestion || t('noQuestion') }}</span>
+          <template #trailing>
+            <WaitingTime :since="chat.unansweredSince" />
+            <span v-if="group === 'others'" class="soft small">{{ chat.agentName }}</span>
+          </template>
+        </ListRow>
+      </RowList>
+    </PageSection>
+  </template>
+</template>

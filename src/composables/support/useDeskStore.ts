@@ -1,0 +1,40 @@
+import { useIntervalFn } from '@vueuse/core'
+import { defineStore } from 'pinia'
+import { computed, type Ref } from 'vue'
+import { call } from '@/services/callables'
+import type { ChatSession } from '@/utils/model/support'
+import { DUTY_MS } from '@/utils/support/limits'
+import { useLiveQuery } from '../data/useLiveQuery'
+import { useSession } from '../session/useSession'
+import { useAgentsOnDuty } from './useAgentsOnDuty'
+
+const MAX_LISTED_CHATS = 200
+
+/** The queue, longest wait first. While the app is open, it also keeps an agent who is on duty counted as such. */
+export const useDeskStore = defineStore('desk', () => {
+  const session = useSession()
+  const isAgent = (): boolean => session.hasRole('agent')
+  const { items: chats, state, retry } = useLiveQuery<ChatSession>(() =>
+    isAgent()
+      ? { collection: 'chatSessions', where: [['mode', '==', 'agent']], orderBy: [['queuedAt', 'asc']], limit: MAX_LISTED_CHATS }
+      : null,
+  )
+  const agentsOnDuty = useAgentsOnDuty(isAgent)
+  const isOnDuty = (agentId: string | null): boolean => agentsOnDuty.value?.some((id) => id === agentId) ?? false
+  useIntervalFn(() => isOnDuty(session.user.id) && void call('setDuty', { onDuty: true }), DUTY_MS / 4)
+
+  const groups = computed(() => ({
+    mine: chats.value.filter(({ agentId }) => agentId === session.user.id),
+    unclaimed: chats.value.filter(({ agentId }) => agentId === null),
+    others: chats.value.filter(({ agentId }) => agentId !== null && agentId !== session.user.id),
+  }))
+  const waitingCount = computed(
+    () => groups.value.unclaimed.length + groups.value.mine.filter((chat) => chat.unansweredSince !== null).length,
+  )
+  return { chats, groups, waitingCount, state, retry, isOnDuty }
+})
+
+export function useDeskBadge(): Readonly<Ref<number>> {
+  const desk = useDeskStore()
+  return computed(() => desk.waitingCount)
+}

@@ -1,0 +1,24 @@
+import { computed, type Ref } from 'vue'
+import type { Order } from '@/utils/model/orders'
+import { isOwnOrder } from '@/utils/orders/transitions'
+import { useLiveDocument } from '../data/useLiveDocument'
+import { useQueryParam } from '../navigation/useQueryParam'
+import { useSession } from '../session/useSession'
+
+export interface LinkedOrder {
+  /** The order in the address, which names the chat. */
+  orderId: Readonly<Ref<string | null>>
+  /** That order, if it is the user's own. The bot speaks of no other. */
+  order: Readonly<Ref<Order | null>>
+}
+
+export function useLinkedOrder(): LinkedOrder {
+  const session = useSession()
+  const given = useQueryParam('order', '')
+  const orderId = computed(() => (/^[a-z\d][\w-]{0,199}$/i.test(given.value) ? given.value : null))
+  const { data } = useLiveDocument<Order>(() => orderId.value && `orders/${orderId.value}`)
+  return {
+    orderId,
+    order: computed(() => (data.value && isOwnOrder(data.value, session.user.id) && !data.value.deletedByBuyer ? data.value : null)),
+  }
+}

@@ -1,0 +1,35 @@
+import { computed, type Ref } from 'vue'
+import type { LoadState } from '@/utils/data/query'
+import type { Approval, Fulfilment, Order, OrderLine } from '@/utils/model/orders'
+import type { Localized } from '@/utils/model/stored'
+import { diagnoseOrder } from '@/utils/support/answers/diagnose'
+import { useLiveDocument } from '../data/useLiveDocument'
+import { useLiveQuery } from '../data/useLiveQuery'
+import { useSession } from '../session/useSession'
+
+export interface LiveOrderCase {
+  order: Readonly<Ref<Order | null>>
+  lines: Readonly<Ref<OrderLine[]>>
+  diagnosis: Readonly<Ref<Localized[]>>
+  state: Readonly<Ref<LoadState>>
+  retry: () => void
+}
+
+/** A chat's order as an agent may see it: with the bot's own diagnosis, and without the budget. */
+export function useOrderCase(orderId: () => string | null): LiveOrderCase {
+  const session = useSession()
+  const { data: order, state, retry } = useLiveDocument<Order>(() => orderId() && `orders/${orderId()}`)
+  const within = (name: string) => () => order.value && { collection: `orders/${order.value.id}/${name}` }
+  const { items: lines } = useLiveQuery<OrderLine>(within('lines'))
+  const { items: approvals } = useLiveQuery<Approval>(within('approvals'))
+  const { items: parts } = useLiveQuery<Fulfilment>(
+    () => order.value && { collection: 'fulfilments', where: [['orderId', '==', order.value.id]] },
+  )
+
+  const diagnosis = computed(() => {
+    if (!order.value) return []
+    const clock = { today: session.today, timeZone: session.enterprise.timeZone }
+    return diagnoseOrder({ order: order.value, parts: parts.value, approvals: approvals.value, budget: null, ...clock })
+  })
+  return { order, lines, diagnosis, state, retry }
+}

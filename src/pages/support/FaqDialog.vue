@@ -1,0 +1,78 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import AppDialog from '@/components/kit/AppDialog.vue'
+import AppForm from '@/components/kit/AppForm.vue'
+import { askToConfirm, showToast } from '@/components/kit/overlays'
+import TextArea from '@/components/kit/TextArea.vue'
+import { useText } from '@/components/useText'
+import { useAction } from '@/composables/data/useAction'
+import { useForm } from '@/composables/data/useForm'
+import { supportCallables } from '@/utils/callables/support'
+import { commonText } from '@/utils/locales/common'
+import { deskText } from '@/utils/locales/desk'
+import type { FaqEntry, MissedQuestion } from '@/utils/model/support'
+import { MAX_FAQ_ANSWER_CHARACTERS } from '@/utils/support/limits'
+
+/** With neither an entry nor a missed question, it starts blank. */
+const props = defineProps<{ entry?: FaqEntry; missed?: MissedQuestion }>()
+const emit = defineEmits<{ close: [] }>()
+
+const { t, explain } = useText(deskText)
+const { t: common } = useText(commonText)
+const save = useAction('saveFaqEntry')
+const remove = useAction('deleteFaqEntry')
+
+const form = useForm(
+  supportCallables.saveFaqEntry.input,
+  () => ({
+    questions: props.entry?.questions.join('\n') ?? props.missed?.text ?? '',
+    answerZh: props.entry?.answer.zh ?? '',
+    answerEn: props.entry?.answer.en ?? '',
+  }),
+  {
+    toInput: (values) => ({
+      ...values,
+      questions: values.questions.split('\n').filter((line) => line.trim()),
+      id: props.entry?.id ?? null,
+      missedId: props.missed?.id ?? null,
+    }),
+  },
+)
+const questionsError = computed(() => Object.entries(form.errors).find(([field]) => field.startsWith('questions'))?.[1])
+
+async function submit(): Promise<void> {
+  if (!(await form.submit(save)).ok) return
+  showToast(common('saved'))
+  emit('close')
+}
+
+async function deleteEntry({ id, questions }: FaqEntry): Promise<void> {
+  const question = { title: t('deleteQuestion'), message: questions[0], confirmLabel: common('delete'), danger: true }
+  if ((await askToConfirm(question)) && (await remove.run({ id })).ok) emit('close')
+}
+</script>
+
+<template>
+  <AppDialog open :title="t(entry ? 'editEntry' : 'addEntry')" :dirty="form.dirty" @update:open="emit('close')">
+    <AppForm id="faq-entry" @submit="submit">
+      <TextArea v-model="form.values.questions" :label="t('questions')" :hint="t('questionsHint')" :error="explain(questionsError)" />
+      <TextArea
+        v-for="field in ['answerZh', 'answerEn'] as const"
+        :key="field"
+        v-model="form.values[field]"
+        :label="t(field)"
+        :max="MAX_FAQ_ANSWER_CHARACTERS"
+        :error="explain(form.errors[field])"
+      />
+    </AppForm>
+    <template #footer>
+      <AppButton v-if="entry" variant="danger" :disabled="!remove.enabled.value" @click="deleteEntry(entry)">
+        {{ common('delete') }}
+      </AppButton>
+      <AppButton variant="primary" type="submit" form="faq-entry" :busy="save.busy.value" :disabled="!save.enabled.value">
+        {{ common('save') }}
+      </AppButton>
+    </template>
+  </AppDialog>
+</template>

@@ -1,0 +1,109 @@
+import type { User } from '../../model/people'
+import type { Localized } from '../../model/stored'
+import type { ChatAction, ChatButton } from '../../model/support'
+import { formatYuan } from '../../money/fen'
+import { mayClose } from '../../orders/fulfilment'
+import { LIVE_STATUSES, obstacleTo } from '../../orders/transitions'
+import type { OrderTopic } from '../topics'
+import { invoiceLines, returnableAmount, returnLines, type AfterSales } from './afterSales'
+import { linkButton, listOf, type Answer } from './answer'
+import { approvalLines, deliveryLine, diagnoseOrder, statusLine, tell, type OrderCase } from './diagnose'
+
+type Facts = OrderCase & AfterSales & { user: User }
+
+const AGENT: ChatButton = { kind: 'agent' }
+
+const may = (action: ChatAction, { order, user }: Facts): boolean => !obstacleTo(action, order, user)
+
+/** Only what the order's state allows this person now. */
+function actionButtons(facts: Facts, ...actions: ChatAction[]): ChatButton[] {
+  const { id: orderId, number: orderNumber } = facts.order
+  return actions.filter((action) => may(action, facts)).map((action) => ({ kind: 'action', action, orderId, orderNumber }))
+}
+
+const orderAgain = ({ order }: Facts): ChatButton => linkButton('orderAgain', `/checkout?again=${order.id}`)
+
+function returnButtons({ order, parts, returns }: Facts): ChatButton[] {
+  return returnableAmount(parts, returns) > 0 ? [linkButton('askReturn', `/orders/${order.id}`)] : []
+}
+
+function whyNotCancellable(facts: Facts): Answer {
+  const { order, parts, user, today } = facts
+  if (order.status === 'received') return { lines: [tell('receivedAlready')], buttons: returnButtons(facts) }
+  if (!LIVE_STATUSES.includes(order.status)) return { lines: [tell('endedAlready')], buttons: [] }
+  if (obstacleTo('cancel', order, user) === 'not_allowed') return { lines: [tell('notYoursToChange')], buttons: [AGENT] }
+  const accepted = parts.filter((part) => part.promisedBy).map((part) => part.supplierName)
+  const closable = parts.some((part) => mayClose(part, order, user, today))
+  return {
+    lines: [tell('acceptedAlready', { suppliers: listOf(accepted, 'conjunction') }), tell(closable ? 'closable' : 'askSupplier')],
+    buttons: [AGENT],
+  }
+}
+
+function cancelling(facts: Facts): Answer {
+  if (!may('cancel', facts)) return whyNotCancellable(facts)
+  const amount = formatYuan(facts.order.openAmount)
+  return { lines: [tell('cancellable', { amount })], buttons: actionButtons(facts, 'cancel') }
+}
+
+function changing(facts: Facts, ...context: Localized[]): Answer {
+  if (may('cancel', facts)) {
+    return { lines: [...context, tell('cancelAndReorder')], buttons: [...actionButtons(facts, 'cancel'), orderAgain(facts)] }
+  }
+  const isLive = LIVE_STATUSES.includes(facts.order.status)
+  return { lines: [...context, tell('tooLateToChange')], buttons: [isLive ? AGENT : orderAgain(facts)] }
+}
+
+function rejection(facts: Facts): Answer {
+  const { order, parts } = facts
+  const declines = parts.filter((part) => part.declineReason).map((part) => deliveryLine({ ...part, state: 'declined' }, facts))
+  const reasons = order.status === 'rejected' ? approvalLines(facts) : declines
+  if (reasons.length === 0) return { lines: [tell('notRejected')], buttons: [] }
+  return { lines: [...reasons, tell('released')], buttons: [orderAgain(facts)] }
+}
+
+function goodsProblem(facts: Facts): Answer {
+  const buttons = returnButtons(facts)
+  const lines = [
+    ...(may('receive', facts) ? [tell('receiveOnlyGood')] : buttons.length > 0 ? [tell('returnFaulty')] : []),
+    ...returnLines(facts.returns),
+  ]
+  return { lines: lines.length > 0 ? lines : [tell('nothingSent')], buttons: [...buttons, AGENT] }
+}
+
+function returning(facts: Facts): Answer {
+  const { order, parts, returns } = facts
+  const amount = returnableAmount(parts, returns)
+  const lines = [...returnLines(returns), ...(amount > 0 ? [tell('returnable', { amount: formatYuan(amount) })] : [])]
+  if (lines.length > 0) return { lines, buttons: returnButtons(facts) }
+  if (!LIVE_STATUSES.includes(order.status)) return { lines: [tell('endedAlready')], buttons: [] }
+  const instead = may('cancel', facts) ? cancelling(facts) : { lines: [tell('askSupplier')], buttons: [AGENT] }
+  return { ...instead, lines: [tell('nothingToReturn'), ...instead.lines] }
+}
+
+/** Each follows the line that gives the order's status. */
+const ANSWERS: Record<OrderTopic, (facts: Facts) => Answer> = {
+  order_status: (facts) => ({ lines: diagnoseOrder(facts).slice(1), buttons: actionButtons(facts, 'receive') }),
+  approval_delay: (facts) => ({
+    lines: approvalLines(facts),
+    buttons: facts.order.route ? actionButtons(facts, 'cancel') : [],
+  }),
+  rejection,
+  cancel_order: cancelling,
+  change_order: (facts) => changing(facts),
+  delivery_address: (facts) => changing(facts, tell('goesTo', { site: facts.order.site.name, detail: facts.order.site.detail })),
+  delete_order: (facts) => ({
+    lines: [tell(may('delete', facts) ? 'deletable' : may('cancel', facts) ? 'cancelFirst' : 'notDeletable')],
+    buttons: actionButtons(facts, 'delete', 'cancel'),
+  }),
+  goods_problem: goodsProblem,
+  return_refund: returning,
+  invoice: (facts) => ({ lines: [...invoiceLines(facts), tell('financeHasInvoices')], buttons: [] }),
+}
+
+export function answerAboutOrder(topic: OrderTopic, facts: Facts): Answer {
+  const { lines, buttons } = ANSWERS[topic](facts)
+  const path = `/orders/${facts.order.id}`
+  const leadsThere = buttons.some((button) => button.kind === 'link' && button.path === path)
+  return { lines: [statusLine(facts.order), ...lines], buttons: leadsThere ? buttons : [...buttons, linkButton('openOrder', path)] }
+}

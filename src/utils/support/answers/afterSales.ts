@@ -1,0 +1,49 @@
+import { statementIdOf } from '../../budget/bookSpend'
+import { invoiceMatch } from '../../budget/invoiceMatch'
+import type { SpendLine, Statement } from '../../model/budget'
+import type { GoodsReturn } from '../../model/finance'
+import type { Fulfilment } from '../../model/orders'
+import type { Localized } from '../../model/stored'
+import { fen, formatYuan, sumFen, type Fen } from '../../money/fen'
+import { valueOf } from '../../orders/fulfilment'
+import { tell } from './diagnose'
+
+export interface AfterSales {
+  returns: GoodsReturn[]
+  spendLines: SpendLine[]
+  statements: Statement[]
+}
+
+export function returnLines(returns: readonly GoodsReturn[]): Localized[] {
+  return [...returns]
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .flatMap(({ status, amount, supplierName: supplier, answer: reason }) =>
+      status === 'withdrawn' ? [] : tell(`return_${status}`, { supplier, reason, amount: formatYuan(amount) }),
+    )
+}
+
+/** What was received, less what has gone back or is about to. */
+export function returnableAmount(parts: readonly Fulfilment[], returns: readonly GoodsReturn[]): Fen {
+  const standing = returns.filter(({ status }) => status !== 'refused' && status !== 'withdrawn')
+  return fen(valueOf(parts, (item) => item.received) - sumFen(standing, ({ amount }) => amount))
+}
+
+const INVOICE_WORDING = {
+  awaiting: 'notInvoiced',
+  matched: 'invoiced',
+  under: 'invoiceDiffers',
+  over: 'invoiceDiffers',
+} as const
+
+/** A statement covers the whole company's orders, so a buyer hears its state and only their own share of it. */
+export function invoiceLines({ spendLines, statements }: AfterSales): Localized[] {
+  if (statements.length === 0) return [tell('nothingToInvoice')]
+  return statements.map((statement) => {
+    const own = spendLines.filter((line) => statementIdOf(line.supplierId, line.month) === statement.id)
+    return tell(INVOICE_WORDING[invoiceMatch(statement).status], {
+      amount: formatYuan(sumFen(own, (line) => line.amount)),
+      supplier: statement.supplierName,
+      month: statement.month,
+    })
+  })
+}
