@@ -9,7 +9,14 @@ import {
   type MissedQuestion,
 } from '@/utils/model/support'
 import { remove, type Write } from '@/utils/plans/plan'
-import { dutyWrite, planAgentReply, planClaim, planClose, planHandOver, planRelease } from '@/utils/support/chat/planDesk'
+import {
+  dutyWrite,
+  planAgentReply,
+  planClaim,
+  planClose,
+  planHandOver,
+  planRelease,
+} from '@/utils/support/chat/planDesk'
 import { planDeleteFaqEntry, planSaveFaqEntry } from '@/utils/support/chat/planFaq'
 import type { Handlers, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
@@ -35,7 +42,10 @@ async function readAccess(read: Reader, { focusOrderId }: ChatSession): Promise<
   return focusOrderId ? read.find<AgentOrderAccess>('agentOrderAccess', focusOrderId) : null
 }
 
-function changeFaq(context: ServerContext, planner: (faq: Faq, read: Reader) => Write[] | Promise<Write[]>): Promise<null> {
+function changeFaq(
+  context: ServerContext,
+  planner: (faq: Faq, read: Reader) => Write[] | Promise<Write[]>,
+): Promise<null> {
   const { id } = context.enterprise
   return write(context, `faqs/${id}`, async (read) =>
     planner((await read.find<Faq>('faqs', id)) ?? { id, enterpriseId: id, entries: [] }, read),

@@ -49,7 +49,10 @@ async function replyAboutOrder(topic: OrderTopic, { context, session, message, r
     return { answer: askWhichOrder(topic, choices, where.by !== 'choice'), memory }
   }
 
-  const [orderCase, afterSales] = await Promise.all([readOrderCase(context, order), readAfterSales(context, order, topic)])
+  const [orderCase, afterSales] = await Promise.all([
+    readOrderCase(context, order),
+    readAfterSales(context, order, topic),
+  ])
   const answer = answerAboutOrder(topic, { ...orderCase, ...afterSales, user: actor })
   if (recent.length > 1) answer.buttons.push({ kind: 'ask', topic, orderId: null, label: say('anotherOrder') })
   return { answer, memory: { focusOrderId: order.id } }
@@ -63,7 +66,10 @@ async function replyOn(topic: HelpTopic, turn: Turn): Promise<Reply> {
   }
   if (!hasRole(context.actor, 'buyer')) return { answer: { lines: [say('notABuyer')], buttons: [] }, memory: {} }
   const cart = await readCart(context)
-  return { answer: topic === 'budget' ? answerAboutBudget(await readBudgets(context), cart) : answerAboutPrices(cart), memory: {} }
+  return {
+    answer: topic === 'budget' ? answerAboutBudget(await readBudgets(context), cart) : answerAboutPrices(cart),
+    memory: {},
+  }
 }
 
 /** The bot's reply to one message. It reads outside the chat's transaction, so that it never holds up an order. */
@@ -85,7 +91,11 @@ export async function respond(
   if (topic === 'smalltalk') return { answer: answerSmallTalk(message.text), memory: {} }
   if (topic === 'unknown') {
     const misses = session.misses + 1
-    return { answer: admitMiss(ranked, misses), memory: { misses }, missed: intent.isComplaint ? session.lastQuestion : message.text }
+    return {
+      answer: admitMiss(ranked, misses),
+      memory: { misses },
+      missed: intent.isComplaint ? session.lastQuestion : message.text,
+    }
   }
 
   const { answer, memory } = await replyOn(topic, { context, session, message, recent })

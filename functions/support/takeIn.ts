@@ -35,7 +35,10 @@ async function planTakingIn(context: ServerContext, read: Reader, sessionId: str
   )
   if (listed.length === 0) return []
   const [messages, session, stored, faq] = await Promise.all([
-    read.findAll<UserMessage>(path, listed.map(({ id }) => id)),
+    read.findAll<UserMessage>(
+      path,
+      listed.map(({ id }) => id),
+    ),
     readOwnSession(context, read, sessionId),
     read.find<ChatAllowance>('chatAllowances', actor.id),
     context.read.find<Faq>('faqs', enterprise.id),

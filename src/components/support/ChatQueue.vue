@@ -16,7 +16,12 @@ const { t } = useText(deskText)
   <template v-for="(chats, group) in groups" :key="group">
     <PageSection v-if="chats.length > 0" :title="t(group)">
       <RowList :label="t(group)">
-        <ListRow v-for="chat in chats" :key="chat.id" :title="chat.userName" :to="`/desk/${encodeURIComponent(chat.id)}`">
+        <ListRow
+          v-for="chat in chats"
+          :key="chat.id"
+          :title="chat.userName"
+          :to="`/desk/${encodeURIComponent(chat.id)}`"
+        >
           <span class="soft small clamp">{{ chat.lastQuestion || t('noQuestion') }}</span>
           <template #trailing>
             <WaitingTime :since="chat.unansweredSince" />

@@ -39,7 +39,13 @@ function ask(topic: HelpTopic): void {
       <p class="soft">{{ t('welcomeText') }}</p>
     </div>
     <RowList>
-      <ListRow v-for="topic in USUAL_QUESTIONS[status ?? 'none']" :key="topic" button :title="question(topic)" @click="ask(topic)" />
+      <ListRow
+        v-for="topic in USUAL_QUESTIONS[status ?? 'none']"
+        :key="topic"
+        button
+        :title="question(topic)"
+        @click="ask(topic)"
+      />
     </RowList>
   </div>
 </template>

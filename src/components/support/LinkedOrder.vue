@@ -16,7 +16,9 @@ const { locale } = useText()
     <ProductPlate size="small" :src="order.goods[0]?.imageUrl" />
     <span class="grow">
       <span class="line strong figure">{{ order.number }}</span>
-      <span class="line soft small">{{ order.goods.map((goods) => wordingOf(goods, 'productName', locale)).join(' · ') }}</span>
+      <span class="line soft small">{{
+        order.goods.map((goods) => wordingOf(goods, 'productName', locale)).join(' · ')
+      }}</span>
     </span>
     <OrderStatusTag :status="order.status" />
   </RouterLink>

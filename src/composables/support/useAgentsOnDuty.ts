@@ -10,5 +10,7 @@ export function useAgentsOnDuty(wanted: () => boolean = () => true): Readonly<Re
   const session = useSession()
   const now = useTimestamp({ interval: 15_000 })
   const { data, state } = useLiveDocument<AgentDuty>(() => (wanted() ? `agentDuty/${session.enterprise.id}` : null))
-  return computed(() => (state.value === 'ready' || state.value === 'empty' ? agentsOnDuty(data.value, now.value) : null))
+  return computed(() =>
+    state.value === 'ready' || state.value === 'empty' ? agentsOnDuty(data.value, now.value) : null,
+  )
 }

@@ -62,7 +62,15 @@ export function useChat(orderId: () => string | null): Chat {
       return { reason: 'too_many_queued', params: { max: MAX_QUEUED_MESSAGES } }
     }
     const { topic, orderId } = choice
-    post({ id: newId(), enterpriseId: account.enterprise.id, sessionId: sessionId.value, sender: 'user', text, topic, orderId })
+    post({
+      id: newId(),
+      enterpriseId: account.enterprise.id,
+      sessionId: sessionId.value,
+      sender: 'user',
+      text,
+      topic,
+      orderId,
+    })
     return null
   }
 

@@ -14,9 +14,18 @@ const MAX_LISTED_CHATS = 200
 export const useDeskStore = defineStore('desk', () => {
   const session = useSession()
   const isAgent = (): boolean => session.hasRole('agent')
-  const { items: chats, state, retry } = useLiveQuery<ChatSession>(() =>
+  const {
+    items: chats,
+    state,
+    retry,
+  } = useLiveQuery<ChatSession>(() =>
     isAgent()
-      ? { collection: 'chatSessions', where: [['mode', '==', 'agent']], orderBy: [['queuedAt', 'asc']], limit: MAX_LISTED_CHATS }
+      ? {
+          collection: 'chatSessions',
+          where: [['mode', '==', 'agent']],
+          orderBy: [['queuedAt', 'asc']],
+          limit: MAX_LISTED_CHATS,
+        }
       : null,
   )
   const agentsOnDuty = useAgentsOnDuty(isAgent)

@@ -19,6 +19,8 @@ export function useLinkedOrder(): LinkedOrder {
   const { data } = useLiveDocument<Order>(() => orderId.value && `orders/${orderId.value}`)
   return {
     orderId,
-    order: computed(() => (data.value && isOwnOrder(data.value, session.user.id) && !data.value.deletedByBuyer ? data.value : null)),
+    order: computed(() =>
+      data.value && isOwnOrder(data.value, session.user.id) && !data.value.deletedByBuyer ? data.value : null,
+    ),
   }
 }

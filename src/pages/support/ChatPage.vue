@@ -38,7 +38,9 @@ watch(draft, () => (refusal.value = null))
 
 const last = computed(() => messages.value.at(-1))
 const lastOwn = computed(() => messages.value.findLast(({ sender }) => sender === 'user'))
-useFollowEnd(useTemplateRef('frame'), () => [last.value?.id, last.value?.state, answering.value, buttons.value.length].join())
+useFollowEnd(useTemplateRef('frame'), () =>
+  [last.value?.id, last.value?.state, answering.value, buttons.value.length].join(),
+)
 
 function sendDraft(): void {
   refusal.value = chat.send(draft.value)

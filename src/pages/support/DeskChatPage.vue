@@ -51,7 +51,9 @@ const showsOrder = ref(false)
         <AppButton to="/desk">{{ t('toDesk') }}</AppButton>
       </template>
     </LoadState>
-    <AppDialog v-model:open="showsOrder" :title="t('order')"><DeskOrder :order-id="chat?.focusOrderId ?? null" /></AppDialog>
+    <AppDialog v-model:open="showsOrder" :title="t('order')"
+      ><DeskOrder :order-id="chat?.focusOrderId ?? null"
+    /></AppDialog>
 
     <template v-if="chat" #aside>
       <div class="beside desk-only stack"><DeskOrder :order-id="chat.focusOrderId" /></div>

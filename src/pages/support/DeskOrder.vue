@@ -13,7 +13,13 @@ const { order, lines, diagnosis, state, retry } = useOrderCase(() => props.order
 </script>
 
 <template>
-  <LoadState :state="state" :empty-title="t('noOrder')" :empty-text="t('noOrderText')" :empty-icon="receiptOutline" @retry="retry">
+  <LoadState
+    :state="state"
+    :empty-title="t('noOrder')"
+    :empty-text="t('noOrderText')"
+    :empty-icon="receiptOutline"
+    @retry="retry"
+  >
     <OrderBrief v-if="order" :order="order" :lines="lines" :diagnosis="diagnosis" />
   </LoadState>
 </template>

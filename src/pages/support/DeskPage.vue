@@ -36,11 +36,7 @@ const views = computed(() => VIEWS.map((value) => ({ value, label: t(value) })))
 <template>
   <PageFrame :title="t('title')">
     <template #actions>
-      <SwitchField
-        v-model="onDuty"
-        :label="t('onDuty')"
-        :disabled="!setDuty.enabled.value"
-      />
+      <SwitchField v-model="onDuty" :label="t('onDuty')" :disabled="!setDuty.enabled.value" />
     </template>
     <template #toolbar><SegmentedControl v-model="view" :options="views" :label="t('view')" /></template>
 

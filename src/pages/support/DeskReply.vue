@@ -54,7 +54,9 @@ async function closeChat(): Promise<void> {
   <div v-if="chat.agentId === session.user.id" class="stack-tight grow">
     <div class="cluster">
       <AppButton variant="quiet" small :disabled="!close.enabled.value" @click="closeChat">{{ t('close') }}</AppButton>
-      <AppButton variant="quiet" small :disabled="!release.enabled.value" @click="leaveBy(release)">{{ t('release') }}</AppButton>
+      <AppButton variant="quiet" small :disabled="!release.enabled.value" @click="leaveBy(release)">{{
+        t('release')
+      }}</AppButton>
     </div>
     <MessageComposer
       v-model="form.values.text"

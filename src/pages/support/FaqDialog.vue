@@ -56,7 +56,12 @@ async function deleteEntry({ id, questions }: FaqEntry): Promise<void> {
 <template>
   <AppDialog open :title="t(entry ? 'editEntry' : 'addEntry')" :dirty="form.dirty" @update:open="emit('close')">
     <AppForm id="faq-entry" @submit="submit">
-      <TextArea v-model="form.values.questions" :label="t('questions')" :hint="t('questionsHint')" :error="explain(questionsError)" />
+      <TextArea
+        v-model="form.values.questions"
+        :label="t('questions')"
+        :hint="t('questionsHint')"
+        :error="explain(questionsError)"
+      />
       <TextArea
         v-for="field in ['answerZh', 'answerEn'] as const"
         :key="field"
@@ -70,7 +75,13 @@ async function deleteEntry({ id, questions }: FaqEntry): Promise<void> {
       <AppButton v-if="entry" variant="danger" :disabled="!remove.enabled.value" @click="deleteEntry(entry)">
         {{ common('delete') }}
       </AppButton>
-      <AppButton variant="primary" type="submit" form="faq-entry" :busy="save.busy.value" :disabled="!save.enabled.value">
+      <AppButton
+        variant="primary"
+        type="submit"
+        form="faq-entry"
+        :busy="save.busy.value"
+        :disabled="!save.enabled.value"
+      >
         {{ common('save') }}
       </AppButton>
     </template>

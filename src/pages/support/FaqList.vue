@@ -32,7 +32,13 @@ const editing = shallowRef<{ entry?: FaqEntry } | null>(null)
     @retry="retry"
   >
     <RowList :label="t('faq')">
-      <ListRow v-for="entry in entries" :key="entry.id" button :title="entry.questions.join(' / ')" @click="editing = { entry }">
+      <ListRow
+        v-for="entry in entries"
+        :key="entry.id"
+        button
+        :title="entry.questions.join(' / ')"
+        @click="editing = { entry }"
+      >
         <span class="soft small clamp">{{ faqAnswerIn(entry, locale) }}</span>
       </ListRow>
     </RowList>

@@ -24,7 +24,13 @@ const answering = shallowRef<MissedQuestion | null>(null)
 </script>
 
 <template>
-  <LoadState :state="state" :empty-title="t('noMissed')" :empty-text="t('noMissedText')" :empty-icon="checkmarkDoneOutline" @retry="retry">
+  <LoadState
+    :state="state"
+    :empty-title="t('noMissed')"
+    :empty-text="t('noMissedText')"
+    :empty-icon="checkmarkDoneOutline"
+    @retry="retry"
+  >
     <RowList :label="t('missed')">
       <ListRow
         v-for="missed in items"
@@ -33,7 +39,9 @@ const answering = shallowRef<MissedQuestion | null>(null)
         :subtitle="t('asked', { count: missed.count, at: formatTime(missed.lastAskedAt) })"
       >
         <template #actions>
-          <AppButton variant="quiet" small :disabled="!enabled" @click="dismiss({ id: missed.id })">{{ t('dismiss') }}</AppButton>
+          <AppButton variant="quiet" small :disabled="!enabled" @click="dismiss({ id: missed.id })">{{
+            t('dismiss')
+          }}</AppButton>
           <AppButton small @click="answering = missed">{{ t('answer') }}</AppButton>
         </template>
       </ListRow>

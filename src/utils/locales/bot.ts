@@ -11,7 +11,10 @@ export const botText = defineText('bot', {
     en: 'Whoever rejects an order must say why, and its money goes back to the budget.',
     zh: '驳回订单时必须填写原因，占用的预算会随即释放。',
   },
-  cancel_order: { en: 'An order can be cancelled until a supplier accepts it.', zh: '供应商接单之前，订单都可以取消。' },
+  cancel_order: {
+    en: 'An order can be cancelled until a supplier accepts it.',
+    zh: '供应商接单之前，订单都可以取消。',
+  },
   change_order: {
     en: 'A submitted order cannot be edited. Until a supplier accepts it, you can cancel it and order again.',
     zh: '订单提交后不能修改。供应商接单之前，可以取消后重新下单。',

@@ -37,7 +37,10 @@ export const chatText = defineText('chat', {
   notNow: { en: 'Not now', zh: '暂不' },
   cancel: { en: 'Cancel order', zh: '取消订单' },
   cancelQuestion: { en: 'Cancel order {number}?', zh: '取消订单 {number}？' },
-  cancelText: { en: 'Its money goes back to the budget. This cannot be undone.', zh: '占用的预算将释放，取消后无法恢复。' },
+  cancelText: {
+    en: 'Its money goes back to the budget. This cannot be undone.',
+    zh: '占用的预算将释放，取消后无法恢复。',
+  },
   receive: { en: 'Confirm receipt', zh: '确认收货' },
   receiveQuestion: { en: 'Has everything shipped for {number} arrived?', zh: '订单 {number} 已发出的商品都收到了吗？' },
   receiveText: {
@@ -46,7 +49,10 @@ export const chatText = defineText('chat', {
   },
   delete: { en: 'Delete order', zh: '删除订单' },
   deleteQuestion: { en: 'Delete order {number}?', zh: '删除订单 {number}？' },
-  deleteText: { en: 'It leaves your list. Finance keeps its record.', zh: '订单将从您的列表中移除，财务记录仍会保留。' },
+  deleteText: {
+    en: 'It leaves your list. Finance keeps its record.',
+    zh: '订单将从您的列表中移除，财务记录仍会保留。',
+  },
   cancelDone: { en: 'Order {number} is cancelled', zh: '订单 {number} 已取消' },
   receiveDone: { en: 'Receipt of {number} is confirmed', zh: '订单 {number} 已确认收货' },
   deleteDone: { en: 'Order {number} is deleted', zh: '订单 {number} 已删除' },

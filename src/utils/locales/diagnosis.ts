@@ -77,8 +77,14 @@ export const diagnosisText = defineText('diagnosis', {
   },
   goesTo: { en: 'Its delivery site is {site}, {detail}.', zh: '收货地点：{site}，{detail}。' },
   deletable: { en: 'You can delete it. Finance keeps its record.', zh: '可以删除，财务记录仍会保留。' },
-  cancelFirst: { en: 'Only a cancelled order can be deleted, so cancel it first.', zh: '只有已取消的订单可以删除，请先取消。' },
-  notDeletable: { en: 'Only a cancelled order can be deleted, so this one stays.', zh: '只有已取消的订单可以删除，该订单需要保留。' },
+  cancelFirst: {
+    en: 'Only a cancelled order can be deleted, so cancel it first.',
+    zh: '只有已取消的订单可以删除，请先取消。',
+  },
+  notDeletable: {
+    en: 'Only a cancelled order can be deleted, so this one stays.',
+    zh: '只有已取消的订单可以删除，该订单需要保留。',
+  },
 
   receiveOnlyGood: {
     en: 'Sorry about that. On the order’s page, confirm receipt only of what arrived in good order. The rest can then be closed, and is not charged.',
@@ -93,7 +99,10 @@ export const diagnosisText = defineText('diagnosis', {
     en: 'Goods worth {amount} can be returned. The money goes back to the budget once the supplier has them.',
     zh: '可申请退货的商品金额为 {amount}，供应商确认收回后款项退回预算。',
   },
-  nothingToReturn: { en: 'Nothing has been received, so there is nothing to return.', zh: '该订单没有已收货的商品，无需退货。' },
+  nothingToReturn: {
+    en: 'Nothing has been received, so there is nothing to return.',
+    zh: '该订单没有已收货的商品，无需退货。',
+  },
   return_requested: {
     en: 'A return of {amount} is waiting for {supplier} to answer.',
     zh: '{amount} 的退货申请正在等待 {supplier} 处理。',

@@ -63,14 +63,13 @@ export function interpret(
 }
 
 function isBareReference(text: string): boolean {
-  const pointing = /\b(and|what|how|about|the|my|it'?s|is|order|one|number|po|other|another|last|latest)\b|po\d|[那这个是就呢的订单号另一其他最近]/gi
+  const pointing =
+    /\b(and|what|how|about|the|my|it'?s|is|order|one|number|po|other|another|last|latest)\b|po\d|[那这个是就呢的订单号另一其他最近]/gi
   return !/\p{L}/u.test(text.replace(pointing, ''))
 }
 
 export type Whereabouts =
-  | { by: 'id'; orderId: string }
-  | { by: 'number'; number: string }
-  | { by: 'choice'; choices: Order[] }
+  { by: 'id'; orderId: string } | { by: 'number'; number: string } | { by: 'choice'; choices: Order[] }
 
 /** Which order a question means. Whoever fetches it must still check that it is the asker's own. */
 export function locate(

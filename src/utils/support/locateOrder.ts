@@ -14,7 +14,9 @@ export function orderNumberIn(text: string): string | null {
 }
 
 // Words of the question itself that also turn up in product names.
-const NOT_GOODS = keyTerms('order box pack set item delivery return invoice address new last 订单 发票 快递 包装 收货 地址')
+const NOT_GOODS = keyTerms(
+  'order box pack set item delivery return invoice address new last 订单 发票 快递 包装 收货 地址',
+)
 
 /** The orders whose goods the text names best. */
 export function ordersNamedIn(text: string, orders: readonly Order[]): Order[] {

@@ -8,10 +8,16 @@ export const supportRefusals = {
     en: '{max} messages are already waiting to be sent. Send this one when they have gone.',
     zh: '已有 {max} 条消息等待发送，请待其发出后再发。',
   },
-  chat_taken: { en: '{name} has already taken this chat. Pick another.', zh: '该会话已由 {name} 接入，请选择其他会话。' },
+  chat_taken: {
+    en: '{name} has already taken this chat. Pick another.',
+    zh: '该会话已由 {name} 接入，请选择其他会话。',
+  },
   chat_ended: { en: 'This chat has ended. Go back to the queue.', zh: '该会话已结束，请返回排队列表。' },
   chat_not_claimed: { en: 'Take this chat first.', zh: '请先接入该会话。' },
   faq_answer_required: { en: 'Write the answer in at least one language.', zh: '请至少用一种语言填写答案。' },
   too_many_faq_questions: { en: 'Keep to six ways of asking, one a line.', zh: '最多填写六种问法，每行一种。' },
-  faq_full: { en: 'The FAQ is full. Delete or shorten some entries first.', zh: '常见问题已满，请先删除或精简部分条目。' },
+  faq_full: {
+    en: 'The FAQ is full. Delete or shorten some entries first.',
+    zh: '常见问题已满，请先删除或精简部分条目。',
+  },
 }

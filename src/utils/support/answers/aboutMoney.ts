@@ -33,7 +33,8 @@ function verdictLines(budget: Budget, cart: readonly CartItem[]): Localized[] {
     const total = sumFen(items, ({ line, offer }) => line.quantity * offer.unitPrice)
     const values = { group: inBothLanguages(commonText, type), total: formatYuan(total) }
     const decision = decideCharge(budget, total)
-    if (decision.outcome === 'blocked') return say('cartBlocked', { ...values, shortfall: formatYuan(decision.shortfall) })
+    if (decision.outcome === 'blocked')
+      return say('cartBlocked', { ...values, shortfall: formatYuan(decision.shortfall) })
     if (decision.outcome === 'approved') return say('cartFits', values)
     return say(decision.overspend ? 'cartOverspends' : 'cartNeedsApproval', values)
   })

@@ -18,7 +18,9 @@ const may = (action: ChatAction, { order, user }: Facts): boolean => !obstacleTo
 /** Only what the order's state allows this person now. */
 function actionButtons(facts: Facts, ...actions: ChatAction[]): ChatButton[] {
   const { id: orderId, number: orderNumber } = facts.order
-  return actions.filter((action) => may(action, facts)).map((action) => ({ kind: 'action', action, orderId, orderNumber }))
+  return actions
+    .filter((action) => may(action, facts))
+    .map((action) => ({ kind: 'action', action, orderId, orderNumber }))
 }
 
 const orderAgain = ({ order }: Facts): ChatButton => linkButton('orderAgain', `/checkout?again=${order.id}`)
@@ -31,11 +33,15 @@ function whyNotCancellable(facts: Facts): Answer {
   const { order, parts, user, today } = facts
   if (order.status === 'received') return { lines: [tell('receivedAlready')], buttons: returnButtons(facts) }
   if (!LIVE_STATUSES.includes(order.status)) return { lines: [tell('endedAlready')], buttons: [] }
-  if (obstacleTo('cancel', order, user) === 'not_allowed') return { lines: [tell('notYoursToChange')], buttons: [AGENT] }
+  if (obstacleTo('cancel', order, user) === 'not_allowed')
+    return { lines: [tell('notYoursToChange')], buttons: [AGENT] }
   const accepted = parts.filter((part) => part.promisedBy).map((part) => part.supplierName)
   const closable = parts.some((part) => mayClose(part, order, user, today))
   return {
-    lines: [tell('acceptedAlready', { suppliers: listOf(accepted, 'conjunction') }), tell(closable ? 'closable' : 'askSupplier')],
+    lines: [
+      tell('acceptedAlready', { suppliers: listOf(accepted, 'conjunction') }),
+      tell(closable ? 'closable' : 'askSupplier'),
+    ],
     buttons: [AGENT],
   }
 }
@@ -48,7 +54,10 @@ function cancelling(facts: Facts): Answer {
 
 function changing(facts: Facts, ...context: Localized[]): Answer {
   if (may('cancel', facts)) {
-    return { lines: [...context, tell('cancelAndReorder')], buttons: [...actionButtons(facts, 'cancel'), orderAgain(facts)] }
+    return {
+      lines: [...context, tell('cancelAndReorder')],
+      buttons: [...actionButtons(facts, 'cancel'), orderAgain(facts)],
+    }
   }
   const isLive = LIVE_STATUSES.includes(facts.order.status)
   return { lines: [...context, tell('tooLateToChange')], buttons: [isLive ? AGENT : orderAgain(facts)] }
@@ -56,7 +65,9 @@ function changing(facts: Facts, ...context: Localized[]): Answer {
 
 function rejection(facts: Facts): Answer {
   const { order, parts } = facts
-  const declines = parts.filter((part) => part.declineReason).map((part) => deliveryLine({ ...part, state: 'declined' }, facts))
+  const declines = parts
+    .filter((part) => part.declineReason)
+    .map((part) => deliveryLine({ ...part, state: 'declined' }, facts))
   const reasons = order.status === 'rejected' ? approvalLines(facts) : declines
   if (reasons.length === 0) return { lines: [tell('notRejected')], buttons: [] }
   return { lines: [...reasons, tell('released')], buttons: [orderAgain(facts)] }
@@ -91,7 +102,8 @@ const ANSWERS: Record<OrderTopic, (facts: Facts) => Answer> = {
   rejection,
   cancel_order: cancelling,
   change_order: (facts) => changing(facts),
-  delivery_address: (facts) => changing(facts, tell('goesTo', { site: facts.order.site.name, detail: facts.order.site.detail })),
+  delivery_address: (facts) =>
+    changing(facts, tell('goesTo', { site: facts.order.site.name, detail: facts.order.site.detail })),
   delete_order: (facts) => ({
     lines: [tell(may('delete', facts) ? 'deletable' : may('cancel', facts) ? 'cancelFirst' : 'notDeletable')],
     buttons: actionButtons(facts, 'delete', 'cancel'),
@@ -105,5 +117,8 @@ export function answerAboutOrder(topic: OrderTopic, facts: Facts): Answer {
   const { lines, buttons } = ANSWERS[topic](facts)
   const path = `/orders/${facts.order.id}`
   const leadsThere = buttons.some((button) => button.kind === 'link' && button.path === path)
-  return { lines: [statusLine(facts.order), ...lines], buttons: leadsThere ? buttons : [...buttons, linkButton('openOrder', path)] }
+  return {
+    lines: [statusLine(facts.order), ...lines],
+    buttons: leadsThere ? buttons : [...buttons, linkButton('openOrder', path)],
+  }
 }

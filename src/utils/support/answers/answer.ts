@@ -21,7 +21,10 @@ export function localized(wordingIn: (locale: Locale) => string): Localized {
 export function speakerOf<Key extends string>(area: TextArea<Key>): (key: Key, values?: Values) => Localized {
   return (key, values = {}) =>
     localized((locale) => {
-      const own = Object.entries(values).map(([name, value]) => [name, typeof value === 'object' ? value[locale] : value])
+      const own = Object.entries(values).map(([name, value]) => [
+        name,
+        typeof value === 'object' ? value[locale] : value,
+      ])
       return translate(area, locale, key, Object.fromEntries(own))
     })
 }
@@ -39,7 +42,9 @@ export function sentences(parts: readonly Localized[]): Localized {
 }
 
 export function topicButton(topic: HelpTopic, orderId: string | null = null): ChatButton {
-  return topic === 'agent' ? { kind: 'agent' } : { kind: 'ask', topic, orderId, label: inBothLanguages(topicText, topic) }
+  return topic === 'agent'
+    ? { kind: 'agent' }
+    : { kind: 'ask', topic, orderId, label: inBothLanguages(topicText, topic) }
 }
 
 export function linkButton(label: Parameters<typeof say>[0], path: string, values?: Values): ChatButton {

@@ -37,14 +37,18 @@ export function answerInGeneral(
 }
 
 export function answerSmallTalk(text: string): Answer {
-  const isParting = /谢|[好行]的|好[吧嘞滴]|再见|拜|[道白解事]了|辛苦|^[嗯哦好]|\b(thank|thx|cheers|bye|ok|got it|great|that'?s)/i
+  const isParting =
+    /谢|[好行]的|好[吧嘞滴]|再见|拜|[道白解事]了|辛苦|^[嗯哦好]|\b(thank|thx|cheers|bye|ok|got it|great|that'?s)/i
   if (isParting.test(text)) return { lines: [say('farewell')], buttons: [] }
   return { lines: [say('greeting')], buttons: [topicButton('order_status'), topicButton('budget')] }
 }
 
 /** `ownTopic` is offered too, when the bot could have answered from live data. */
 export function answerFromFaq(entry: FaqEntry, ownTopic: HelpTopic | null): Answer {
-  return { lines: [localized((locale) => faqAnswerIn(entry, locale))], buttons: ownTopic ? [topicButton(ownTopic)] : [] }
+  return {
+    lines: [localized((locale) => faqAnswerIn(entry, locale))],
+    buttons: ownTopic ? [topicButton(ownTopic)] : [],
+  }
 }
 
 /** `misses` includes this one. */
@@ -58,7 +62,10 @@ export function admitMiss(ranked: readonly HelpTopic[], misses: number): Answer 
 /** A doubtful answer comes with the next two topics, so that three are on offer. */
 export function admitGuess({ lines, buttons }: Answer, ranked: readonly HelpTopic[]): Answer {
   const others = ranked.slice(1).filter((topic) => topic !== 'agent')
-  return { lines: [...lines, say('guessed')], buttons: [...buttons, ...others.slice(0, 2).map((topic) => topicButton(topic))] }
+  return {
+    lines: [...lines, say('guessed')],
+    buttons: [...buttons, ...others.slice(0, 2).map((topic) => topicButton(topic))],
+  }
 }
 
 function orderButton(topic: OrderTopic, order: Order): ChatButton {

@@ -15,7 +15,13 @@ const MEMORY_MS = 30 * 60_000
 const PREVIEW_LENGTH = 120
 
 const BLANK_MEMORY = { focusOrderId: null, lastTopic: null, offeredOrderIds: [], misses: 0 }
-export const WITHOUT_AGENT = { mode: 'bot', queuedAt: null, agentId: null, agentName: null, unansweredSince: null } as const
+export const WITHOUT_AGENT = {
+  mode: 'bot',
+  queuedAt: null,
+  agentId: null,
+  agentName: null,
+  unansweredSince: null,
+} as const
 
 export function previewOf(text: string): string {
   return text.trim().slice(0, PREVIEW_LENGTH).toWellFormed()
@@ -28,7 +34,8 @@ export function resumeSession(
   { now, newId }: PlanContext,
 ): ChatSession {
   if (stored?.mode === 'agent') return stored
-  if (stored?.status === 'open') return { ...stored, orderId, ...(now - stored.lastMessageAt > MEMORY_MS && BLANK_MEMORY) }
+  if (stored?.status === 'open')
+    return { ...stored, orderId, ...(now - stored.lastMessageAt > MEMORY_MS && BLANK_MEMORY) }
   return {
     id,
     enterpriseId: user.enterpriseId,
