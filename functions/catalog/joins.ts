@@ -55,7 +55,8 @@ export const joinProducts: Handler<'joinProducts'> = ({ productId, intoProductId
 export const decideMatch: Handler<'decideMatch'> = ({ matchId, same }, context) =>
   changeCatalog(context, [], async (read) => {
     const match = await read.get<CatalogMatch>('matches', matchId)
-    if (match.state !== 'pending') refuse('match_decided')
+    // A pair that was kept apart can still be joined.
+    if (match.state === 'joined') refuse('match_decided')
     if (same) {
       const sides = await Promise.all([follow(read, match.source.productId), follow(read, match.target.productId)])
       return { draft: await joined(read, context, match, sides), result: null }

@@ -1,5 +1,5 @@
 import { pinyin } from 'pinyin-pro'
-import { scenarioCodeOf, scenarioIdOf, type Product, type Supplier } from '../model/catalog'
+import { scenarioIdOf, type Product, type Supplier } from '../model/catalog'
 import type { ManagedOffer, ManagedProduct, ManagedSupplier, OfferTerms, ProductDetails } from '../model/listings'
 import type { Stored } from '../model/stored'
 import type { Instant } from '../time/calendar'
@@ -18,13 +18,6 @@ export function sortNameOf(name: string): string {
     .replace(/\p{sc=Han}+/gu, (han) => `${pinyin(han, { toneType: 'none', v: true })} `)
     .toLowerCase()
     .trim()
-}
-
-export function detailsOf(product: Product): ProductDetails {
-  const { procurementType, name, nameEn, spec, specEn, unit, unitEn, category, categoryEn } = product
-  const { brand, model, barcode, imageUrls } = product
-  const wording = { name, nameEn, spec, specEn, unit, unitEn, category, categoryEn }
-  return { scenario: scenarioCodeOf(product.scenarioId), procurementType, ...wording, brand, model, barcode, imageUrls }
 }
 
 /** The stored fields that follow from a product's details. */

@@ -26,6 +26,10 @@ export const tableText = defineText('tables', {
     en: 'The file is damaged, or is no .xlsx or CSV file. Save it again from your spreadsheet.',
     zh: '文件已损坏，或不是 .xlsx、CSV 文件，请在表格软件中重新保存。',
   },
+  not_opened: {
+    en: 'The file could not be opened. Check your connection and choose it again.',
+    zh: '未能打开文件，请检查网络后重新选择。',
+  },
   empty_file: { en: 'The file is empty.', zh: '文件是空的。' },
   no_such_sheet: {
     en: 'There is no sheet “{name}”. The sheets are: {names}.',

@@ -3,8 +3,8 @@ import type { Fen } from '../money/fen'
 import { parseYuan } from '../money/parseYuan'
 import type { Day } from '../time/calendar'
 import { parseDay, type DayOrder } from '../time/parseDay'
+import { findChoice } from './choices'
 import { plainDecimal } from './decimal'
-import { wordKey } from './headings'
 import { listed, unreadable, type ProblemCode, type ProblemParams } from './problem'
 import type { Choice } from './types'
 
@@ -97,12 +97,4 @@ export class ColumnReader {
     this.#dotIsDecimal ??= shows(DECIMAL_DOT) && !shows(DECIMAL_COMMA)
     return this.#dotIsDecimal
   }
-}
-
-export function findChoice<Value>(cell: string, choices: readonly Choice<Value>[]): Choice<Value> | undefined {
-  const keyOf = (text: string): string => wordKey(text) || text
-  const key = keyOf(cell)
-  return choices.find(({ value, label, aliases = [] }) =>
-    [String(value), label.zh, label.en, ...aliases].some((name) => keyOf(name) === key),
-  )
 }

@@ -2,6 +2,7 @@ import { tableText } from '../locales/tables'
 import type { Localized } from '../model/stored'
 import { cellsReader, type Cells } from './cells'
 import { wordKey } from './headings'
+import { missingColumns } from './mapping'
 import { listed, Unreadable, unreadable, worded, type ProblemCode } from './problem'
 import { isBlank, usualWidth } from './rows'
 import { findTable, readSheets, type Table } from './table'
@@ -33,10 +34,6 @@ function asideOf(cells: string[], headings: string[]): ProblemCode | null {
   const isUnit = (cell: string): boolean =>
     /^[([（].{1,12}[)\]）]$/.test(cell) || ['元', 'cny', 'rmb'].includes(wordKey(cell))
   return first.length < 15 && [first, ...rest].every(isUnit) ? 'heading_row' : null
-}
-
-export function missingColumns<Key extends string>(columns: Columns<Key>, mapping: Mapping<Key>): Key[] {
-  return (Object.keys(columns) as Key[]).filter((key) => columns[key].required && mapping[key] === undefined)
 }
 
 function settleRepeats<Row extends object>(reading: Reading<Row>, format: RecordFormat<string, Row>): Reading<Row> {

@@ -50,8 +50,8 @@ export function findTable<Key extends string>(sheets: Sheet[], columns: Columns<
       const body = rows.flatMap((cells, at) => (at <= index || isBlank(cells) ? [] : [{ row: at + 1, cells }]))
       return { sheetName: name, headingRow: index + 1, headings, mapping: recognise(headings, columns), body }
     })
-  const fitOf = ({ mapping, body }: Table<Key>): number =>
-    body.length === 0 ? -1 : (Object.keys(mapping) as Key[]).filter((key) => columns[key].required).length
+  const fitOf = ({ mapping }: Table<Key>): number =>
+    (Object.keys(mapping) as Key[]).filter((key) => columns[key].required).length
 
   const [best] = tables.sort((a, b) => fitOf(b) - fitOf(a) || b.body.length - a.body.length)
   if (!best) unreadable('no_such_sheet', { name: sheetName ?? '', names: sheets.map(({ name }) => name).join(', ') })

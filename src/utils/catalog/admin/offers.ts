@@ -106,7 +106,8 @@ export function changeOffer(
   if (mustWait(actor, offer, unitPrice)) {
     amendOffer(draft, offer, { ...terms, proposedPrice: unitPrice })
     const title = inBothLanguages(priceListText, 'riseAsked', { supplier: offer.supplierName })
-    if (unitPrice !== offer.proposedPrice) tellOfRise(draft, administrators, offer, unitPrice, title, '/catalog/rises')
+    if (unitPrice !== offer.proposedPrice)
+      tellOfRise(draft, administrators, offer, unitPrice, title, '/catalog?view=rises')
     return { riseWaits: true }
   }
   // A supplier who names today's price, or a lower one, has withdrawn the rise.

@@ -4,7 +4,8 @@ import type { Product } from '../../model/catalog'
 import type { ManagedOffer } from '../../model/listings'
 import type { AuditValue } from '../../model/records'
 import { auditWrites } from '../../plans/audit'
-import { buildProduct, describedBy, detailsOf } from '../build'
+import { buildProduct, describedBy } from '../build'
+import { detailsOf } from '../details'
 import { AUTOMATIC_CODE, type CatalogDraft } from './draft'
 
 function audited(product: Product): Record<string, AuditValue> {

@@ -10,6 +10,7 @@ import type { CatalogDraft } from '../admin/draft'
 import { link, pendingMatch, sideOf } from '../admin/joins'
 import { isOfferedBy } from '../admin/offers'
 import { buildOffer, buildProduct } from '../build'
+import { NO_DETAILS } from '../details'
 import { compareListings } from '../matching'
 import type { Match } from '../matching/types'
 import { listingOfProduct } from './findCandidates'
@@ -25,16 +26,14 @@ export function listingOfRow(row: SentPriceListRow): SupplierListing {
 
 function detailsOfRow(row: SentPriceListRow, supplier: Supplier): ProductDetails {
   return {
+    ...NO_DETAILS,
     scenario: row.scenario ?? DEFAULTS.scenario,
     procurementType: supplier.kind,
     name: row.name,
-    nameEn: '',
     spec: row.spec ?? '',
-    specEn: '',
     unit: row.unit || DEFAULTS.unit,
     unitEn: row.unit ? '' : DEFAULTS.unitEn,
     category: row.category ?? '',
-    categoryEn: '',
     brand: row.brand ?? '',
     model: row.model ?? '',
     barcode: row.barcode ?? '',

@@ -1,6 +1,5 @@
 import { IMPORT_CHUNK_ROWS } from '../../catalog/limits'
 import { PRICE_LIST_COLUMNS, type PriceListColumn } from '../../catalog/priceList/columns'
-import { findCandidates } from '../../catalog/priceList/findCandidates'
 import { listingKey, nameKey } from '../../catalog/priceList/identity'
 import { conflictOf, readPriceListRow, type PriceListRow } from '../../catalog/priceList/readRow'
 import { formatYuan } from '../../money/fen'
@@ -26,6 +25,8 @@ export default {
       known.products.push(...page.products)
       known.next = page.next
     }
+    // Loaded here, so that only the worker ever loads the matcher.
+    const { findCandidates } = await import('../../catalog/priceList/findCandidates')
     return findCandidates(rows, known)
   },
 } satisfies ImportKind<PriceListColumn, PriceListRow>

@@ -1,0 +1,57 @@
+<script setup lang="ts">
+import { computed, ref, watch } from 'vue'
+import { countStatuses, ROW_STATUSES, type RowReport, type RowStatus } from '@/utils/imports/summary'
+import { importText } from '@/utils/locales/imports'
+import ChipGroup from '../kit/ChipGroup.vue'
+import ListRow from '../kit/ListRow.vue'
+import LoadMore from '../kit/LoadMore.vue'
+import RowList from '../kit/RowList.vue'
+import { useText } from '../useText'
+
+const PAGE_SIZE = 30
+
+const props = defineProps<{
+  reports: readonly RowReport[]
+  lineOf: (row: number) => string
+  noteOf: (report: RowReport) => string
+}>()
+const { t } = useText(importText)
+
+const counts = computed(() => countStatuses(props.reports))
+// What needs a second look comes first.
+const status = ref<RowStatus>(
+  (['refused', 'changed', 'new', 'skipped'] as const).find((one) => counts.value[one] > 0) ?? 'new',
+)
+const shown = ref(PAGE_SIZE)
+watch(status, () => (shown.value = PAGE_SIZE))
+const rows = computed(() => props.reports.filter((report) => report.status === status.value))
+</script>
+
+<template>
+  <ChipGroup
+    v-model="status"
+    :label="t('status')"
+    :options="ROW_STATUSES.map((value) => ({ value, label: t(value), count: counts[value] }))"
+  />
+  <p v-if="rows.length === 0" class="soft">{{ t('noRows') }}</p>
+  <RowList v-else :label="t(status)">
+    <ListRow v-for="report in rows.slice(0, shown)" :key="report.row" :title="lineOf(report.row)">
+      <template #leading>
+        <span class="number figure soft small"
+          ><span class="visually-hidden">{{ t('row') }} </span>{{ report.row }}</span
+        >
+      </template>
+      <span v-if="noteOf(report)" class="small" :class="status === 'refused' ? 'text-danger' : 'soft'">{{
+        noteOf(report)
+      }}</span>
+    </ListRow>
+  </RowList>
+  <LoadMore :has-more="rows.length > shown" @more="shown += PAGE_SIZE" />
+</template>
+
+<style scoped>
+.number {
+  min-width: 2.25rem;
+  text-align: end;
+}
+</style>

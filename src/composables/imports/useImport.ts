@@ -1,0 +1,109 @@
+import { onScopeDispose, ref, shallowRef, type Ref } from 'vue'
+import { startFileReader, type BackgroundReader } from '@/services/imports/fileReader'
+import type { ReadFile, TableOverview } from '@/utils/imports/fileReader'
+import type { ImportKind, RowOutcome } from '@/utils/imports/kind'
+import { reportRows, type RowReport } from '@/utils/imports/summary'
+import { tableText } from '@/utils/locales/tables'
+import type { Localized } from '@/utils/model/stored'
+import { missingColumns } from '@/utils/tables/mapping'
+import type { Mapping } from '@/utils/tables/types'
+import { useRowSender, type RowSender } from './useRowSender'
+
+export type ImportStage =
+  'choosing' | 'reading' | 'mapping' | 'checking' | 'preview' | 'importing' | 'stopped' | 'finished'
+
+export interface Import extends Pick<RowSender, 'refusal' | 'done' | 'total' | 'stop'> {
+  stage: Ref<ImportStage>
+  fileName: Readonly<Ref<string>>
+  /** Why the file as a whole cannot be read. */
+  problem: Readonly<Ref<Localized | null>>
+  overview: Readonly<Ref<TableOverview | null>>
+  mapping: Ref<Mapping>
+  reports: Readonly<Ref<RowReport[]>>
+  lineOf: (row: number) => string
+  pick: (file: File) => Promise<void>
+  chooseSheet: (name: string) => Promise<void>
+  check: () => Promise<void>
+  send: () => Promise<void>
+}
+
+/** A file's way from the picker, through its columns and a preview, to the server. */
+export function useImport(kind: ImportKind): Import {
+  const { ask, start, resume, ...progress } = useRowSender(kind)
+  const stage = ref<ImportStage>('choosing')
+  const fileName = ref('')
+  const problem = shallowRef<Localized | null>(null)
+  const overview = shallowRef<TableOverview | null>(null)
+  const mapping = shallowRef<Mapping>({})
+  const reports = shallowRef<RowReport[]>([])
+  let chosen: { file: File; reader: BackgroundReader } | undefined
+  let read: ReadFile
+  let unchanged: RowOutcome[] = []
+  onScopeDispose(() => chosen?.reader.close())
+
+  async function open(sheetName?: string): Promise<void> {
+    const { file, reader } = chosen!
+    const opened = await reader.open(kind.name, file, sheetName).catch(() => null)
+    problem.value = opened?.ok ? null : (opened?.reason ?? tableText.messages.not_opened)
+    overview.value = opened?.ok ? opened.overview : null
+    mapping.value = overview.value?.mapping ?? {}
+    stage.value = overview.value ? 'mapping' : 'choosing'
+  }
+
+  async function pick(file: File): Promise<void> {
+    chosen?.reader.close()
+    chosen = { file, reader: startFileReader() }
+    fileName.value = file.name
+    progress.refusal.value = problem.value = overview.value = null
+    stage.value = 'reading'
+    await open()
+    if (overview.value && missingColumns(kind.columns, mapping.value).length === 0) await check()
+  }
+
+  async function check(): Promise<void> {
+    stage.value = 'reading'
+    progress.refusal.value = null
+    try {
+      read = await chosen!.reader.read(mapping.value, ask)
+    } catch {
+      progress.refusal.value ??= { reason: 'retry' }
+      stage.value = 'mapping'
+      return
+    }
+    stage.value = 'checking'
+    const outcomes = await start(read.rows, true)
+    unchanged = outcomes?.filter(({ status }) => status === 'unchanged') ?? []
+    reports.value = reportRows(read, outcomes ?? [])
+    stage.value = outcomes ? 'preview' : 'mapping'
+  }
+
+  async function send(): Promise<void> {
+    const resuming = stage.value === 'stopped'
+    const settled = new Set(unchanged.map(({ row }) => row))
+    stage.value = 'importing'
+    const outcomes = await (resuming
+      ? resume()
+      : start(
+          read.rows.filter(({ row }) => !settled.has(row)),
+          false,
+        ))
+    if (outcomes) reports.value = reportRows(read, [...unchanged, ...outcomes])
+    stage.value = outcomes ? 'finished' : 'stopped'
+  }
+
+  const lineOf = (row: number): string => read.lines.get(row) ?? ''
+  return {
+    ...progress,
+    stage,
+    fileName,
+    problem,
+    overview,
+    mapping,
+    reports,
+    lineOf,
+    pick,
+    chooseSheet: open,
+    check,
+    send,
+  }
+}

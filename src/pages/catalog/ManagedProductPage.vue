@@ -1,0 +1,88 @@
+<script setup lang="ts">
+import { ref } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import FactList from '@/components/kit/FactList.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import ProductPlate from '@/components/kit/ProductPlate.vue'
+import { useText } from '@/components/useText'
+import { useAction } from '@/composables/data/useAction'
+import { useLiveDocument } from '@/composables/data/useLiveDocument'
+import { useFeedback } from '@/composables/useFeedback'
+import { catalogText } from '@/utils/locales/catalogAdmin'
+import { commonText } from '@/utils/locales/common'
+import { scenarioCodeOf, wordingOf, type Product } from '@/utils/model/catalog'
+import type { ManagedProduct } from '@/utils/model/listings'
+import ProductDialog from './ProductDialog.vue'
+import ProductOffersSection from './ProductOffersSection.vue'
+import SameGoodsSection from './SameGoodsSection.vue'
+
+const props = defineProps<{ id: string }>()
+const { t, locale } = useText(catalogText)
+const { t: common } = useText(commonText)
+const { toast, confirm } = useFeedback()
+const { data: product, state, retry } = useLiveDocument<ManagedProduct>(() => `products/${props.id}`)
+const { run, busy, enabled } = useAction('setProductActive')
+const editing = ref(false)
+
+const factsOf = (shown: Product): { label: string; value: string }[] => [
+  { label: t('scenario'), value: common(scenarioCodeOf(shown.scenarioId)) },
+  { label: t('type'), value: common(shown.procurementType) },
+  ...(['category', 'spec', 'unit'] as const).map((field) => ({
+    label: t(field),
+    value: wordingOf(shown, field, locale.value),
+  })),
+  ...(['brand', 'model', 'barcode', 'code'] as const).map((field) => ({ label: t(field), value: shown[field] })),
+]
+
+async function toggle({ id, active }: Product): Promise<void> {
+  const question = {
+    title: t('archiveProduct'),
+    message: t('archiveProductHint'),
+    confirmLabel: t('archive'),
+    danger: true,
+  }
+  if (!active || (await confirm(question))) await run({ productId: id, active: !active })
+}
+</script>
+
+<template>
+  <PageFrame :title="t('product')" back="/catalog" width="wide">
+    <template v-if="product && !product.joinedInto" #actions>
+      <AppButton variant="quiet" small :busy="busy" :disabled="!enabled && !busy" @click="toggle(product)">
+        {{ t(product.active ? 'archive' : 'restore') }}
+      </AppButton>
+      <AppButton small @click="editing = true">{{ common('edit') }}</AppButton>
+    </template>
+
+    <LoadState :state="state" :empty-title="t('noSuchProduct')" skeleton="detail" @retry="retry">
+      <template v-if="product">
+        <NoticeBar v-if="product.joinedInto">
+          {{ t('productJoined') }}
+          <template #action
+            ><AppButton small :to="`/catalog/products/${product.joinedInto}`">{{ t('open') }}</AppButton></template
+          >
+        </NoticeBar>
+        <NoticeBar v-else-if="!product.active" tone="warn">{{ t('productArchived') }}</NoticeBar>
+        <div class="lead">
+          <ProductPlate :src="product.imageUrls[0]" />
+          <h2 class="grow">{{ wordingOf(product, 'name', locale) }}</h2>
+        </div>
+        <ProductOffersSection v-if="!product.joinedInto" :product="product" />
+        <SameGoodsSection :product="product" />
+        <PageSection :title="t('details')"><FactList :facts="factsOf(product)" /></PageSection>
+        <ProductDialog v-if="editing" :product="product" @close="editing = false" @saved="toast(common('saved'))" />
+      </template>
+    </LoadState>
+  </PageFrame>
+</template>
+
+<style scoped>
+.lead {
+  display: flex;
+  align-items: center;
+  gap: 1rem;
+}
+</style>

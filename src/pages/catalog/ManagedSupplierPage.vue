@@ -1,0 +1,67 @@
+<script setup lang="ts">
+import { ref } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import StatusTag from '@/components/kit/StatusTag.vue'
+import { useText } from '@/components/useText'
+import { useSupplierChange } from '@/composables/catalog/useSupplierChange'
+import { useLiveDocument } from '@/composables/data/useLiveDocument'
+import { useFeedback } from '@/composables/useFeedback'
+import { catalogText } from '@/utils/locales/catalogAdmin'
+import { commonText } from '@/utils/locales/common'
+import type { ManagedSupplier } from '@/utils/model/listings'
+import SupplierDialog from './SupplierDialog.vue'
+import SupplierOffers from './SupplierOffers.vue'
+
+const props = defineProps<{ id: string }>()
+const { t } = useText(catalogText)
+const { t: common } = useText(commonText)
+const { confirm } = useFeedback()
+const { data: supplier, state, retry } = useLiveDocument<ManagedSupplier>(() => `suppliers/${props.id}`)
+const { run, finish, busy, enabled } = useSupplierChange()
+const editing = ref(false)
+
+async function toggle({ id, name, kind, active }: ManagedSupplier): Promise<void> {
+  const question = {
+    title: t('archiveSupplierTitle', { name }),
+    message: t('archiveSupplierHint'),
+    confirmLabel: t('archiveSupplier'),
+    danger: true,
+  }
+  if (!active || (await confirm(question))) await run({ supplierId: id, name, kind, active: !active })
+}
+</script>
+
+<template>
+  <PageFrame :title="supplier?.name ?? common('supplier')" back="/catalog?view=suppliers" width="wide">
+    <LoadState :state="state" :empty-title="t('noSuchSupplier')" skeleton="detail" @retry="retry">
+      <template v-if="supplier">
+        <div class="spread">
+          <div class="cluster">
+            <StatusTag>{{ common(supplier.kind) }}</StatusTag>
+            <StatusTag :tone="supplier.active ? 'good' : 'neutral'">{{
+              t(supplier.active ? 'supplierActive' : 'supplierArchived')
+            }}</StatusTag>
+          </div>
+          <div class="cluster">
+            <AppButton small :disabled="!enabled" @click="editing = true">{{ common('edit') }}</AppButton>
+            <AppButton small :busy="busy" :disabled="!enabled && !busy" @click="toggle(supplier)">
+              {{ t(supplier.active ? 'archiveSupplier' : 'restore') }}
+            </AppButton>
+          </div>
+        </div>
+        <NoticeBar v-if="supplier.spreadingAfter && !editing" tone="warn">
+          {{ t('spreading') }}
+          <template #action
+            ><AppButton small :busy="busy" @click="finish(id)">{{ t('finish') }}</AppButton></template
+          >
+        </NoticeBar>
+        <PageSection :title="t('offers')"><SupplierOffers :supplier-id="id" /></PageSection>
+        <SupplierDialog v-if="editing" :supplier="supplier" @close="editing = false" />
+      </template>
+    </LoadState>
+  </PageFrame>
+</template>

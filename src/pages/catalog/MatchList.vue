@@ -1,0 +1,80 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import MatchSides from '@/components/catalog/MatchSides.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import RowList from '@/components/kit/RowList.vue'
+import StatusTag from '@/components/kit/StatusTag.vue'
+import { useText } from '@/components/useText'
+import { useAction } from '@/composables/data/useAction'
+import { useFeedback } from '@/composables/useFeedback'
+import { matchText } from '@/utils/locales/matches'
+import type { CatalogMatch } from '@/utils/model/listings'
+
+defineProps<{ matches: readonly CatalogMatch[] }>()
+const { t, formatTime } = useText(matchText)
+const { toast } = useFeedback()
+const decision = useAction('decideMatch')
+const undoing = useAction('undoMatch')
+const disabled = computed(() => !decision.enabled.value || !undoing.enabled.value)
+
+async function decide({ id, kind }: CatalogMatch, same: boolean): Promise<void> {
+  const done = kind === 'join' ? 'didJoin' : 'didLink'
+  if ((await decision.run({ matchId: id, same })).ok) toast(t(same ? done : 'didKeepApart'))
+}
+
+async function undo({ id }: CatalogMatch): Promise<void> {
+  if ((await undoing.run({ matchId: id })).ok) toast(t('didKeepApart'))
+}
+</script>
+
+<template>
+  <RowList :label="t('heading')">
+    <li v-for="match in matches" :key="match.id" class="match stack">
+      <MatchSides :match="match" />
+      <p v-if="match.kind === 'link'" class="soft small">{{ t('linkHint') }}</p>
+      <div class="cluster">
+        <div class="reasons cluster">
+          <StatusTag
+            v-for="reason in match.reasons"
+            :key="reason"
+            :tone="/^(same|similar)_/.test(reason) ? 'good' : 'warn'"
+            >{{ t(reason) }}</StatusTag
+          >
+          <span v-if="match.state !== 'pending'" class="soft small">
+            {{
+              t(match.decidedBy === null ? 'unasked' : 'decided', {
+                name: match.decidedBy ?? '',
+                time: formatTime(match.at),
+              })
+            }}
+          </span>
+        </div>
+        <AppButton v-if="match.state === 'pending'" small :disabled="disabled" @click="decide(match, false)">{{
+          t('different')
+        }}</AppButton>
+        <AppButton v-if="match.state === 'joined'" small :disabled="disabled" @click="undo(match)">{{
+          t('undo')
+        }}</AppButton>
+        <AppButton
+          v-else
+          small
+          :variant="match.state === 'pending' ? 'primary' : 'secondary'"
+          :disabled="disabled"
+          @click="decide(match, true)"
+        >
+          {{ t('same') }}
+        </AppButton>
+      </div>
+    </li>
+  </RowList>
+</template>
+
+<style scoped>
+.match {
+  padding-block: 1.25rem;
+  border-block-end: 1px solid var(--rule);
+}
+.reasons {
+  flex: 1 1 18rem;
+}
+</style>

@@ -1,0 +1,40 @@
+<script setup lang="ts">
+import { gitMergeOutline } from 'ionicons/icons'
+import { ref } from 'vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import SegmentedControl from '@/components/kit/SegmentedControl.vue'
+import { useText } from '@/components/useText'
+import { matchesIn } from '@/composables/catalog/useMatches'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { matchText } from '@/utils/locales/matches'
+import { MATCH_STATES, type CatalogMatch } from '@/utils/model/listings'
+import MatchList from './MatchList.vue'
+
+const { t } = useText(matchText)
+const shown = ref<CatalogMatch['state']>('pending')
+const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<CatalogMatch>(
+  () => matchesIn(shown.value),
+  10,
+)
+</script>
+
+<template>
+  <div class="cluster">
+    <SegmentedControl
+      v-model="shown"
+      :label="t('heading')"
+      :options="MATCH_STATES.map((value) => ({ value, label: t(value) }))"
+    />
+  </div>
+  <LoadState
+    :state="state"
+    :empty-title="t(shown === 'pending' ? 'nonePending' : 'noneDecided')"
+    :empty-text="shown === 'pending' ? t('nonePendingHint') : undefined"
+    :empty-icon="gitMergeOutline"
+    @retry="retry"
+  >
+    <MatchList :matches="items" />
+    <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+  </LoadState>
+</template>

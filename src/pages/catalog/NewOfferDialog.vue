@@ -1,0 +1,71 @@
+<script setup lang="ts">
+import { computed, ref } from 'vue'
+import OfferFields from '@/components/catalog/OfferFields.vue'
+import SelectField from '@/components/kit/SelectField.vue'
+import TextField from '@/components/kit/TextField.vue'
+import { useText } from '@/components/useText'
+import { useAction } from '@/composables/data/useAction'
+import { useForm } from '@/composables/data/useForm'
+import { useLiveQuery } from '@/composables/data/useLiveQuery'
+import { catalogCallables } from '@/utils/callables/catalog'
+import { startsWith } from '@/utils/catalog/startsWith'
+import { catalogText } from '@/utils/locales/catalogAdmin'
+import { commonText } from '@/utils/locales/common'
+import type { Product, Supplier } from '@/utils/model/catalog'
+import type { Fen } from '@/utils/money/fen'
+import FormDialog from './FormDialog.vue'
+
+const MAX_LISTED = 100
+
+const props = defineProps<{ product: Product }>()
+const emit = defineEmits<{ close: [] }>()
+const { t, explain } = useText(catalogText)
+const { t: common } = useText(commonText)
+
+const start = ref('')
+const { items: suppliers, state } = useLiveQuery<Supplier>(() => ({
+  collection: 'suppliers',
+  where: [['kind', '==', props.product.procurementType], ['active', '==', true], ...startsWith('name', start.value)],
+  orderBy: [['name', 'asc']],
+  limit: MAX_LISTED,
+}))
+const options = computed(() =>
+  suppliers.value
+    .filter(({ id }) => !props.product.quotes.some((quote) => quote.supplierId === id))
+    .map(({ id, name }) => ({ value: id, label: name })),
+)
+
+const add = useAction('addOffer')
+const form = useForm(catalogCallables.addOffer.input, () => ({
+  productId: props.product.id,
+  supplierId: '',
+  unitPrice: null as Fen | null,
+  stock: null as number | null,
+  minQty: 1 as number | null,
+  deliveryDays: null as number | null,
+}))
+
+async function submit(): Promise<void> {
+  if ((await form.submit(add)).ok) emit('close')
+}
+</script>
+
+<template>
+  <FormDialog :title="t('addOffer')" :dirty="form.dirty" :action="add" @submit="submit" @close="$emit('close')">
+    <TextField v-if="start || suppliers.length === MAX_LISTED" v-model="start" :label="t('nameStartsWith')" />
+    <SelectField
+      v-model="form.values.supplierId"
+      :label="common('supplier')"
+      :options="options"
+      :hint="state !== 'loading' && options.length === 0 ? t('noFurtherSupplier') : undefined"
+      :error="explain(form.errors.supplierId)"
+    />
+    <OfferFields
+      v-model:unit-price="form.values.unitPrice"
+      v-model:stock="form.values.stock"
+      v-model:min-qty="form.values.minQty"
+      v-model:delivery-days="form.values.deliveryDays"
+      :errors="form.errors"
+    />
+  </FormDialog>
+</template>

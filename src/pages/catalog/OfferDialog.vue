@@ -1,0 +1,69 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import OfferFields from '@/components/catalog/OfferFields.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import FactList from '@/components/kit/FactList.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import { useText } from '@/components/useText'
+import { useOfferForm } from '@/composables/catalog/useOfferForm'
+import { useAction } from '@/composables/data/useAction'
+import { useSession } from '@/composables/session/useSession'
+import { useFeedback } from '@/composables/useFeedback'
+import { catalogText } from '@/utils/locales/catalogAdmin'
+import { commonText } from '@/utils/locales/common'
+import type { Offer } from '@/utils/model/catalog'
+import { formatYuan } from '@/utils/money/fen'
+import FormDialog from './FormDialog.vue'
+
+const props = defineProps<{ offer: Offer }>()
+const emit = defineEmits<{ close: [] }>()
+const { t, formatTime } = useText(catalogText)
+const { t: common } = useText(commonText)
+const { toast } = useFeedback()
+
+const asSupplier = !useSession().hasRole('catalog_admin')
+const { form, action, submit } = useOfferForm(props.offer, asSupplier)
+const setActive = useAction('setOfferActive')
+const history = computed(() =>
+  props.offer.priceHistory
+    .map(({ at, unitPrice }) => ({ label: formatTime(at), value: formatYuan(unitPrice) }))
+    .reverse(),
+)
+
+async function save(): Promise<void> {
+  const outcome = await submit()
+  if (!outcome.ok) return
+  toast(outcome.value.riseWaits ? t('riseSent') : common('saved'))
+  emit('close')
+}
+
+async function toggle(): Promise<void> {
+  if ((await setActive.run({ offerId: props.offer.id, active: !props.offer.active })).ok) emit('close')
+}
+</script>
+
+<template>
+  <FormDialog :title="t('editOffer')" :dirty="form.dirty" :action="action" @submit="save" @close="$emit('close')">
+    <div>
+      <p class="strong clamp">{{ offer.productName }}</p>
+      <p class="soft small">{{ offer.supplierName }}</p>
+    </div>
+    <OfferFields
+      v-model:unit-price="form.values.unitPrice"
+      v-model:stock="form.values.stock"
+      v-model:min-qty="form.values.minQty"
+      v-model:delivery-days="form.values.deliveryDays"
+      :errors="form.errors"
+    />
+    <NoticeBar v-if="asSupplier && (form.values.unitPrice ?? 0) > offer.unitPrice" tone="warn">
+      {{ t('riseWillWait', { price: formatYuan(offer.unitPrice) }) }}
+    </NoticeBar>
+    <PageSection :title="t('priceHistory')"><FactList :facts="history" /></PageSection>
+    <template v-if="!asSupplier" #other-action>
+      <AppButton :busy="setActive.busy.value" :disabled="form.dirty || !action.enabled.value" @click="toggle">
+        {{ t(offer.active ? 'archive' : 'restore') }}
+      </AppButton>
+    </template>
+  </FormDialog>
+</template>

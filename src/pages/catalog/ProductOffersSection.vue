@@ -1,0 +1,50 @@
+<script setup lang="ts">
+import { addOutline, pricetagsOutline } from 'ionicons/icons'
+import { computed, ref, shallowRef } from 'vue'
+import OfferTable from '@/components/catalog/OfferTable.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import { useText } from '@/components/useText'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { MAX_OFFERS_PER_PRODUCT } from '@/utils/limits'
+import { catalogText } from '@/utils/locales/catalogAdmin'
+import type { Product } from '@/utils/model/catalog'
+import type { ManagedOffer } from '@/utils/model/listings'
+import NewOfferDialog from './NewOfferDialog.vue'
+import OfferDialog from './OfferDialog.vue'
+
+const props = defineProps<{ product: Product }>()
+const { t } = useText(catalogText)
+const adding = ref(false)
+const editing = shallowRef<ManagedOffer | null>(null)
+
+const { items, state, retry, hasMore, loadMore } = usePagedQuery<ManagedOffer>(
+  () => ({ collection: 'offers', where: [['productId', '==', props.product.id]] }),
+  MAX_OFFERS_PER_PRODUCT,
+)
+const offers = computed(() =>
+  [...items.value].sort((a, b) => Number(b.active) - Number(a.active) || a.unitPrice - b.unitPrice),
+)
+</script>
+
+<template>
+  <PageSection :title="t('offers')">
+    <template v-if="product.active" #action>
+      <AppButton small :icon="addOutline" @click="adding = true">{{ t('addOffer') }}</AppButton>
+    </template>
+    <LoadState
+      :state="state"
+      :empty-title="t('noOffers')"
+      :empty-text="t('noOffersHint')"
+      :empty-icon="pricetagsOutline"
+      @retry="retry"
+    >
+      <OfferTable :offers="offers" by="supplierName" @edit="editing = $event" />
+      <LoadMore :has-more="hasMore" @more="loadMore" />
+    </LoadState>
+    <NewOfferDialog v-if="adding" :product="product" @close="adding = false" />
+    <OfferDialog v-if="editing" :offer="editing" @close="editing = null" />
+  </PageSection>
+</template>

@@ -1,0 +1,46 @@
+<script setup lang="ts">
+import { refDebounced } from '@vueuse/core'
+import { pricetagsOutline } from 'ionicons/icons'
+import { ref, shallowRef } from 'vue'
+import OfferTable from '@/components/catalog/OfferTable.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import SearchBox from '@/components/kit/SearchBox.vue'
+import { useText } from '@/components/useText'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { startsWith } from '@/utils/catalog/startsWith'
+import { catalogText } from '@/utils/locales/catalogAdmin'
+import type { ManagedOffer } from '@/utils/model/listings'
+import OfferDialog from './OfferDialog.vue'
+
+const props = defineProps<{ supplierId: string | null }>()
+const { t } = useText(catalogText)
+const typed = ref('')
+const text = refDebounced(typed)
+const editing = shallowRef<ManagedOffer | null>(null)
+
+const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<ManagedOffer>(() =>
+  props.supplierId === null
+    ? null
+    : {
+        collection: 'offers',
+        where: [['supplierId', '==', props.supplierId], ...startsWith('productName', text.value)],
+        orderBy: [['productName', 'asc']],
+      },
+)
+</script>
+
+<template>
+  <SearchBox v-model="typed" :label="t('nameStartsWith')" />
+  <LoadState
+    :state="state"
+    :empty-title="t(text ? 'nothingFound' : 'noOffers')"
+    :empty-text="t(text ? 'tryOtherWords' : 'noOwnOffersHint')"
+    :empty-icon="pricetagsOutline"
+    @retry="retry"
+  >
+    <OfferTable :offers="items" by="productName" @edit="editing = $event" />
+    <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+  </LoadState>
+  <OfferDialog v-if="editing" :offer="editing" @close="editing = null" />
+</template>

@@ -1,0 +1,152 @@
+<script setup lang="ts">
+import { downloadOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import ColumnMapping from '@/components/imports/ColumnMapping.vue'
+import RowReports from '@/components/imports/RowReports.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import FilePicker from '@/components/kit/FilePicker.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import ProgressBar from '@/components/kit/ProgressBar.vue'
+import { useText } from '@/components/useText'
+import { useImport } from '@/composables/imports/useImport'
+import { useConnection } from '@/composables/session/useConnection'
+import { useFiles } from '@/composables/useFiles'
+import type { ImportKind } from '@/utils/imports/kind'
+import { countStatuses, type RowReport } from '@/utils/imports/summary'
+import { templateOf, workbookOf } from '@/utils/imports/template'
+import { commonText } from '@/utils/locales/common'
+import { importText } from '@/utils/locales/imports'
+import { missingColumns } from '@/utils/tables/mapping'
+
+const props = defineProps<{ kind: ImportKind; title: string; back: string; intro: string }>()
+const { t, locale, explain } = useText(importText)
+const { t: common } = useText(commonText)
+const { online } = useConnection()
+const { saveFile } = useFiles()
+const {
+  stage,
+  fileName,
+  problem,
+  refusal,
+  overview,
+  mapping,
+  reports,
+  done,
+  total,
+  lineOf,
+  pick,
+  chooseSheet,
+  check,
+  send,
+  stop,
+} = useImport(props.kind)
+
+const counts = computed(() => countStatuses(reports.value))
+const toImport = computed(() => counts.value.new + counts.value.changed)
+const progress = computed(() => ({ done: done.value.toLocaleString('en'), total: total.value.toLocaleString('en') }))
+const sending = computed(() => stage.value === 'checking' || stage.value === 'importing')
+const busy = computed(() => sending.value || stage.value === 'reading')
+const noteOf = (report: RowReport): string => explain(report.refusal) || (report.note?.[locale.value] ?? '')
+
+async function saveTemplate(): Promise<void> {
+  const name = t('templateName', { title: props.kind.title[locale.value] })
+  await saveFile(await workbookOf(templateOf(props.kind, locale.value)), `${name}.xlsx`)
+}
+
+async function saveReport(): Promise<void> {
+  const lines = reports.value.map((report) => [
+    String(report.row),
+    t(report.status),
+    noteOf(report),
+    lineOf(report.row),
+  ])
+  const rows = [[t('row'), t('status'), t('note'), t('content')], ...lines]
+  const name = t('reportName', { title: props.kind.title[locale.value] })
+  await saveFile(await workbookOf([{ name: t('result'), rows, widths: [8, 12, 70, 90] }]), `${name}.xlsx`)
+}
+</script>
+
+<template>
+  <PageFrame :title="title" :back="back">
+    <div v-if="stage === 'choosing'" class="stack-tight">
+      <p>{{ intro }}</p>
+      <p class="soft">{{ t('nothingYet') }}</p>
+    </div>
+    <FilePicker
+      :label="overview ? fileName : t('choose')"
+      accept=".xlsx,.csv,.tsv,.txt,.xls"
+      :hint="overview ? t('chooseAnother') : t('formats')"
+      :error="problem && `${fileName}: ${problem[locale]}`"
+      :busy="busy"
+      :disabled="!online"
+      @pick="pick"
+    />
+    <div v-if="stage === 'choosing'">
+      <AppButton :icon="downloadOutline" @click="saveTemplate">{{ t('template') }}</AppButton>
+    </div>
+
+    <p v-if="stage === 'reading'" role="status" class="soft">{{ t('reading') }}</p>
+    <div v-if="stage === 'checking' || stage === 'importing'" class="stack-tight">
+      <p class="figure" role="status">{{ t(stage, progress) }}</p>
+      <ProgressBar :label="title" :value="done" :max="total" />
+    </div>
+    <NoticeBar v-if="refusal" tone="danger">{{ explain(refusal) }}</NoticeBar>
+    <NoticeBar v-if="stage === 'stopped'" tone="warn" :title="t('stopped', progress)">{{ t('stoppedHint') }}</NoticeBar>
+    <template v-if="stage === 'finished'">
+      <NoticeBar :tone="counts.refused > 0 ? 'warn' : 'good'" :title="t('finished')">{{
+        t('counts', counts)
+      }}</NoticeBar>
+      <slot name="finished" />
+    </template>
+
+    <ColumnMapping
+      v-if="overview && stage !== 'finished'"
+      v-model="mapping"
+      :columns="kind.columns"
+      :overview="overview"
+      :editing="stage === 'mapping'"
+      :editable="stage === 'preview'"
+      @edit="stage = 'mapping'"
+      @sheet="chooseSheet"
+    />
+
+    <PageSection
+      v-if="stage === 'preview' || stage === 'finished'"
+      :title="t(stage === 'preview' ? 'preview' : 'result')"
+      :hint="stage === 'preview' ? t('previewHint') : undefined"
+    >
+      <template #action>
+        <AppButton variant="quiet" small :icon="downloadOutline" @click="saveReport">{{ t('report') }}</AppButton>
+      </template>
+      <NoticeBar v-if="stage === 'preview' && counts.refused > 0" tone="warn">{{
+        t('refusedHint', { count: counts.refused })
+      }}</NoticeBar>
+      <RowReports :reports="reports" :line-of="lineOf" :note-of="noteOf" />
+    </PageSection>
+
+    <template v-if="stage !== 'choosing' && stage !== 'reading'" #footer>
+      <AppButton v-if="sending" @click="stop">{{ t('stop') }}</AppButton>
+      <AppButton
+        v-else-if="stage === 'mapping'"
+        variant="primary"
+        :disabled="!online || missingColumns(kind.columns, mapping).length > 0"
+        @click="check"
+      >
+        {{ t('check') }}
+      </AppButton>
+      <AppButton v-else-if="stage === 'finished'" variant="primary" :to="back">{{ common('done') }}</AppButton>
+      <AppButton v-else-if="stage === 'stopped'" variant="primary" :disabled="!online" @click="send">{{
+        t('resume')
+      }}</AppButton>
+      <AppButton v-else variant="primary" :disabled="!online || toImport === 0" @click="send">
+        {{
+          toImport > 0
+            ? t('importRows', { count: toImport, shown: toImport.toLocaleString('en') })
+            : t('nothingToImport')
+        }}
+      </AppButton>
+    </template>
+  </PageFrame>
+</template>

@@ -1,0 +1,66 @@
+import type { Localized } from '../model/stored'
+import { Unreadable } from '../tables/problem'
+import { readRecords } from '../tables/readRecords'
+import { checkFileSize, findTable, readSheets, type Table } from '../tables/table'
+import type { Mapping, Numbered, Reading, Sheet } from '../tables/types'
+import type { Ask, ImportKind } from './kind'
+
+const SAMPLED_ROWS = 20
+const SHOWN_CHARACTERS = 160
+
+export interface TableOverview extends Omit<Table, 'body'> {
+  sheetNames: string[]
+  /** Each column's first value. */
+  samples: string[]
+}
+
+export interface ReadFile extends Reading<object> {
+  /** Each data row in one line, by its number. */
+  lines: Map<number, string>
+}
+
+/** An error's class does not survive leaving a worker, so the reason travels as a result. */
+export type Opened = { ok: true; overview: TableOverview } | { ok: false; reason: Localized }
+
+/** One chosen file, from its bytes to the rows to send. The app runs it in a worker. */
+export class ImportFileReader {
+  #kind!: ImportKind
+  #sheets: Sheet[] = []
+  #table!: Table
+
+  constructor(private readonly loadKind: (name: ImportKind['name']) => Promise<ImportKind>) {}
+
+  async open(kindName: ImportKind['name'], file: Blob, sheetName?: string): Promise<Opened> {
+    try {
+      if (sheetName === undefined) {
+        checkFileSize(file.size)
+        this.#kind = await this.loadKind(kindName)
+        this.#sheets = await readSheets(new Uint8Array(await file.arrayBuffer()), this.#kind.columns)
+      }
+      this.#table = findTable(this.#sheets, this.#kind.columns, sheetName)
+    } catch (error) {
+      if (error instanceof Unreadable) return { ok: false, reason: error.reason }
+      throw error
+    }
+    const { body, ...table } = this.#table
+    const first = body.slice(0, SAMPLED_ROWS)
+    const samples = table.headings.map(
+      (_, position) => first.map(({ cells }) => cells[position]?.trim()).find(Boolean) ?? '',
+    )
+    return { ok: true, overview: { ...table, samples, sheetNames: this.#sheets.map(({ name }) => name) } }
+  }
+
+  async read(mapping: Mapping, ask: Ask): Promise<ReadFile> {
+    const kind = this.#kind
+    const reading = readRecords(this.#table, kind, mapping)
+    const asTyped = (cells: string[]): string =>
+      cells
+        .filter((cell) => cell.trim())
+        .join(' · ')
+        .slice(0, SHOWN_CHARACTERS)
+    const lines = new Map(this.#table.body.map(({ row, cells }) => [row, asTyped(cells)]))
+    for (const row of reading.rows) lines.set(row.row, kind.describe(row))
+    const rows: Numbered<object>[] = (await kind.prepare?.(reading.rows, ask)) ?? reading.rows
+    return { ...reading, rows, lines }
+  }
+}
