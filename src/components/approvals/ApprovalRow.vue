@@ -29,7 +29,7 @@ const principal = computed(() => order.route?.deciders.find(({ userId }) => user
 </script>
 
 <template>
-  <ListRow :title="`${order.buyerName} · ${order.departmentName}`" :to="`/orders/${order.id}`">
+  <ListRow :title="order.buyerName" :subtitle="order.departmentName" :to="`/orders/${order.id}`">
     <template #leading>
       <CheckField v-model="selected" :label="t('select', { number: order.number })" hide-label :disabled="flagged" />
     </template>

@@ -15,13 +15,20 @@ const { locale } = useText()
 </script>
 
 <template>
-  <ListRow :title="wordingOf(goods, 'productName', locale)" :subtitle="line?.supplierName">
+  <ListRow class="goods" :title="wordingOf(goods, 'productName', locale)" :subtitle="line?.supplierName">
     <template v-if="line" #leading><ProductPlate :src="line.imageUrl" /></template>
     <span class="small figure"
       >{{ formatYuan(goods.unitPrice) }} × {{ goods.quantity }} {{ wordingOf(goods, 'unit', locale) }}</span
     >
     <ItemProgress v-if="item" :item="item" />
     <template #trailing><MoneyText :amount="fen(goods.unitPrice * goods.quantity)" /></template>
-    <template v-if="line" #actions><QuoteEvidence :line="line" /></template>
+    <template v-if="line" #actions><QuoteEvidence class="grow" :line="line" /></template>
   </ListRow>
 </template>
+
+<style scoped>
+/* The evidence keeps a line of its own at a desk too, so that every row's figures align. */
+.goods > :deep(.actions) {
+  flex-basis: 100%;
+}
+</style>

@@ -24,10 +24,11 @@ const { t, formatDay, dayOf } = useText(orderListText)
   >
     <template #leading><ProductPlate :src="order.goods[0]?.imageUrl" /></template>
     <span class="small clamp">{{ goodsSummary(order.goods, order.lineCount) }}</span>
-    <span class="soft small">{{ formatDay(dayOf(order.createdAt)) }}</span>
+    <span class="cluster soft small"
+      ><OrderStatusTag :status="order.status" />{{ formatDay(dayOf(order.createdAt)) }}</span
+    >
     <template #trailing>
       <MoneyText :amount="order.total" size="price" />
-      <OrderStatusTag :status="order.status" />
       <AppButton v-if="deletable" variant="quiet" small :disabled="disabled" @click="$emit('delete')">{{
         t('delete')
       }}</AppButton>

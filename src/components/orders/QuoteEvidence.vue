@@ -38,8 +38,7 @@ const { t } = useText(orderText)
 
 <style scoped>
 .evidence {
-  flex: 1 1 100%;
-  min-width: 0;
+  margin-top: 4px;
   padding-left: 10px;
   border-left: 2px solid var(--rule);
 }
@@ -51,10 +50,5 @@ li {
 .price {
   min-width: 4.5em;
   text-align: end;
-}
-@media (min-width: 992px) {
-  .evidence {
-    width: 20rem;
-  }
 }
 </style>

@@ -21,7 +21,14 @@ export const routes: RouteRecordRaw[] = [
     meta: {
       title: { en: 'Finance approvals', zh: '财务复核' },
       roles: ['budget_admin'],
-      nav: { icon: checkmarkDoneOutline, place: 'workbench', group: 'finance', order: 69, badge },
+      nav: {
+        icon: checkmarkDoneOutline,
+        place: 'workbench',
+        group: 'finance',
+        order: 69,
+        badge,
+        when: ({ approval }) => approval.financeStepAbove !== null || approval.financeStepOnOverspend,
+      },
     },
   },
 ]

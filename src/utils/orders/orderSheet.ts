@@ -56,7 +56,7 @@ export function orderSheet({ order, lines, approvals, enterprise, locale, now }:
   ] as const
 
   function lineRow(line: OrderLine, index: number): Markup {
-    const quotes = line.comparedOffers.map((offer) => `${offer.supplierName} ${formatYuan(offer.unitPrice)}`)
+    const quotes = line.comparedOffers.map((offer) => `${offer.supplierName}\u00a0${formatYuan(offer.unitPrice)}`)
     const reason = about(line.passOverReason ? `reason_${line.passOverReason}` : 'noReason')
     return html`<tr>
       <td class="figure">${index + 1}</td>
@@ -124,7 +124,7 @@ export function orderSheet({ order, lines, approvals, enterprise, locale, now }:
           </tbody>
         </table>
         <footer>
-          <h2>${t('approvals')}</h2>
+          <h2>${t('approvals')} · ${order.number} · ${formatYuan(order.total)}</h2>
           ${approvals.length > 0 ? approvals.map(approvalRow) : order.autoApproved ? about('event_auto_approved') : t('awaiting')}
           <div class="signatures">
             ${(['signRequester', 'signApprover', 'signReceiver'] as const).map((key) => html`<div>${t(key)}</div>`)}
