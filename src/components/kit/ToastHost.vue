@@ -12,6 +12,11 @@ function hide(): void {
   toast.value = null
 }
 
+function act(): void {
+  toast.value?.action?.run?.()
+  hide()
+}
+
 watch(
   toast,
   (shown, _, onCleanup) => {
@@ -28,9 +33,15 @@ watch(
     <div v-if="toast" :key="toast.message" class="toast" role="status">
       <AppIcon class="mark" :icon="toast.tone === 'danger' || toast.tone === 'warn' ? alertCircle : checkmarkCircle" />
       <span class="grow">{{ toast.message }}</span>
-      <RouterLink v-if="toast.action" class="pressable" :to="toast.action.to" @click="hide">
+      <component
+        :is="toast.action.to ? RouterLink : 'button'"
+        v-if="toast.action"
+        class="action pressable"
+        :to="toast.action.to"
+        @click="act"
+      >
         {{ toast.action.label }}
-      </RouterLink>
+      </component>
     </div>
   </div>
 </template>
@@ -62,7 +73,7 @@ watch(
 .mark {
   color: var(--brass-bright);
 }
-a {
+.action {
   display: flex;
   align-items: center;
   min-height: var(--tap);

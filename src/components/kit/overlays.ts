@@ -11,7 +11,8 @@ interface Question {
 
 interface ToastOptions {
   tone?: Tone
-  action?: { label: string; to: string }
+  /** A link with `to`, or a button with `run`. */
+  action?: { label: string; to?: string; run?: () => void }
 }
 
 export const openQuestion = shallowRef<(Question & { answer: (confirmed: boolean) => void }) | null>(null)

@@ -1,7 +1,9 @@
 import { computed, type Ref } from 'vue'
-import { available, decideCharge, type ChargeDecision } from '@/utils/budget/decideCharge'
+import { available } from '@/utils/budget/decideCharge'
 import { cheaperQuotes, internalTwinOf, savingFor, type Saving } from '@/utils/buying/advice'
+import { checkLocally } from '@/utils/buying/checkLocally'
 import { totalOf, wantedLine, type ReviewedLine } from '@/utils/buying/lines'
+import type { BudgetCheck } from '@/utils/callables/orders'
 import type { LoadState } from '@/utils/data/query'
 import { PROCUREMENT_TYPES, type Offer, type ProcurementType, type Product } from '@/utils/model/catalog'
 import { fen, type Fen } from '@/utils/money/fen'
@@ -23,7 +25,9 @@ export interface CartGroup {
   lines: AdvisedLine[]
   subtotal: Fen
   /** Null without a budget. */
-  decision: ChargeDecision | null
+  verdict: BudgetCheck | null
+  /** No line needs correcting. */
+  sound: boolean
 }
 
 export interface Cart {
@@ -58,8 +62,9 @@ export function useCart(): Cart {
           internalTwin: internalTwinOf(line.product, twins.items.value),
         }))
       const subtotal = totalOf(own)
-      const decision = budgets.preferred && decideCharge(budgets.preferred, subtotal)
-      return own.length > 0 ? [{ type, lines: own, subtotal, decision }] : []
+      const verdict = budgets.preferred && checkLocally(budgets.preferred, subtotal)
+      const sound = own.every((line) => !line.problem)
+      return own.length > 0 ? [{ type, lines: own, subtotal, verdict, sound }] : []
     }),
   )
 

@@ -26,6 +26,7 @@ export interface Checkout extends Pick<CheckoutSource, 'setQuantity' | 'remove' 
   /** The lines whose new price the buyer has yet to confirm. */
   readonly repriced: ReviewedLine[]
   readonly total: Fen
+  readonly budget: CheckoutDetails['budget']
   readonly verdict: BudgetCheck | null
   /** The last submit stopped because someone else's order changed the verdict. */
   readonly verdictChanged: boolean
@@ -65,11 +66,14 @@ export function useCheckout(): Checkout {
   const repriced = computed(() => lines.value.filter(hasNewPrice))
   const sound = computed(() => lines.value.length > 0 && lines.value.every((line) => line.offer && !line.problem))
   const budget = held(() => details.budget)
-  const { verdict, refusal, recheck, adopt } = useVerdict(() => ({
+  const { recheck, adopt, ...live } = useVerdict(() => ({
     budget: budget.value,
     total: total.value,
     lines: sound.value ? requestedLines(lines.value) : null,
   }))
+
+  const verdict = held(() => live.verdict.value)
+  const refusal = computed(() => (busy.value ? null : live.refusal.value))
 
   const canSubmit = computed(() => {
     const ready = online.value && submission.free && sound.value && !details.sitesLoading
@@ -109,6 +113,7 @@ export function useCheckout(): Checkout {
 
   return reactive({
     ...{ details, state, lines, repriced, total, verdict, verdictChanged, errors, busy, canSubmit, recheck, submit },
+    budget,
     origin: source.origin,
     leftOut: source.leftOut,
     obstacle: refusal,

@@ -1,12 +1,15 @@
 import { ref, type Ref } from 'vue'
 import { useRouter } from 'vue-router'
 import type { Gathered } from '@/utils/buying/leftOut'
+import type { Refusal } from '@/utils/callables/refusal'
 import { useFeedback } from '../useFeedback'
 import { useCartStore } from './useCartStore'
 
+type Gather = () => Gathered | Promise<Gathered>
+
 export interface FillCart {
-  /** Answers whether the cart took them. */
-  fill: (gather: () => Gathered | Promise<Gathered>) => Promise<boolean>
+  /** Answers why nothing was added, or null. Unless `quiet`, a toast says so too. */
+  fill: (gather: Gather, options?: { quiet: boolean }) => Promise<Refusal | null>
   busy: Readonly<Ref<boolean>>
 }
 
@@ -17,24 +20,21 @@ export function useFillCart(): FillCart {
   const { toast } = useFeedback()
   const busy = ref(false)
 
-  async function fill(gather: () => Gathered | Promise<Gathered>): Promise<boolean> {
-    if (busy.value) return false
+  async function add(gather: Gather): Promise<Refusal | null> {
+    const gathered = await Promise.resolve(gather()).catch(() => null)
+    if (!gathered) return { reason: 'retry' }
+    if (!(await cart.add(gathered.lines))) return { reason: 'too_many_lines' }
+    cart.leftOut = gathered.leftOut
+    await router.push('/cart')
+    return null
+  }
+
+  async function fill(gather: Gather, { quiet } = { quiet: false }): Promise<Refusal | null> {
+    if (busy.value) return { reason: 'in_progress' }
     busy.value = true
-    try {
-      const { lines, leftOut } = await gather()
-      if (!(await cart.add(lines))) {
-        toast({ reason: 'too_many_lines' })
-        return false
-      }
-      cart.leftOut = leftOut
-      await router.push('/cart')
-      return true
-    } catch {
-      toast({ reason: 'retry' })
-      return false
-    } finally {
-      busy.value = false
-    }
+    const refusal = await add(gather).finally(() => (busy.value = false))
+    if (refusal && !quiet) toast(refusal)
+    return refusal
   }
 
   return { fill, busy }

@@ -1,7 +1,7 @@
 import { watchThrottled } from '@vueuse/core'
 import { computed, shallowRef, type Ref } from 'vue'
 import { call } from '@/services/callables'
-import { available, decideCharge } from '@/utils/budget/decideCharge'
+import { checkLocally } from '@/utils/buying/checkLocally'
 import type { BudgetCheck, RequestedLine } from '@/utils/callables/orders'
 import type { Outcome, Refusal } from '@/utils/callables/refusal'
 import type { Budget } from '@/utils/model/budget'
@@ -35,8 +35,7 @@ export function useVerdict(charge: () => Charge): LiveVerdict {
 
   const local = computed(() => {
     const { budget, total } = charge()
-    if (!budget) return null
-    return { total, available: available(budget), budgetVersion: budget.version, decision: decideCharge(budget, total) }
+    return budget && checkLocally(budget, total)
   })
   // Other people's orders move the budget all day, and the server is asked again only if that changes the outcome.
   const question = computed(() => JSON.stringify([charge().budget?.id, charge().lines, local.value?.decision.outcome]))

@@ -1,7 +1,7 @@
 import type { Offer, Product } from '../model/catalog'
 import { comparedOffers, recommend } from './comparison'
 import { productLeftOut, textLeftOut, type Gathered } from './leftOut'
-import { isOnSale, wantedLine } from './lines'
+import { isOnSale, wantedLine, type ReviewedLine } from './lines'
 import type { PastedList } from './pastedList'
 
 export interface EarlierLine {
@@ -26,6 +26,14 @@ export function gatherAgain(
     else gathered.leftOut.push(productLeftOut(product, 'unavailable'))
   }
   return gathered
+}
+
+export function gatherReviewed(lines: readonly ReviewedLine[]): Gathered {
+  return gatherAgain(
+    lines.map(({ offerId, quantity, name }) => ({ offerId, quantity, productName: name, productNameEn: '' })),
+    lines.flatMap((line) => line.offer ?? []),
+    lines.flatMap((line) => line.product ?? []),
+  )
 }
 
 /** Each code at the lowest offer that can supply its quantity. With no quantity, that offer's minimum. */

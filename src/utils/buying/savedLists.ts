@@ -1,8 +1,18 @@
-import { MAX_ORDER_LINES, MAX_QUANTITY } from '../limits'
+import * as z from 'zod/mini'
+import { requiredTextField } from '../callables/fields'
+import { MAX_NAME_CHARACTERS, MAX_ORDER_LINES, MAX_QUANTITY } from '../limits'
 import type { CartLine } from '../model/catalog'
 
 /** What the security rules allow. */
 const MAX_LIST_TEXT = 12_000
+
+export const listSettingsSchema = z.object({
+  // Security rules count a name's length more crudely than people do, so the stricter count has to hold.
+  name: requiredTextField(MAX_NAME_CHARACTERS).check(
+    z.refine((name) => name.length <= MAX_NAME_CHARACTERS, { error: 'too_long', params: { max: MAX_NAME_CHARACTERS } }),
+  ),
+  shared: z.boolean(),
+})
 
 export type ListLine = Pick<CartLine, 'productId' | 'offerId' | 'quantity'>
 

@@ -1,0 +1,51 @@
+<script setup lang="ts">
+import { available } from '@/utils/budget/decideCharge'
+import { homeText } from '@/utils/locales/home'
+import type { Budget } from '@/utils/model/budget'
+import { formatYuan } from '@/utils/money/fen'
+import { useText } from '../useText'
+
+defineProps<{ budget: Budget | null; none: boolean; loading: boolean }>()
+const { t } = useText(homeText)
+</script>
+
+<template>
+  <div class="chip" role="status">
+    <template v-if="budget">
+      <span class="name small">{{ budget.name }}</span>
+      <span class="amount serif figure">
+        {{ t('budgetChip', { available: formatYuan(available(budget)), allocated: formatYuan(budget.allocated) }) }}
+      </span>
+      <span class="track">
+        <span :style="{ flexGrow: Math.max(0, available(budget)) }" class="left" />
+        <span :style="{ flexGrow: budget.committed + budget.spent }" />
+      </span>
+    </template>
+    <span v-else-if="!loading" class="name">{{ t(none ? 'noBudget' : 'budgetUnknown') }}</span>
+  </div>
+</template>
+
+<style scoped>
+.chip {
+  display: flex;
+  flex-direction: column;
+  justify-content: center;
+  /* As tall while loading as when filled, so that nothing below it moves under a thumb. */
+  min-height: 3.5rem;
+}
+.name {
+  color: var(--on-masthead-soft);
+}
+.amount {
+  font-size: 1.0625rem;
+}
+.track {
+  display: flex;
+  height: 4px;
+  margin-top: 6px;
+  background: rgb(255 255 255 / 18%);
+}
+.left {
+  background: var(--brass-bright);
+}
+</style>

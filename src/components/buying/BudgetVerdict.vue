@@ -1,0 +1,48 @@
+<script setup lang="ts">
+import { personOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import type { ChargeDecision } from '@/utils/budget/decideCharge'
+import { cartText } from '@/utils/locales/cart'
+import type { Budget } from '@/utils/model/budget'
+import { formatYuan } from '@/utils/money/fen'
+import NoticeBar from '../kit/NoticeBar.vue'
+import { useText } from '../useText'
+import { useVerdictWords, type ShownVerdict } from './useVerdictWords'
+
+const {
+  budget,
+  verdict,
+  approverNames = [],
+} = defineProps<{
+  budget: Budget
+  verdict: ShownVerdict
+  approverNames?: readonly string[]
+  /** Leaves out the headline, where the screen shows it elsewhere. */
+  withoutHeadline?: boolean
+}>()
+
+const { t, locale } = useText(cartText)
+const words = useVerdictWords()
+
+function detailsOf(decision: ChargeDecision): string[] {
+  if (decision.outcome === 'blocked') return [t('blocked')]
+  if (decision.outcome === 'approved') return [t('autoApproved')]
+  const why = decision.overspend ? t('flaggedOverspend') : t('aboveLimit', { limit: formatYuan(budget.approvalAbove) })
+  const names = new Intl.ListFormat(locale.value, { type: 'disjunction' }).format(approverNames)
+  return names ? [why, t('approvers', { names })] : [why]
+}
+
+const warn = computed(() => verdict.decision.outcome !== 'blocked' && verdict.decision.warn)
+</script>
+
+<template>
+  <NoticeBar
+    :tone="words(verdict).tone"
+    :icon="words(verdict).tone === 'info' ? personOutline : undefined"
+    :title="withoutHeadline ? undefined : words(verdict).headline"
+  >
+    <p v-if="!withoutHeadline && words(verdict).route" class="strong">{{ words(verdict).route }}</p>
+    <p v-for="detail in detailsOf(verdict.decision)" :key="detail">{{ detail }}</p>
+    <p v-if="warn" class="text-warn">{{ t('warning', { percent: budget.warnPercent }) }}</p>
+  </NoticeBar>
+</template>

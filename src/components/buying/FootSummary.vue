@@ -1,0 +1,48 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import type { Fen } from '@/utils/money/fen'
+import MoneyText from '../kit/MoneyText.vue'
+import { useVerdictWords, type ShownVerdict } from './useVerdictWords'
+
+const props = defineProps<{
+  label: string
+  total: Fen
+  verdict?: ShownVerdict | null
+  /** Why the action beside it cannot be taken, where the verdict does not say. */
+  note?: string
+}>()
+
+const wordsOf = useVerdictWords()
+const words = computed(() => props.verdict && wordsOf(props.verdict))
+</script>
+
+<template>
+  <div class="summary">
+    <p>
+      <span class="soft small">{{ label }}</span>{{ ' ' }}
+      <MoneyText class="total" :amount="total" size="price" />
+    </p>
+    <p class="verdict small strong" role="status" :data-tone="words?.tone">
+      <span v-if="words">{{ words.headline }}</span>
+      <span v-if="words?.route">{{ words.route }}</span>
+      <span v-if="note" class="soft">{{ note }}</span>
+    </p>
+  </div>
+</template>
+
+<style scoped>
+.summary {
+  flex: 4 1 10rem;
+  min-width: 0;
+}
+.summary .total {
+  font-size: 1.375rem;
+}
+.verdict {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 10px;
+  color: var(--tone);
+  line-height: 1.3;
+}
+</style>

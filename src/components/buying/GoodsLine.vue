@@ -1,0 +1,134 @@
+<script setup lang="ts">
+import { trashOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import { RouterLink } from 'vue-router'
+import { hasNewPrice, isUnavailable, type ReviewedLine } from '@/utils/buying/lines'
+import { browsingText } from '@/utils/locales/browsing'
+import { cartText } from '@/utils/locales/cart'
+import { wordingOf } from '@/utils/model/catalog'
+import { formatYuan } from '@/utils/money/fen'
+import IconButton from '../kit/IconButton.vue'
+import MoneyText from '../kit/MoneyText.vue'
+import ProductPlate from '../kit/ProductPlate.vue'
+import QuantityStepper from '../kit/QuantityStepper.vue'
+import StatusTag from '../kit/StatusTag.vue'
+import { useText } from '../useText'
+
+const { line } = defineProps<{ line: ReviewedLine; editable?: boolean; removable?: boolean }>()
+defineEmits<{ quantity: [quantity: number]; remove: [] }>()
+
+const { t, locale, explain } = useText(cartText)
+const { t: browsing } = useText(browsingText)
+const name = computed(() => line.name || t('unnamed'))
+const gone = computed(() => isUnavailable(line))
+const perUnit = computed(
+  () => line.product && browsing('perUnit', { unit: wordingOf(line.product, 'unit', locale.value) }),
+)
+</script>
+
+<template>
+  <li class="line">
+    <ProductPlate class="picture" :src="line.product?.imageUrls[0]" />
+    <div class="words">
+      <RouterLink class="name clamp" :to="`/products/${line.productId}`">{{ name }}</RouterLink>
+      <p class="soft small figure">
+        {{ line.offer?.supplierName }}
+        <span v-if="!gone && line.offer" class="price">· {{ formatYuan(line.priceNow) }} {{ perUnit }}</span>
+      </p>
+      <StatusTag v-if="hasNewPrice(line)" tone="warn">{{ t('was', { price: formatYuan(line.unitPrice) }) }}</StatusTag>
+    </div>
+    <div class="controls">
+      <template v-if="!gone">
+        <QuantityStepper
+          v-if="editable"
+          :model-value="line.quantity"
+          :label="t('quantityOf', { name })"
+          :min="line.offer?.minQty"
+          :max="line.offer?.stock"
+          @update:model-value="$emit('quantity', $event)"
+        />
+        <span v-else class="figure">× {{ line.quantity }}</span>
+        <MoneyText class="total" :amount="line.total" size="price" />
+      </template>
+    </div>
+    <IconButton
+      v-if="removable"
+      class="remove soft"
+      :icon="trashOutline"
+      :label="t('removeLine', { name })"
+      @click="$emit('remove')"
+    />
+    <p v-if="line.problem" class="note small text-danger" role="alert">
+      {{ gone ? t('unavailable') : explain(line.problem) }}
+    </p>
+    <div class="note stack-tight"><slot /></div>
+  </li>
+</template>
+
+<style scoped>
+.line {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr) auto;
+  align-items: start;
+  column-gap: 12px;
+  padding-block: 12px;
+}
+.picture {
+  grid-row: 1 / span 2;
+}
+.words {
+  overflow-wrap: anywhere;
+}
+.name {
+  color: var(--ink);
+  font-weight: 500;
+  line-height: 1.35;
+  text-decoration: none;
+}
+.price {
+  display: inline-block;
+}
+.remove {
+  grid-area: 1 / 3;
+  margin: -10px -2px 0 -12px;
+  font-size: 16px;
+}
+.controls {
+  display: flex;
+  flex-wrap: wrap;
+  grid-area: 2 / 2 / auto / -1;
+  align-items: center;
+  gap: 4px 8px;
+  margin-top: 8px;
+}
+.total {
+  margin-left: auto;
+}
+.note {
+  grid-column: 1 / -1;
+  margin-top: 8px;
+}
+:is(.note, .controls):empty {
+  display: none;
+}
+@media (min-width: 1200px) {
+  .line {
+    grid-template-columns: auto minmax(0, 1fr) 17rem auto;
+    align-items: center;
+  }
+  .picture {
+    grid-row: 1;
+  }
+  .controls {
+    grid-area: 1 / 3;
+    margin: 0;
+  }
+  .remove {
+    grid-area: 1 / 4;
+    margin: 0;
+  }
+  .note {
+    grid-column: 2 / -1;
+  }
+}
+</style>

@@ -1,0 +1,27 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import { cheaperQuotes } from '@/utils/buying/advice'
+import type { ReviewedLine } from '@/utils/buying/lines'
+import { checkoutText } from '@/utils/locales/checkout'
+import { PASS_OVER_REASONS, type PassOverReason } from '@/utils/model/orders'
+import { formatYuan } from '@/utils/money/fen'
+import ChipGroup from '../kit/ChipGroup.vue'
+import { useText } from '../useText'
+
+const { line } = defineProps<{ line: ReviewedLine }>()
+const reason = defineModel<PassOverReason | null>({ required: true })
+
+const { t } = useText(checkoutText)
+const options = computed(() => PASS_OVER_REASONS.map((value) => ({ value, label: t(`reason_${value}`) })))
+const question = computed(() => {
+  const [lowest] = cheaperQuotes(line)
+  return lowest && t('passOver', { price: formatYuan(lowest.unitPrice), supplier: lowest.supplierName })
+})
+</script>
+
+<template>
+  <template v-if="question">
+    <p class="small text-warn" aria-hidden="true">{{ question }}</p>
+    <ChipGroup v-model="reason" :options="options" :label="question" />
+  </template>
+</template>

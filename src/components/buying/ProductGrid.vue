@@ -1,0 +1,44 @@
+<script setup lang="ts">
+import type { Product } from '@/utils/model/catalog'
+import ProductCell from './ProductCell.vue'
+
+defineProps<{ products: readonly Product[]; label: string; /** Tiles on a phone too. */ tiles?: boolean }>()
+</script>
+
+<template>
+  <ul class="grid" :class="{ tiles }" :aria-label="label">
+    <ProductCell v-for="product in products" :key="product.id" :product="product" />
+  </ul>
+</template>
+
+<style scoped>
+.grid {
+  --cell-template: auto 1fr / minmax(0, 1fr);
+  --cell-padding: 12px;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(11rem, 100%), 1fr));
+  gap: 1px;
+  padding: 1px;
+}
+.tiles {
+  grid-template-columns: repeat(auto-fill, minmax(min(8.75rem, 100%), 1fr));
+}
+li {
+  box-shadow: 0 0 0 1px var(--rule);
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 17rem;
+}
+@media (max-width: 639.98px) {
+  .grid:not(.tiles) {
+    --cell-template: auto / 88px minmax(0, 1fr);
+    --cell-padding: 12px 0;
+    display: block;
+    padding: 0;
+  }
+  .grid:not(.tiles) li {
+    border-top: var(--hairline);
+    box-shadow: none;
+    contain-intrinsic-block-size: auto 112px;
+  }
+}
+</style>

@@ -1,0 +1,28 @@
+import type { BudgetCheck } from '@/utils/callables/orders'
+import { cartText } from '@/utils/locales/cart'
+import { fen, formatYuan } from '@/utils/money/fen'
+import type { Tone } from '../kit/types'
+import { useText } from '../useText'
+
+export type ShownVerdict = Pick<BudgetCheck, 'total' | 'available' | 'decision'>
+
+interface VerdictWords {
+  /** Whether it fits the budget. */
+  headline: string
+  /** '' unless it needs approval. */
+  route: string
+  tone: Tone
+}
+
+export function useVerdictWords(): (verdict: ShownVerdict) => VerdictWords {
+  const { t } = useText(cartText)
+  return ({ total, available, decision }) => {
+    const over = total > available
+    const tones = { blocked: 'danger', needs_approval: over ? 'warn' : 'info', approved: 'good' } as const
+    return {
+      headline: over ? t('exceeds', { shortfall: formatYuan(fen(total - available)) }) : t('withinBudget'),
+      route: decision.outcome === 'needs_approval' ? t('toApprover') : '',
+      tone: tones[decision.outcome],
+    }
+  }
+}

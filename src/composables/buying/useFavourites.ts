@@ -1,0 +1,51 @@
+import { computed, watch, type Ref } from 'vue'
+import type { Favourite } from '@/utils/model/buying'
+import type { Product } from '@/utils/model/catalog'
+import { remove, set, type Write } from '@/utils/plans/plan'
+import { useLiveDocument } from '../data/useLiveDocument'
+import { usePagedQuery, type PagedQuery } from '../data/usePagedQuery'
+import { useSession } from '../session/useSession'
+import { useOwnWrites } from './useOwnWrites'
+import { useProductsById } from './useProductsById'
+
+const collection = (): string => `users/${useSession().user.id}/favourites`
+
+function starring(productId: string, addedAt: number): Write {
+  return set<Favourite>(collection(), { id: productId, enterpriseId: useSession().enterprise.id, addedAt })
+}
+
+/** Whether a product is a favourite. Assign to change it. */
+export function useIsFavourite(productId: () => string): Ref<boolean> {
+  const write = useOwnWrites()
+  const { data } = useLiveDocument<Favourite>(() => `${collection()}/${productId()}`)
+  return computed({
+    get: () => data.value !== null,
+    set: (starred) => void write(starred ? starring(productId(), Date.now()) : remove(collection(), productId())),
+  })
+}
+
+export function useFavourites(): PagedQuery<Product> {
+  const write = useOwnWrites()
+  const favourites = usePagedQuery<Favourite>(() => ({ collection: collection(), orderBy: [['addedAt', 'desc']] }))
+  const products = useProductsById(() => favourites.items.value.map(({ id }) => id))
+
+  // A star moves with a product that was joined to another, or it could never be taken off again.
+  watch(products.items, (shown) => {
+    for (const { id } of shown) {
+      const oldIds = products.idsLeadingTo(id)
+      const moved = favourites.items.value.find((favourite) => favourite.id !== id && oldIds.includes(favourite.id))
+      if (moved) void write(starring(id, moved.addedAt), remove(collection(), moved.id))
+    }
+  })
+
+  const state = computed(() => {
+    if (favourites.state.value !== 'ready') return favourites.state.value
+    return products.items.value.length > 0 ? 'ready' : products.state.value
+  })
+  return {
+    ...favourites,
+    items: products.items,
+    state,
+    retry: () => [favourites, products].forEach((one) => one.retry()),
+  }
+}

@@ -1,0 +1,23 @@
+import { computed } from 'vue'
+import type { ManagedProduct } from '@/utils/model/listings'
+import type { LiveRows } from '../data/useListeners'
+import { useLiveDocuments } from '../data/useLiveDocuments'
+
+/** Live products in the order asked for. One that was joined to another gives way to that one. */
+export function useProductsById(ids: () => readonly string[]): LiveRows<ManagedProduct> & {
+  /** The ids asked for that lead to this product. */
+  idsLeadingTo: (productId: string) => string[]
+} {
+  const asked = useLiveDocuments<ManagedProduct>(() => ids().map((id) => `products/${id}`))
+  const targets = useLiveDocuments<ManagedProduct>(() =>
+    asked.items.value.flatMap(({ joinedInto }) => (joinedInto ? `products/${joinedInto}` : [])),
+  )
+  const shownFor = (product: ManagedProduct): ManagedProduct =>
+    targets.items.value.find(({ id }) => id === product.joinedInto) ?? product
+
+  return {
+    ...asked,
+    items: computed(() => [...new Map(asked.items.value.map(shownFor).map((one) => [one.id, one])).values()]),
+    idsLeadingTo: (productId) => asked.items.value.filter((one) => shownFor(one).id === productId).map(({ id }) => id),
+  }
+}

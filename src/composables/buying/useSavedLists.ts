@@ -1,0 +1,41 @@
+import { newId } from '@/services/ids'
+import type { QuerySpec } from '@/utils/data/query'
+import type { SavedList } from '@/utils/model/buying'
+import { remove, set } from '@/utils/plans/plan'
+import { useSession } from '../session/useSession'
+import { useOwnWrites } from './useOwnWrites'
+
+export type ListContents = Pick<SavedList, 'name' | 'shared' | 'lines'> & { id?: string }
+
+export interface SavedLists {
+  ownQuery: () => QuerySpec
+  /** What the department shares, the user's own lists included. */
+  sharedQuery: () => QuerySpec
+  /** Creates the list when it has no id. Returns the id. */
+  save: (list: ListContents) => string
+  discard: (id: string) => void
+}
+
+export function useSavedLists(): SavedLists {
+  const session = useSession()
+  const write = useOwnWrites()
+  const newestFirst = (...where: NonNullable<QuerySpec['where']>): QuerySpec => ({
+    collection: 'savedLists',
+    where,
+    orderBy: [['updatedAt', 'desc']],
+  })
+
+  function save({ id = newId(), name, shared, lines }: ListContents): string {
+    const { id: ownerId, name: ownerName, enterpriseId, departmentId } = session.user
+    const owner = { enterpriseId, ownerId, ownerName, departmentId }
+    void write(set<SavedList>('savedLists', { id, ...owner, name, shared, lines, updatedAt: Date.now() }))
+    return id
+  }
+
+  return {
+    ownQuery: () => newestFirst(['ownerId', '==', session.user.id]),
+    sharedQuery: () => newestFirst(['departmentId', '==', session.user.departmentId], ['shared', '==', true]),
+    save,
+    discard: (id) => void write(remove('savedLists', id)),
+  }
+}

@@ -1,0 +1,24 @@
+import { computed } from 'vue'
+import { outOfStockQuery, productQuery, type ProductFilters } from '@/utils/buying/productQuery'
+import type { Product } from '@/utils/model/catalog'
+import { usePagedQuery, type PagedQuery } from '../data/usePagedQuery'
+import { useSession } from '../session/useSession'
+
+/** A scenario's products, a page at a time. In a list by price, those out of stock come last. */
+export function useScenarioProducts(filters: () => ProductFilters | null): PagedQuery<Product> {
+  const session = useSession()
+  const wanted = computed(filters)
+  const main = usePagedQuery<Product>(() => wanted.value && productQuery(wanted.value, session.locale))
+  const mainEnded = computed(() => ['ready', 'empty'].includes(main.state.value) && !main.hasMore.value)
+  const rest = usePagedQuery<Product>(() => (wanted.value && mainEnded.value ? outOfStockQuery(wanted.value) : null))
+
+  return {
+    items: computed(() => [...main.items.value, ...rest.items.value]),
+    state: computed(() => (main.state.value === 'empty' ? rest.state.value : main.state.value)),
+    fromCache: main.fromCache,
+    hasMore: computed(() => main.hasMore.value || rest.hasMore.value),
+    loadingMore: computed(() => main.loadingMore.value || rest.loadingMore.value),
+    loadMore: () => (main.hasMore.value ? main : rest).loadMore(),
+    retry: () => [main, rest].forEach(({ retry }) => retry()),
+  }
+}

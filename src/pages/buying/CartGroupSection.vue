@@ -1,0 +1,91 @@
+<script setup lang="ts">
+import GoodsLine from '@/components/buying/GoodsLine.vue'
+import LineAdvice from '@/components/buying/LineAdvice.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import MoneyText from '@/components/kit/MoneyText.vue'
+import { showToast } from '@/components/kit/overlays'
+import PageSection from '@/components/kit/PageSection.vue'
+import RowList from '@/components/kit/RowList.vue'
+import { useText } from '@/components/useText'
+import { useBudgetStore } from '@/composables/buying/useBudgetStore'
+import type { AdvisedLine, CartGroup } from '@/composables/buying/useCart'
+import { useCartStore } from '@/composables/buying/useCartStore'
+import { cartText } from '@/utils/locales/cart'
+import { commonText } from '@/utils/locales/common'
+import BudgetPanel from './BudgetPanel.vue'
+
+defineProps<{ group: CartGroup; /** Its subtotal and button are in the page's foot bar. */ alone: boolean }>()
+defineEmits<{ switch: [line: AdvisedLine] }>()
+
+const { t } = useText(cartText)
+const { t: common } = useText(commonText)
+const cart = useCartStore()
+const budgets = useBudgetStore()
+
+function remove(line: AdvisedLine): void {
+  cart.remove(line.offerId)
+  showToast(t('removed', { name: line.name }), { action: { label: t('undo'), run: () => void cart.add([line]) } })
+}
+</script>
+
+<template>
+  <PageSection :title="common(group.type)">
+    <template #action
+      ><span class="soft small">{{ t('lines', { count: group.lines.length }) }}</span></template
+    >
+    <div class="group">
+      <RowList>
+        <GoodsLine
+          v-for="line in group.lines"
+          :key="line.offerId"
+          :line="line"
+          editable
+          removable
+          @quantity="cart.setQuantity(line.offerId, $event)"
+          @remove="remove(line)"
+        >
+          <LineAdvice :saving="line.saving" :internal-twin="line.internalTwin" @switch="$emit('switch', line)" />
+        </GoodsLine>
+      </RowList>
+      <div class="sum stack">
+        <p v-if="!alone" class="spread">
+          <span class="strong">{{ t('subtotal') }}</span>
+          <MoneyText :amount="group.subtotal" size="large" />
+        </p>
+        <p v-if="budgets.preferred" class="budget small strong">{{ budgets.preferred.name }}</p>
+        <BudgetPanel :budget="budgets.preferred" :verdict="group.verdict" :without-headline="alone" />
+        <template v-if="!alone">
+          <AppButton variant="primary" block :to="`/checkout?type=${group.type}`" :disabled="!group.sound">
+            {{ t('checkOutGroup', { type: common(group.type) }) }}
+          </AppButton>
+          <p v-if="!group.sound" class="soft small">{{ t('fixFirst') }}</p>
+        </template>
+      </div>
+    </div>
+  </PageSection>
+</template>
+
+<style scoped>
+.group {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 1rem 3rem;
+}
+.sum {
+  gap: 12px;
+}
+.budget {
+  margin-bottom: -6px;
+}
+@media (min-width: 992px) {
+  .group {
+    grid-template-columns: minmax(0, 1fr) min(20rem, 36%);
+  }
+  .sum {
+    position: sticky;
+    top: 16px;
+    padding-top: 12px;
+  }
+}
+</style>

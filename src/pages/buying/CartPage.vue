@@ -1,0 +1,83 @@
+<script setup lang="ts">
+import { cartOutline } from 'ionicons/icons'
+import { computed, defineAsyncComponent, ref } from 'vue'
+import FootSummary from '@/components/buying/FootSummary.vue'
+import LeftOutNotice from '@/components/buying/LeftOutNotice.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import { useText } from '@/components/useText'
+import { useCart } from '@/composables/buying/useCart'
+import { useCartStore } from '@/composables/buying/useCartStore'
+import { cartText } from '@/utils/locales/cart'
+import { commonText } from '@/utils/locales/common'
+import { savedListsText } from '@/utils/locales/savedLists'
+import { formatYuan } from '@/utils/money/fen'
+import CartGroupSection from './CartGroupSection.vue'
+import UnansweredNotice from './UnansweredNotice.vue'
+
+const PasteDialog = defineAsyncComponent(() => import('./PasteDialog.vue'))
+const SaveToListDialog = defineAsyncComponent(() => import('./SaveToListDialog.vue'))
+
+const { t } = useText(cartText)
+const { t: common } = useText(commonText)
+const { t: lists } = useText(savedListsText)
+const cart = useCartStore()
+const { groups, jointShortfall, state, retry, takeSaving } = useCart()
+/** A single group checks out from the foot bar; with two, each has a button of its own. */
+const only = computed(() => (state.value === 'ready' && groups.value.length === 1 ? groups.value[0] : undefined))
+const pasting = ref(false)
+const saving = ref(false)
+</script>
+
+<template>
+  <PageFrame :title="t('title')" width="wide">
+    <template #actions>
+      <AppButton variant="quiet" small @click="pasting = true">{{ t('paste') }}</AppButton>
+      <AppButton v-if="cart.count > 0" variant="quiet" small @click="saving = true">{{ lists('saveTo') }}</AppButton>
+    </template>
+
+    <UnansweredNotice />
+    <LeftOutNotice :items="cart.leftOut">
+      <AppButton small @click="cart.leftOut = []">{{ common('close') }}</AppButton>
+    </LeftOutNotice>
+    <LoadState
+      :state="state"
+      :empty-title="t('empty')"
+      :empty-text="t('emptyText')"
+      :empty-icon="cartOutline"
+      @retry="retry"
+    >
+      <NoticeBar v-if="jointShortfall" tone="warn">{{
+        t('notTogether', { shortfall: formatYuan(jointShortfall) })
+      }}</NoticeBar>
+      <p v-else-if="!only" class="soft small">{{ t('oneAtATime') }}</p>
+      <CartGroupSection
+        v-for="group in groups"
+        :key="group.type"
+        :group="group"
+        :alone="Boolean(only)"
+        @switch="takeSaving"
+      />
+      <template #empty-action>
+        <AppButton variant="primary" to="/home">{{ t('browse') }}</AppButton>
+        <AppButton to="/lists">{{ lists('title') }}</AppButton>
+      </template>
+    </LoadState>
+    <PasteDialog v-if="pasting" v-model:open="pasting" />
+    <SaveToListDialog v-if="saving" v-model:open="saving" :lines="cart.lines" />
+
+    <template v-if="only" #footer>
+      <FootSummary
+        :label="t('subtotal')"
+        :total="only.subtotal"
+        :verdict="only.verdict"
+        :note="only.sound ? '' : t('fixFirst')"
+      />
+      <AppButton variant="primary" :to="`/checkout?type=${only.type}`" :disabled="!only.sound">{{
+        t('checkOut')
+      }}</AppButton>
+    </template>
+  </PageFrame>
+</template>

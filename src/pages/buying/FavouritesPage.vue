@@ -1,0 +1,34 @@
+<script setup lang="ts">
+import { starOutline } from 'ionicons/icons'
+import ProductGrid from '@/components/buying/ProductGrid.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import { useText } from '@/components/useText'
+import { useFavourites } from '@/composables/buying/useFavourites'
+import { useNavigation } from '@/composables/navigation/useNavigation'
+import { browsingText } from '@/utils/locales/browsing'
+
+const { t } = useText(browsingText)
+const navigation = useNavigation()
+const { items, state, retry, hasMore, loadingMore, loadMore } = useFavourites()
+</script>
+
+<template>
+  <PageFrame :title="t('favourites')" :back="navigation.backFrom('/favourites')" width="wide">
+    <LoadState
+      :state="state"
+      :empty-title="t('noFavourites')"
+      :empty-text="t('noFavouritesText')"
+      :empty-icon="starOutline"
+      @retry="retry"
+    >
+      <ProductGrid :products="items" :label="t('favourites')" />
+      <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+      <template #empty-action
+        ><AppButton to="/home">{{ t('browse') }}</AppButton></template
+      >
+    </LoadState>
+  </PageFrame>
+</template>

@@ -1,0 +1,46 @@
+<script setup lang="ts">
+import { useGoodsSummary } from '@/components/buying/useGoodsSummary'
+import AppButton from '@/components/kit/AppButton.vue'
+import ListRow from '@/components/kit/ListRow.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import ProductPlate from '@/components/kit/ProductPlate.vue'
+import RowList from '@/components/kit/RowList.vue'
+import { useText } from '@/components/useText'
+import { useLiveQuery } from '@/composables/data/useLiveQuery'
+import { useSession } from '@/composables/session/useSession'
+import { latestOrdersQuery } from '@/utils/buying/queries'
+import { homeText } from '@/utils/locales/home'
+import type { Order } from '@/utils/model/orders'
+import { formatYuan } from '@/utils/money/fen'
+
+const SHOWN = 3
+
+const { t, formatDay, dayOf } = useText(homeText)
+const session = useSession()
+const goodsOf = useGoodsSummary()
+const { items: orders } = useLiveQuery<Order>(() => latestOrdersQuery(session.user.id, SHOWN))
+</script>
+
+<template>
+  <PageSection v-if="orders.length > 0" :title="t('recentOrders')">
+    <template #action
+      ><AppButton variant="quiet" small to="/orders">{{ t('allOrders') }}</AppButton></template
+    >
+    <RowList>
+      <ListRow
+        v-for="order in orders"
+        :key="order.id"
+        :title="goodsOf(order)"
+        :subtitle="`${formatDay(dayOf(order.createdAt))} · ${formatYuan(order.total)}`"
+        :to="`/orders/${order.id}`"
+      >
+        <template #leading><ProductPlate :src="order.goods[0]?.imageUrl" size="small" /></template>
+        <template #trailing>
+          <AppButton small :to="`/checkout?again=${order.id}`" :aria-label="`${t('buyAgain')} ${order.number}`">
+            {{ t('buyAgain') }}
+          </AppButton>
+        </template>
+      </ListRow>
+    </RowList>
+  </PageSection>
+</template>

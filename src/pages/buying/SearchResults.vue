@@ -1,0 +1,83 @@
+<script setup lang="ts">
+import { searchOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import FilterBar from '@/components/buying/FilterBar.vue'
+import PriceFilter from '@/components/buying/PriceFilter.vue'
+import ProductGrid from '@/components/buying/ProductGrid.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import MenuSelect from '@/components/kit/MenuSelect.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import { useText } from '@/components/useText'
+import { usePriceRange } from '@/composables/buying/usePriceRange'
+import { useProcurementType } from '@/composables/buying/useProcurementType'
+import { useCatalogSearch } from '@/composables/catalog/useCatalogSearch'
+import { useQueryParam } from '@/composables/navigation/useQueryParam'
+import { useConnection } from '@/composables/session/useConnection'
+import { browsingText } from '@/utils/locales/browsing'
+import { commonText } from '@/utils/locales/common'
+import type { ScenarioCode } from '@/utils/model/catalog'
+
+const props = defineProps<{ text: string; scenario: ScenarioCode | null; category?: string }>()
+const emit = defineEmits<{ clear: [] }>()
+
+const SORTS = ['relevance', 'price'] as const
+
+const { t } = useText(browsingText)
+const { t: common } = useText(commonText)
+const { online } = useConnection()
+const type = useProcurementType()
+const range = usePriceRange()
+const sort = useQueryParam<(typeof SORTS)[number]>('rank', 'relevance')
+const { products, total, loading, failed, notCached, hasMore, showMore, retry } = useCatalogSearch(
+  () => props.text,
+  () => ({
+    procurementType: type.current,
+    scenario: props.scenario,
+    category: props.category,
+    ...range.value,
+    sort: sort.value,
+  }),
+)
+
+const sorts = computed(() => SORTS.map((value) => ({ value, label: t(`sort_${value}`) })))
+const otherType = computed(() => (type.current === 'internal' ? 'open_market' : 'internal'))
+const narrowed = computed(() => Boolean(props.category) || (range.value.minPrice ?? range.value.maxPrice) !== null)
+const state = computed(() => {
+  if (failed.value) return 'error'
+  if (products.value.length > 0) return 'ready'
+  return loading.value ? 'loading' : online.value || !notCached.value ? 'empty' : 'offline'
+})
+
+function clearFilters(): void {
+  range.value = { minPrice: null, maxPrice: null }
+  emit('clear')
+}
+</script>
+
+<template>
+  <div class="stack-tight">
+    <FilterBar>
+      <slot />
+      <MenuSelect v-model="sort" :options="sorts" :label="t('sort')" />
+      <PriceFilter v-model="range" />
+    </FilterBar>
+    <p class="visually-hidden" role="status">{{ loading ? '' : t('found', { count: total }) }}</p>
+    <LoadState
+      :state="state"
+      :empty-title="t('nothingFound', { text: text.trim() })"
+      :empty-text="t('nothingFoundText')"
+      :empty-icon="searchOutline"
+      @retry="retry"
+    >
+      <ProductGrid :products="products" :label="t('products')" />
+      <NoticeBar v-if="notCached > 0" tone="neutral">{{ t('notCached', { count: notCached }) }}</NoticeBar>
+      <LoadMore :has-more="hasMore" :loading="loading" @more="showMore" />
+      <template #empty-action>
+        <AppButton v-if="narrowed" @click="clearFilters">{{ t('clearFilters') }}</AppButton>
+        <AppButton @click="type.current = otherType">{{ t('lookIn', { type: common(otherType) }) }}</AppButton>
+      </template>
+    </LoadState>
+  </div>
+</template>
