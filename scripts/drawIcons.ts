@@ -1,9 +1,9 @@
 // Redraws every icon and splash image from the one mark below: node --import tsx scripts/drawIcons.ts
 import { writeFileSync } from 'node:fs'
 import { chromium } from '@playwright/test'
-import { chromiumOptions } from './lib/chromium.ts'
-import { projectPath } from './lib/paths.ts'
-import { runCommand } from './lib/report.ts'
+import { chromiumOptions } from './lib/chromium'
+import { projectPath } from './lib/paths'
+import { runCommand } from './lib/report'
 
 const MASTHEAD = '#10392d'
 const BRASS = '#d9b35c'

@@ -1,9 +1,9 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
-import { MISSING_DEPLOY_CONFIG, readDeployConfig } from './lib/deployConfig.ts'
-import { projectPath } from './lib/paths.ts'
-import { packageBin, runNode } from './lib/processes.ts'
-import { runCommand } from './lib/report.ts'
-import { buildApp } from './lib/webApp.ts'
+import { MISSING_DEPLOY_CONFIG, readDeployConfig } from './lib/deployConfig'
+import { projectPath } from './lib/paths'
+import { packageBin, runNode } from './lib/processes'
+import { runCommand } from './lib/report'
+import { buildApp } from './lib/webApp'
 
 const OLDEST_NODE = 22
 const ANDROID_SETTINGS = 'android/app/google-services.json'

@@ -1,10 +1,10 @@
 import { readFileSync, existsSync } from 'node:fs'
 import { join } from 'node:path'
-import { installChromiumIfMissing } from './lib/chromium.ts'
-import { findJava } from './lib/emulators/java.ts'
-import { packageBin, runNode } from './lib/processes.ts'
-import { runCommand } from './lib/report.ts'
-import { scratchFolder } from './lib/scratch.ts'
+import { installChromiumIfMissing } from './lib/chromium'
+import { findJava } from './lib/emulators/java'
+import { packageBin, runNode } from './lib/processes'
+import { runCommand } from './lib/report'
+import { scratchFolder } from './lib/scratch'
 
 interface Tally {
   passed: number

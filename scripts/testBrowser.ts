@@ -1,14 +1,20 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
-import { installChromiumIfMissing } from './lib/chromium.ts'
-import { projectPath } from './lib/paths.ts'
-import { packageBin, runNode } from './lib/processes.ts'
-import { runCommand } from './lib/report.ts'
-import { startScratchStack } from './lib/stack.ts'
+import { seedDemo } from './demo/seedDemo'
+import { installChromiumIfMissing } from './lib/chromium'
+import { withoutTriggers } from './lib/emulators/hub'
+import { projectPath } from './lib/paths'
+import { packageBin, runNode } from './lib/processes'
+import { runCommand } from './lib/report'
+import { startScratchStack } from './lib/stack'
 
 runCommand(async () => {
   await installChromiumIfMissing()
   const log: string[] = []
-  const { url, crashed } = await startScratchStack((line) => log.push(line))
+  const { url, crashed } = await startScratchStack({
+    onLog: (line) => log.push(line),
+    // Seeded by a test, the demo's triggers would hold up the other tests' calls.
+    prepare: ({ ports }) => withoutTriggers(ports.hub, seedDemo),
+  })
   const playwright = [packageBin('@playwright/test', 'playwright'), 'test', ...process.argv.slice(2)]
   const { ok } = await Promise.race([runNode(playwright, { env: { PROCUREMENT_URL: url } }), crashed])
   if (ok) return

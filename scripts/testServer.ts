@@ -1,6 +1,6 @@
-import { packageBin, runNode } from './lib/processes.ts'
-import { runCommand } from './lib/report.ts'
-import { withFirestoreEmulator } from './lib/stack.ts'
+import { packageBin, runNode } from './lib/processes'
+import { runCommand } from './lib/report'
+import { withFirestoreEmulator } from './lib/stack'
 
 runCommand(async () => {
   const vitest = [packageBin('vitest'), 'run', '--project', 'server', ...process.argv.slice(2)]

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { build } from 'esbuild'
-import { projectPath } from './paths.ts'
+import { projectPath } from './paths'
 
 const EXTERNAL = ['firebase-admin', 'firebase-functions']
 const NODE_RUNTIME = '24'

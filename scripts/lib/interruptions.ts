@@ -1,5 +1,5 @@
 import { constants } from 'node:os'
-import { commandLineOf, parentOf } from './processes.ts'
+import { commandLineOf, parentOf } from './processes'
 
 const WATCH_MS = 500
 

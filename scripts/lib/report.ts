@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 import { dirname, resolve } from 'node:path'
-import { exit, isExiting, printError } from './exit.ts'
-import { onInterruption } from './interruptions.ts'
+import { exit, isExiting, printError } from './exit'
+import { onInterruption } from './interruptions'
 
 /** npm runs scripts from the project's root; a path that the user typed is relative to where they stood. */
 export function userPath(path: string): string {

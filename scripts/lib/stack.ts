@@ -1,9 +1,10 @@
-import { functionsUrl } from './emulators/environment.ts'
-import { startEmulators, type Suite } from './emulators/suite.ts'
-import { freePort } from './ports.ts'
-import { scratchFolder } from './scratch.ts'
-import { buildApp } from './webApp.ts'
-import { serveFolder } from './webServer.ts'
+import { functionsUrl } from './emulators/environment'
+import { startEmulators, type Suite, type SuiteOptions } from './emulators/suite'
+import type { EmulatorName } from './emulators/workspace'
+import { freePort } from './ports'
+import { scratchFolder } from './scratch'
+import { buildApp } from './webApp'
+import { serveFolder } from './webServer'
 
 /** Runs `work` against empty Firestore and Auth emulators, with the project's rules. Handlers run in this process. */
 export async function withFirestoreEmulator<T>(work: () => Promise<T>): Promise<T> {
@@ -15,15 +16,41 @@ export async function withFirestoreEmulator<T>(work: () => Promise<T>): Promise<
   }
 }
 
-/** Starts the whole product, empty and on free ports, until the command ends. */
-export async function startScratchStack(onLog?: (line: string) => void): Promise<Suite & { url: string }> {
-  const ports = { auth: await freePort(), firestore: await freePort(), functions: await freePort() }
+interface StackOptions extends Pick<SuiteOptions, 'importFrom' | 'onWorkspace' | 'onLog'> {
+  /** Free ports are taken when this is left out. */
+  ports?: Record<EmulatorName | 'app', number>
+  /** Runs once the emulators are up, while the app is still building. */
+  prepare?: (suite: Suite) => Promise<void>
+}
+
+/** Starts the whole product until the command ends. By default it is empty, and nothing of it is kept. */
+export async function startScratchStack({ prepare, ...options }: StackOptions = {}): Promise<Suite & { url: string }> {
+  const ports = options.ports ?? {
+    app: await freePort(),
+    auth: await freePort(),
+    firestore: await freePort(),
+    functions: await freePort(),
+  }
+  const startBackend = async (): Promise<Suite> => {
+    const suite = await startEmulators({ ...options, only: ['firestore', 'auth', 'functions'], ports })
+    await prepare?.(suite)
+    await warmFunctions(ports.functions)
+    return suite
+  }
   const app = scratchFolder()
-  const [suite] = await Promise.all([
-    startEmulators({ only: ['firestore', 'auth', 'functions'], ports, onLog }),
-    buildApp(app, ports),
-  ])
+  const [suite] = await Promise.all([startBackend(), buildApp(app, ports)])
   process.env.PROCUREMENT_FUNCTIONS_URL = functionsUrl(ports.functions)
-  process.env.PROCUREMENT_HUB_PORT = String(suite.ports.hub)
-  return { ...suite, url: await serveFolder(app, await freePort()) }
+  return { ...suite, url: await serveFolder(app, ports.app) }
+}
+
+/** A call by someone with no profile: it is refused, but only after the server has connected to Firestore. */
+async function warmFunctions(port: number): Promise<void> {
+  const unsignedToken = [{ alg: 'none' }, { sub: 'nobody' }]
+    .map((part) => `${Buffer.from(JSON.stringify(part)).toString('base64url')}.`)
+    .join('')
+  await fetch(`${functionsUrl(port)}/checkBudget`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', authorization: `Bearer ${unsignedToken}` },
+    body: JSON.stringify({ data: {} }),
+  })
 }

@@ -1,5 +1,5 @@
-import type { EmulatorName } from './emulators/workspace.ts'
-import { packageBin, runNode } from './processes.ts'
+import type { EmulatorName } from './emulators/workspace'
+import { packageBin, runNode } from './processes'
 
 /** Builds the app into `folder`: for production, or for the emulators on `ports`. */
 export async function buildApp(folder: string, ports?: Record<EmulatorName, number>): Promise<void> {

@@ -4,8 +4,8 @@ import { createServer } from 'node:http'
 import { extname, join } from 'node:path'
 import { gzipSync } from 'node:zlib'
 import firebaseJson from '../../firebase.json' with { type: 'json' }
-import { atExit } from './exit.ts'
-import { HOST } from './ports.ts'
+import { atExit } from './exit'
+import { HOST } from './ports'
 
 const CONTENT_TYPES: Record<string, string> = {
   '.html': 'text/html; charset=utf-8',

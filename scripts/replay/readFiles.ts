@@ -90,8 +90,10 @@ async function readRows<Key extends string, Row extends object>(
   return rows
 }
 
+const loosely = (name: string): string => name.normalize('NFKC').toLowerCase().replace(/\.$/, '')
+
 function budgetFor(department: string, budgets: BudgetRow[]): BudgetRow | undefined {
-  const alike = budgets.filter((budget) => budget.department.toLowerCase() === department.toLowerCase())
+  const alike = budgets.filter((budget) => loosely(budget.department) === loosely(department))
   return alike.length === 1 ? alike[0] : alike.find((budget) => budget.department === department)
 }
 

@@ -1,6 +1,6 @@
-import { DEFAULT_REGION } from '../deployConfig.ts'
-import { HOST } from '../ports.ts'
-import type { EmulatorPorts } from './workspace.ts'
+import { DEFAULT_REGION } from '../deployConfig'
+import { HOST } from '../ports'
+import type { EmulatorPorts } from './workspace'
 
 /** Firebase never contacts a real project for an id that starts with "demo-". */
 export const PROJECT_ID = 'demo-procurement'

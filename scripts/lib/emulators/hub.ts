@@ -1,4 +1,4 @@
-import { HOST } from '../ports.ts'
+import { HOST } from '../ports'
 
 async function askHub(port: number, method: string, path: string, body: object = {}): Promise<void> {
   const response = await fetch(`http://${HOST}:${port}${path}`, {

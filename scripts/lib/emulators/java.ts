@@ -3,8 +3,8 @@ import { existsSync, readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { strToU8, zipSync } from 'fflate'
-import { projectPath } from '../paths.ts'
-import { homeOf } from '../programs.ts'
+import { projectPath } from '../paths'
+import { homeOf } from '../programs'
 
 const OLDEST_JAVA = 21
 

@@ -5,14 +5,14 @@ import { tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { stripVTControlCharacters } from 'node:util'
-import { atExit } from '../exit.ts'
-import { freePort } from '../ports.ts'
-import { packageBin } from '../processes.ts'
-import { PROJECT_ID, useEmulators } from './environment.ts'
-import { findJava, launcherForInstalledEmulator } from './java.ts'
-import { clearWorkspace, prepareWorkspace, type EmulatorName, type EmulatorPorts } from './workspace.ts'
+import { atExit } from '../exit'
+import { freePort } from '../ports'
+import { packageBin } from '../processes'
+import { PROJECT_ID, useEmulators } from './environment'
+import { findJava, launcherForInstalledEmulator } from './java'
+import { clearWorkspace, prepareWorkspace, type EmulatorName, type EmulatorPorts } from './workspace'
 
-interface SuiteOptions {
+export interface SuiteOptions {
   only: readonly EmulatorName[]
   /** Free ports are taken for those left out. */
   ports?: Partial<EmulatorPorts>

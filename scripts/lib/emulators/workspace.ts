@@ -1,11 +1,11 @@
 import { copyFileSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { DEFAULT_REGION } from '../deployConfig.ts'
-import { bundleFunctions } from '../functionsBundle.ts'
-import { projectPath } from '../paths.ts'
-import { freePort, HOST } from '../ports.ts'
-import { killIfMarked } from '../processes.ts'
-import { removeFolder } from '../scratch.ts'
+import { DEFAULT_REGION } from '../deployConfig'
+import { bundleFunctions } from '../functionsBundle'
+import { projectPath } from '../paths'
+import { freePort, HOST } from '../ports'
+import { killIfMarked } from '../processes'
+import { removeFolder } from '../scratch'
 
 export type EmulatorName = 'auth' | 'firestore' | 'functions'
 export type EmulatorPorts = Record<EmulatorName | 'hub', number>

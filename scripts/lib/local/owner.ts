@@ -1,10 +1,10 @@
 import { existsSync, linkSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { clearWorkspace, type EmulatorPorts } from '../emulators/workspace.ts'
-import { atExit } from '../exit.ts'
-import { commandLineOf } from '../processes.ts'
-import { waitUntil } from '../waitUntil.ts'
-import { dataFolder } from './settings.ts'
+import { clearWorkspace, type EmulatorPorts } from '../emulators/workspace'
+import { atExit } from '../exit'
+import { commandLineOf } from '../processes'
+import { waitUntil } from '../waitUntil'
+import { dataFolder } from './settings'
 
 /** The one process that may run emulators on the local data. Two would overwrite each other's snapshots. */
 interface Owner {

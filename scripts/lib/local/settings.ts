@@ -1,6 +1,6 @@
-import { projectPath } from '../paths.ts'
-import { isPortFree } from '../ports.ts'
-import { userPath } from '../report.ts'
+import { projectPath } from '../paths'
+import { isPortFree } from '../ports'
+import { userPath } from '../report'
 
 const PORTS = {
   app: { variable: 'PORT', usual: 8100 },
@@ -14,7 +14,7 @@ export function dataFolder(): string {
   return process.env.PROCUREMENT_DATA ? userPath(process.env.PROCUREMENT_DATA) : projectPath('.local')
 }
 
-export async function localPort(name: keyof typeof PORTS): Promise<number> {
+async function localPort(name: keyof typeof PORTS): Promise<number> {
   const { variable, usual } = PORTS[name]
   const port = Number(process.env[variable] || usual)
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
@@ -23,4 +23,14 @@ export async function localPort(name: keyof typeof PORTS): Promise<number> {
   if (!(await isPortFree(port)))
     throw new Error(`Port ${port} is taken. Stop what uses it, or set ${variable} to another.`)
   return port
+}
+
+/** The ports of `npm start`, each checked to be free. */
+export async function localPorts(): Promise<Record<keyof typeof PORTS, number>> {
+  return {
+    app: await localPort('app'),
+    auth: await localPort('auth'),
+    firestore: await localPort('firestore'),
+    functions: await localPort('functions'),
+  }
 }

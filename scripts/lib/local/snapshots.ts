@@ -1,9 +1,9 @@
 import { existsSync, mkdirSync, readdirSync, renameSync } from 'node:fs'
 import { join } from 'node:path'
 import pLimit from 'p-limit'
-import { exportEmulators } from '../emulators/hub.ts'
-import { removeFolder } from '../scratch.ts'
-import { dataFolder } from './settings.ts'
+import { exportEmulators } from '../emulators/hub'
+import { removeFolder } from '../scratch'
+import { dataFolder } from './settings'
 
 const KEPT = 2
 
