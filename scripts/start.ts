@@ -9,7 +9,7 @@ import { repeat } from './lib/local/repeat'
 import { dataFolder, localPorts } from './lib/local/settings'
 import { latestSnapshot, saveSnapshot } from './lib/local/snapshots'
 import { runCommand } from './lib/report'
-import { startScratchStack } from './lib/stack'
+import { startStack } from './lib/stack'
 
 const SAVE_EVERY_MS = 20_000
 const HOUR_MS = 3_600_000
@@ -25,7 +25,7 @@ runCommand(async () => {
   const importFrom = latestSnapshot()
 
   console.log('Starting the Firebase emulators and building the app…')
-  const { url, ports, crashed } = await startScratchStack({
+  const { url, ports, crashed } = await startStack({
     ports: chosenPorts,
     importFrom,
     onWorkspace: recordWorkspace,

@@ -5,12 +5,12 @@ import { withoutTriggers } from './lib/emulators/hub'
 import { projectPath } from './lib/paths'
 import { packageBin, runNode } from './lib/processes'
 import { runCommand } from './lib/report'
-import { startScratchStack } from './lib/stack'
+import { startStack } from './lib/stack'
 
 runCommand(async () => {
   await installChromiumIfMissing()
   const log: string[] = []
-  const { url, crashed } = await startScratchStack({
+  const { url, crashed } = await startStack({
     onLog: (line) => log.push(line),
     // Seeded by a test, the demo's triggers would hold up the other tests' calls.
     prepare: ({ ports }) => withoutTriggers(ports.hub, seedDemo),

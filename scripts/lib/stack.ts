@@ -24,7 +24,7 @@ interface StackOptions extends Pick<SuiteOptions, 'importFrom' | 'onWorkspace' |
 }
 
 /** Starts the whole product until the command ends. By default it is empty, and nothing of it is kept. */
-export async function startScratchStack({ prepare, ...options }: StackOptions = {}): Promise<Suite & { url: string }> {
+export async function startStack({ prepare, ...options }: StackOptions = {}): Promise<Suite & { url: string }> {
   const ports = options.ports ?? {
     app: await freePort(),
     auth: await freePort(),
