@@ -1,10 +1,11 @@
 import { statementIdOf } from '../../budget/bookSpend'
 import { invoiceMatch } from '../../budget/invoiceMatch'
+import { returnableQuantity } from '../../budget/returnRules'
 import type { SpendLine, Statement } from '../../model/budget'
 import type { GoodsReturn } from '../../model/finance'
 import type { Fulfilment } from '../../model/orders'
 import type { Localized } from '../../model/stored'
-import { fen, formatYuan, sumFen, type Fen } from '../../money/fen'
+import { formatYuan, sumFen, type Fen } from '../../money/fen'
 import { valueOf } from '../../orders/fulfilment'
 import { tell } from './diagnose'
 
@@ -24,8 +25,7 @@ export function returnLines(returns: readonly GoodsReturn[]): Localized[] {
 
 /** What was received, less what has gone back or is about to. */
 export function returnableAmount(parts: readonly Fulfilment[], returns: readonly GoodsReturn[]): Fen {
-  const standing = returns.filter(({ status }) => status !== 'refused' && status !== 'withdrawn')
-  return fen(valueOf(parts, (item) => item.received) - sumFen(standing, ({ amount }) => amount))
+  return valueOf(parts, (item) => returnableQuantity(item, returns))
 }
 
 const INVOICE_WORDING = {

@@ -3,7 +3,7 @@ import { withoutDisclaimers } from './disclaimers'
 import { featuresOf } from './features'
 import { respell, tokenize, type Vocabulary } from './tokens'
 import { topicChances, unpackWeights } from './topicModel'
-import trained from './trained.json'
+import trained from './trained.json' with { type: 'json' }
 
 /** Below this chance the bot would rather ask than guess. */
 const SURE_ENOUGH = 0.3
