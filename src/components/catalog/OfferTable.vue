@@ -34,7 +34,7 @@ function detailOf({ listing, productName }: ManagedOffer): string {
 <template>
   <DataTable :label="t('offers')" :rows="offers" :columns="columns">
     <template #title="{ row }">
-      <span class="clamp">{{ row[by] }}</span>
+      <span class="clamp strong">{{ row[by] }}</span>
       <span v-if="detailOf(row)" class="detail clamp soft small">{{ detailOf(row) }}</span>
       <span class="cluster">
         <StatusTag v-if="!row.active">{{ t('archived') }}</StatusTag>
@@ -45,7 +45,7 @@ function detailOf({ listing, productName }: ManagedOffer): string {
       </span>
     </template>
     <template #edit="{ row }">
-      <AppButton small :aria-label="`${common('edit')} ${row[by]}`" @click="$emit('edit', row)">{{
+      <AppButton variant="quiet" small :aria-label="`${common('edit')} ${row[by]}`" @click="$emit('edit', row)">{{
         common('edit')
       }}</AppButton>
     </template>

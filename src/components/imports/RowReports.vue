@@ -31,7 +31,7 @@ const rows = computed(() => props.reports.filter((report) => report.status === s
   <ChipGroup
     v-model="status"
     :label="t('status')"
-    :options="ROW_STATUSES.map((value) => ({ value, label: t(value), count: counts[value] }))"
+    :options="ROW_STATUSES.map((value) => ({ value, label: `${t(value)} ${counts[value].toLocaleString('en')}` }))"
   />
   <p v-if="rows.length === 0" class="soft">{{ t('noRows') }}</p>
   <RowList v-else :label="t(status)">

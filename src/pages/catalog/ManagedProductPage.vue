@@ -54,7 +54,7 @@ async function toggle({ id, active }: Product): Promise<void> {
       <AppButton variant="quiet" small :busy="busy" :disabled="!enabled && !busy" @click="toggle(product)">
         {{ t(product.active ? 'archive' : 'restore') }}
       </AppButton>
-      <AppButton small @click="editing = true">{{ common('edit') }}</AppButton>
+      <AppButton variant="quiet" small @click="editing = true">{{ common('edit') }}</AppButton>
     </template>
 
     <LoadState :state="state" :empty-title="t('noSuchProduct')" skeleton="detail" @retry="retry">
@@ -68,7 +68,7 @@ async function toggle({ id, active }: Product): Promise<void> {
         <NoticeBar v-else-if="!product.active" tone="warn">{{ t('productArchived') }}</NoticeBar>
         <div class="lead">
           <ProductPlate :src="product.imageUrls[0]" />
-          <h2 class="grow">{{ wordingOf(product, 'name', locale) }}</h2>
+          <h2 class="grow serif">{{ wordingOf(product, 'name', locale) }}</h2>
         </div>
         <ProductOffersSection v-if="!product.joinedInto" :product="product" />
         <SameGoodsSection :product="product" />
@@ -84,5 +84,8 @@ async function toggle({ id, active }: Product): Promise<void> {
   display: flex;
   align-items: center;
   gap: 1rem;
+}
+.lead h2 {
+  font-size: 1.25rem;
 }
 </style>

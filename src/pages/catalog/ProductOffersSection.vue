@@ -32,7 +32,7 @@ const offers = computed(() =>
 <template>
   <PageSection :title="t('offers')">
     <template v-if="product.active" #action>
-      <AppButton small :icon="addOutline" @click="adding = true">{{ t('addOffer') }}</AppButton>
+      <AppButton variant="quiet" small :icon="addOutline" @click="adding = true">{{ t('addOffer') }}</AppButton>
     </template>
     <LoadState
       :state="state"

@@ -75,9 +75,9 @@ async function saveReport(): Promise<void> {
       <p class="soft">{{ t('nothingYet') }}</p>
     </div>
     <FilePicker
-      :label="overview ? fileName : t('choose')"
+      :label="t(overview ? 'chooseAnother' : 'choose')"
       accept=".xlsx,.csv,.tsv,.txt,.xls"
-      :hint="overview ? t('chooseAnother') : t('formats')"
+      :hint="overview ? fileName : t('formats')"
       :error="problem && `${fileName}: ${problem[locale]}`"
       :busy="busy"
       :disabled="!online"

@@ -1,4 +1,5 @@
 import type { Localized } from '../model/stored'
+import { HEADING_SEARCH_COLUMNS } from '../tables/limits'
 import { Unreadable } from '../tables/problem'
 import { readRecords } from '../tables/readRecords'
 import { checkFileSize, findTable, readSheets, type Table } from '../tables/table'
@@ -44,10 +45,9 @@ export class ImportFileReader {
     }
     const { body, ...table } = this.#table
     const first = body.slice(0, SAMPLED_ROWS)
-    const samples = table.headings.map(
-      (_, position) => first.map(({ cells }) => cells[position]?.trim()).find(Boolean) ?? '',
-    )
-    return { ok: true, overview: { ...table, samples, sheetNames: this.#sheets.map(({ name }) => name) } }
+    const headings = table.headings.slice(0, HEADING_SEARCH_COLUMNS)
+    const samples = headings.map((_, position) => first.map(({ cells }) => cells[position]?.trim()).find(Boolean) ?? '')
+    return { ok: true, overview: { ...table, headings, samples, sheetNames: this.#sheets.map(({ name }) => name) } }
   }
 
   async read(mapping: Mapping, ask: Ask): Promise<ReadFile> {

@@ -52,7 +52,7 @@ export const catalogText = defineText('catalogAdmin', {
   englishWording: { en: 'Separate English wording', zh: '英文信息（选填）' },
   inEnglish: { en: '{field} in English', zh: '英文{field}' },
   lowestPrice: { en: 'Lowest price', zh: '最低价' },
-  inStockFrom: { en: 'Suppliers with stock', zh: '有货供应商' },
+  inStockFrom: { en: 'Offers', zh: '有货报价' },
   archiveProduct: { en: 'Archive this product?', zh: '下架该商品？' },
   archiveProductHint: {
     en: 'Nobody can order it until you restore it. Orders already placed go on.',

@@ -27,7 +27,7 @@ export function tidyCell(cell: string): string {
   return cell
     .replace(/^="(.*)"$/, '$1')
     .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\p{Cc}\u00a0\u2028\u2029]+/gu, ' ')
     .trim()
     .toWellFormed()
     .normalize('NFC')
@@ -74,6 +74,7 @@ export class ColumnReader {
   wholeNumber(cell: string, min: number, max: number): number {
     const bare = cell.normalize('NFKC').replace(COUNTED_IN, '')
     const read = parseYuan(withoutExponent(bare), { dotIsDecimal: this.#provesDecimalDot(cell) })
+    if (!read.ok && read.cause === 'ambiguous') this.refuse('ambiguous_amount', cell)
     const count = read.ok && read.value % 100 === 0 ? read.value / 100 : NaN
     return count >= min && count <= max ? count : this.refuse('not_a_whole_number', cell, { min, max })
   }

@@ -1,4 +1,4 @@
-import { HEADING_SEARCH_ROWS } from './limits'
+import { HEADING_SEARCH_COLUMNS, HEADING_SEARCH_ROWS } from './limits'
 import { isBlank } from './rows'
 import type { Column, Columns, Mapping } from './types'
 
@@ -41,7 +41,7 @@ function rankOf(key: string, column: Column, readings: string[]): number | null 
 
 /** Which heading is which column. Where two fit a column equally, neither is taken: a person must choose. */
 export function recognise<Key extends string>(headings: readonly string[], columns: Columns<Key>): Mapping<Key> {
-  const fits = headings.flatMap((heading, position) => {
+  const fits = headings.slice(0, HEADING_SEARCH_COLUMNS).flatMap((heading, position) => {
     const readings = heading === '' ? [] : readingsOf(heading)
     return (Object.entries(columns) as [Key, Column][]).flatMap(([key, column]) => {
       const rank = readings.length === 0 || column.unless?.test(heading) ? null : rankOf(key, column, readings)

@@ -1,10 +1,10 @@
 import Papa from 'papaparse'
 import { decodeText } from './decodeText'
 import { findHeadings } from './headings'
-import { HEADING_SEARCH_ROWS, MAX_DATA_ROWS } from './limits'
+import { HEADING_SEARCH_ROWS, MAX_CELLS, MAX_DATA_ROWS } from './limits'
 import { unreadable } from './problem'
 import { repairQuotes } from './repairQuotes'
-import { isBlank, tooManyRows, usualWidth } from './rows'
+import { isBlank, tooManyCells, tooManyRows, usualWidth } from './rows'
 import type { Columns } from './types'
 
 const DELIMITERS = [',', '\t', ';', '|', '，']
@@ -34,7 +34,7 @@ export function readDelimited(bytes: Uint8Array, columns: Columns): string[][] {
   const { delimiter, width } = layoutOf(text, columns)
   const rows: string[][] = []
   const blankRow: string[] = []
-  let filledRows = 0
+  let [filledRows, cells] = [0, 0]
   Papa.parse<string[]>(repairQuotes(text, delimiter, width), {
     delimiter,
     newline: '\n',
@@ -42,6 +42,8 @@ export function readDelimited(bytes: Uint8Array, columns: Columns): string[][] {
     step({ data }) {
       const blank = isBlank(data)
       rows.push(blank ? blankRow : data)
+      cells += data.length
+      if (cells > MAX_CELLS) tooManyCells()
       if (!blank && ++filledRows > MAX_DATA_ROWS + HEADING_SEARCH_ROWS) tooManyRows()
     },
   })

@@ -31,9 +31,10 @@ function asideOf(cells: string[], headings: string[]): ProblemCode | null {
   if (NOTE.test(first) && rest.every((cell) => NOTE.test(cell))) return 'note_row'
   const isHeading = (cell: string, position: number): boolean => cell.trim() === (headings[position] ?? '')
   if (cells.every(isHeading)) return 'heading_row'
+  // A row of units under the headings, or of dashes.
   const isUnit = (cell: string): boolean =>
-    /^[([（].{1,12}[)\]）]$/.test(cell) || ['元', 'cny', 'rmb'].includes(wordKey(cell))
-  return first.length < 15 && [first, ...rest].every(isUnit) ? 'heading_row' : null
+    /^[([（].{1,12}[)\]）]$/.test(cell) || ['', '元', 'cny', 'rmb'].includes(wordKey(cell))
+  return [first, ...rest].every(isUnit) ? 'heading_row' : null
 }
 
 function settleRepeats<Row extends object>(reading: Reading<Row>, format: RecordFormat<string, Row>): Reading<Row> {

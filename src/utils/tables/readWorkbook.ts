@@ -3,7 +3,7 @@ import readExcelFile from 'read-excel-file/universal'
 import { plainDecimal } from './decimal'
 import { HEADING_SEARCH_ROWS, MAX_CELLS, MAX_DATA_ROWS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits'
 import { unreadable } from './problem'
-import { columnPosition, tooManyRows } from './rows'
+import { columnPosition, tooManyCells, tooManyRows } from './rows'
 import type { Sheet } from './types'
 
 const attribute = (tag: string, name: string): string => new RegExp(`[ :]${name}="([^"]*)"`).exec(tag)?.[1] ?? ''
@@ -51,7 +51,7 @@ function textOfCell(cell: unknown): string {
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   const parts = unpackSheets(bytes)
   const cells = parts.reduce((sum, { xml }) => sum + extentOf(xml), 0)
-  if (cells > MAX_CELLS) unreadable('too_many_cells', { max: MAX_CELLS.toLocaleString('en') })
+  if (cells > MAX_CELLS) tooManyCells()
 
   const sheets = await readExcelFile(new Uint8Array(bytes).buffer, { parseNumber: plainDecimal })
   return sheets.flatMap(({ sheet, data }, index) => {

@@ -19,7 +19,8 @@ export function repairQuotes(text: string, delimiter: string, width: number): st
   return text.replace(field, (match: string, proper: string | undefined, loose: string | undefined, at: number) => {
     if (loose !== undefined) return quoted(loose)
     // A stray quote may also be closed by an inch mark, rows later.
-    const joinsRows = proper?.includes('\n') && isWholeRow(at) && isWholeRow(at + match.length - 1)
+    const joinsRows =
+      proper?.includes('\n') && /\d$/.test(proper) && isWholeRow(at) && isWholeRow(at + match.length - 1)
     if (proper !== undefined && !joinsRows) return `"${proper}"`
     return match.replace(new RegExp(`^[^${delimiter}\\n]*`), quoted)
   })

@@ -1,4 +1,4 @@
-import { MAX_DATA_ROWS } from './limits'
+import { MAX_CELLS, MAX_DATA_ROWS } from './limits'
 import { unreadable } from './problem'
 
 export function isBlank(row: readonly string[]): boolean {
@@ -14,6 +14,10 @@ export function usualWidth(rows: readonly string[][]): number {
 
 export function tooManyRows(): never {
   unreadable('too_many_rows', { max: MAX_DATA_ROWS.toLocaleString('en') })
+}
+
+export function tooManyCells(): never {
+  unreadable('too_many_cells', { max: MAX_CELLS.toLocaleString('en') })
 }
 
 /** 0 is "A", 26 is "AA". */

@@ -1,0 +1,235 @@
+import fc from 'fast-check'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
+import iconv from 'iconv-lite'
+import Papa from 'papaparse'
+import { describe, expect, it } from 'vitest'
+import writeExcelFile from 'write-excel-file/universal'
+import priceList from '../imports/kinds/catalog'
+import { templateOf, workbookOf } from '../imports/template'
+import { formatYuan, plainYuan } from '../money/fen'
+import { plainDecimal } from './decimal'
+import { MEGABYTE } from './limits'
+import { readFile, readRecords } from './readRecords'
+import { findTable, readSheets } from './table'
+
+const seeded = { seed: 20270105, numRuns: 300 }
+const read = (file) => readFile(typeof file === 'string' ? strToU8(file) : file, priceList)
+const brief = ({ rows }) => rows.map(({ row, name, supplierName, unitPrice }) => [row, name, supplierName, unitPrice])
+const rowsOf = (notes) => notes.map(({ row }) => row)
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer())
+const workbook = async (sheets) =>
+  bytesOf(await writeExcelFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBlob())
+
+/** Rewrites one part of a workbook, for what the writer library cannot say. */
+function edited(bytes, path, edit) {
+  const parts = unzipSync(bytes)
+  return zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) })
+}
+const SHEET = 'xl/worksheets/sheet1.xml'
+
+describe('CSV as people save it', () => {
+  const clean = '品名,供应商,单价\n中性笔,晨光,1200.50\n复印纸,齐心,28.36\n'
+  const expected = (first = 2, second = first + 1) => [
+    [first, '中性笔', '晨光', 1200_50],
+    [second, '复印纸', '齐心', 28_36],
+  ]
+
+  it.each([
+    ['GB18030', iconv.encode(clean, 'gb18030')],
+    ['UTF-8 with a BOM', iconv.encode(clean, 'utf8', { addBOM: true })],
+    ['UTF-16 with tabs', iconv.encode(clean.replaceAll(',', '\t'), 'utf16le', { addBOM: true })],
+    ['semicolons and decimal commas', clean.replaceAll(',', ';').replaceAll('.', ',')],
+    ['a sep= line', `sep=;\r\n${clean.replaceAll(',', ';')}`],
+    ['amounts with signs', '商品名称,店铺名称,售价（元）\n中性笔,晨光,"¥1,200.50"\n复印纸,齐心,２８．３６元/包'],
+    ['bilingual headings', clean.replace('品名,供应商,单价', '品名 Name,供应商/Supplier,Unit Price (CNY)')],
+    ['a list price beside the price', '品名,供应商,原价,京东售价\n中性笔,晨光,1500,1200.50\n复印纸,齐心,30,28.36'],
+    ['ten-thousands in the heading', '品名,供应商,单价（万元）\n中性笔,晨光,0.12005\n复印纸,齐心,0.002836'],
+  ])('reads %s', async (_, file) => expect(brief(await read(file))).toEqual(expected()))
+
+  it.each([
+    ['gb18030', '晨光'],
+    ['gb18030', '喆𠮷商贸'],
+    ['utf8', 'Café 晨光'],
+    ['win1252', 'Café Büro'],
+  ])('finds %s where only “%s” shows it, far down the file', async (encoding, supplier) => {
+    const ascii = Array.from({ length: 3000 }, (_, index) => `Office paper ${index},Alder,1`).join('\n')
+    const { rows } = await read(iconv.encode(`Name,Supplier,Price\n${ascii}\nPen,${supplier},2`, encoding))
+    expect(rows.at(-1).supplierName).toBe(supplier)
+  })
+
+  it('numbers rows as a spreadsheet does, and sets aside titles, totals and notes', async () => {
+    const reading = await read(
+      '2027年报价单\n供应商：,晨光\n\n品名,供应商,单价\n,,(元)\n中性笔,晨光,1200.50\n,,\n品名,供应商,单价\n复印纸,齐心,28.36\n合计,,1228.86\n备注：含税',
+    )
+    expect(brief(reading)).toEqual(expected(6, 9))
+    expect([rowsOf(reading.skipped), reading.errors]).toEqual([[5, 8, 10, 11], []])
+  })
+
+  it('takes a supplier called Total for a supplier', async () => {
+    expect(brief(await read('Supplier,Name,Price\nTotal,Gear oil,80'))).toEqual([[2, 'Gear oil', 'Total', 80_00]])
+  })
+
+  it('loses no row to stray quotes', async () => {
+    const names = ['"Best" pen', '"Unclosed pen', 'Plain pen', 'Monitor 24"', '27" monitor']
+    const lines = [...names, '"32" monitor, black"', '"Two\nlines"'].map((name) => `${name},Alder,5`)
+    const { rows } = await read(['Name,Supplier,Price', ...lines].join('\n'))
+    expect(rows.map(({ name }) => name)).toEqual([...names, '32" monitor, black', 'Two lines'])
+  })
+
+  it.each([
+    ['面议', /“面议” is not an amount/],
+    ['12.345', /more than two decimals/],
+    ['12.00-15.00', /is a range/],
+    ['$12', /not in yuan/],
+    ['0', /price is 0/],
+    ['', /is empty/],
+    ['1,200.50', /more cells than there are headings/],
+  ])('refuses the price %j with its row', async (price, reason) => {
+    const { rows, errors } = await read(`${clean}订书机,得力,${price}`)
+    expect(rowsOf(rows)).toEqual([2, 3])
+    expect(errors).toEqual([{ row: 4, reason: { en: expect.stringMatching(reason), zh: expect.any(String) } }])
+  })
+
+  it('reads "1.200" only where the column shows what the dot means', async () => {
+    expect((await read('品名,供应商,单价\n笔,甲,1.200')).errors[0].reason.en).toMatch(/decimals or thousands/)
+    expect((await read('品名,供应商,单价\n笔,甲,1.200\n纸,甲,0.500')).rows[0].unitPrice).toBe(1_20)
+  })
+
+  it('skips a repeat, and refuses both rows of an offer at two prices', async () => {
+    const { rows, skipped, errors } = await read(`${clean}中性笔,晨光,"1,200.5"\n复印纸,齐心,29`)
+    expect([rows, skipped, errors].map(rowsOf)).toEqual([[2], [4], [3, 5]])
+    expect(errors[0].reason.en).toContain('¥28.36 here and ¥29 in row 5')
+  })
+
+  it('reads terms in the words of the trade', async () => {
+    const { rows } = await read(
+      '品名,供应商,单价,库存,交期,起订量,条码\n笔,甲,1,"1,500件",3-5天,10支,6.90123E+12\n纸,甲,1,缺货,7个工作日,,6901234567892',
+    )
+    expect(rows).toMatchObject([
+      { stock: 1500, deliveryDays: 5, minQty: 10, barcode: '' },
+      { stock: 0, deliveryDays: 7, minQty: null, barcode: '6901234567892' },
+    ])
+    expect((await read('品名,供应商,单价,交期\n笔,甲,1,2周\n纸,甲,1,1个月')).rows).toEqual([])
+  })
+
+  it.each([
+    ['品名,供应商,不含税单价\n笔,甲,1', /recognised for: Unit price/],
+    ['Name,Supplier,Price,Price\nPen,Alder,1,2', /recognised for: Unit price/],
+    ['', /is empty/],
+    ['%PDF-1.7\n', /no \.xlsx or CSV/],
+  ])('refuses the whole of %j', (file, message) => expect(read(file)).rejects.toThrow(message))
+
+  it('takes columns that a person names, and one value for every row', async () => {
+    const table = findTable(
+      await readSheets(strToU8('Wares;Cost to you\nPen;2,50'), priceList.columns),
+      priceList.columns,
+    )
+    const reading = readRecords(table, priceList, { name: 0, unitPrice: 1, supplierName: { fixed: 'Alder' } })
+    expect(brief(reading)).toEqual([[2, 'Pen', 'Alder', 2_50]])
+  })
+})
+
+describe('workbooks', () => {
+  const table = [['报价单'], [], ['品名', '供应商', '单价'], ['中性笔', '晨光', 0.1 + 0.2], ['复印纸', null, '28.36']]
+
+  it('finds the sheet with the data, and reads numbers without float damage', async () => {
+    const reading = await read(await workbook({ 说明: [['请填写']], 明细: table }))
+    expect([brief(reading), rowsOf(reading.errors)]).toEqual([[[4, '中性笔', '晨光', 30]], [5]])
+  })
+
+  it('gives a merged supplier to each of its rows', async () => {
+    const merges = '</sheetData><mergeCells><mergeCell ref="B4:B5"/></mergeCells>'
+    const file = edited(await workbook({ 明细: table }), SHEET, (xml) => xml.replace('</sheetData>', merges))
+    expect(brief(await read(file))[1]).toEqual([5, '复印纸', '晨光', 28_36])
+  })
+
+  it('passes over a hidden sheet', async () => {
+    const both = await workbook({ Old: [...table, ['胶带', '得力', 1]], New: table })
+    const file = edited(both, 'xl/workbook.xml', (xml) => xml.replace('name="Old"', 'name="Old" state="hidden"'))
+    expect(rowsOf((await read(file)).rows)).toEqual([4])
+  })
+
+  it.each(['zh', 'en'])('recognises every column of its own %s template', async (locale) => {
+    const sheets = await readSheets(await bytesOf(await workbookOf(templateOf(priceList, locale))), priceList.columns)
+    const keys = Object.keys(priceList.columns).map((key, position) => [key, position])
+    expect(findTable(sheets, priceList.columns).mapping).toEqual(Object.fromEntries(keys))
+  })
+
+  it.each([
+    ['28.359999999999999', '28.36'],
+    ['1.2E-2', '0.012'],
+    ['6.901234567892E+12', '6901234567892'],
+    ['99.99999999999999999', '100'],
+    ['1200', '1200'],
+  ])('shows the stored number %s as %s', (stored, shown) => expect(plainDecimal(stored)).toBe(shown))
+})
+
+describe('limits', () => {
+  const withRows = (count) => `Name,Supplier,Price\n${'Pen,Alder,1\n'.repeat(count)}`
+
+  it('takes 100,000 rows and not one more', async () => {
+    const sheets = await readSheets(strToU8(withRows(100_000)), priceList.columns)
+    expect(findTable(sheets, priceList.columns).body).toHaveLength(100_000)
+    await expect(read(withRows(100_001))).rejects.toThrow('more than 100,000 rows')
+  }, 30_000)
+
+  it('refuses more than 20 MB', () => expect(read(new Uint8Array(20 * MEGABYTE + 1))).rejects.toThrow('20 MB'))
+
+  it('refuses a workbook by the size that it would unpack to', async () => {
+    const file = zipSync({ [SHEET]: new Uint8Array(10) }, { level: 0 })
+    const directory = Buffer.from(file).indexOf('PK\x01\x02')
+    new DataView(file.buffer).setUint32(directory + 24, 151 * MEGABYTE, true)
+    await expect(read(file)).rejects.toThrow('unpacks to more than 150 MB')
+  })
+
+  it('refuses a sheet whose one far cell would fill the memory', async () => {
+    const far = '<row r="90000"><c r="XFD90000"><v>1</v></c></row></sheetData>'
+    const file = edited(await workbook({ A: [['x']] }), SHEET, (xml) => xml.replace('</sheetData>', far))
+    await expect(read(file)).rejects.toThrow('10,000,000 cells')
+  })
+
+  it('names an old or damaged workbook', async () => {
+    await expect(read(new Uint8Array([0xd0, 0xcf, 0x11, 0xe0, 0]))).rejects.toThrow('.xls file')
+    await expect(read((await workbook({ A: [['x']] })).slice(0, 200))).rejects.toThrow('damaged')
+  })
+})
+
+describe('any file', () => {
+  it('gives back what was written, however it was saved', async () => {
+    const name = fc.string({ unit: fc.constantFrom(...'笔纸箱Aa7",;| \n'), maxLength: 12 })
+    const goods = fc.array(fc.record({ name, price: fc.integer({ min: 1, max: 9_999_999 }) }), { maxLength: 8 })
+    const saving = fc.record({
+      delimiter: fc.constantFrom(',', ';', '\t'),
+      newline: fc.constantFrom('\n', '\r\n'),
+      quotes: fc.boolean(),
+      encoding: fc.constantFrom('utf8', 'gb18030', 'utf16'),
+      titles: fc.nat(3),
+      spell: fc.constantFrom(plainYuan, formatYuan),
+    })
+    const readsBack = async (items, { encoding, titles, spell, ...options }) => {
+      const lines = items.map((item, index) => [`货${index} ${item.name}`, '晨光', spell(item.price)])
+      const text = Papa.unparse([...Array(titles).fill(['报价单']), ['品名', '供应商', '单价'], ...lines], options)
+      expect(brief(await read(iconv.encode(text, encoding)))).toEqual(
+        items.map(({ price }, index) => [
+          titles + 2 + index,
+          lines[index][0].replace(/\n+/g, ' ').trim(),
+          '晨光',
+          price,
+        ]),
+      )
+    }
+    await fc.assert(fc.asyncProperty(goods, saving, readsBack), seeded)
+  }, 30_000)
+
+  it('puts each data row in exactly one list', async () => {
+    const cell = fc.constantFrom('笔', '纸', '"笔', '24"', '合计', '面议', '1', '2.50', '-', '品名')
+    const lines = fc.array(fc.tuple(cell, cell, cell), { maxLength: 12 })
+    const accountsForAll = async (body) => {
+      const { rows, skipped, errors } = await read(
+        ['品名,供应商,单价', ...body.map((cells) => cells.join())].join('\n'),
+      )
+      expect(rowsOf([...rows, ...skipped, ...errors]).sort((a, b) => a - b)).toEqual(body.map((_, index) => index + 2))
+    }
+    await fc.assert(fc.asyncProperty(lines, accountsForAll), seeded)
+  }, 30_000)
+})
