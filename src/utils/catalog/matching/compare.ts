@@ -3,11 +3,16 @@ import { evidenceOf, type Evidence } from './evidence'
 import { profileOf, type Profile } from './profile'
 import { scoreOf } from './score'
 import type { Comparison, Listing, MatchReason, Verdict } from './types'
+import {
+  isOtherMake,
+  isOtherVariant,
+  leastScore,
+  leavesDoubt,
+  LIKELY_FROM,
+  SAME_FROM,
+  SUSPECT_PRICE_GAP,
+} from './verdicts'
 
-const LIKELY_FROM = 0.35
-const SAME_FROM = 0.92
-/** `priceGap` at which one price is about two and a half times the other. */
-const SUSPECT_PRICE_GAP = 0.6
 /** Units that hold several of something. 件 is left out: it is what people write when they mean nothing by it. */
 const CONTAINER = /^(?:箱|盒|包|打|提|套|box|case|carton|pack|dozen|set)$/
 
@@ -19,45 +24,6 @@ function soldByOtherUnits({ unit: left }: Profile, { unit: right }: Profile): bo
 
 function nameOtherModels({ modelField: left }: Profile, { modelField: right }: Profile): boolean {
   return !left.endsWith(right) && !right.endsWith(left)
-}
-
-/** Two colours, capacities or pack sizes are never the same goods, however alike the rest. */
-function isOtherVariant(evidence: Evidence): boolean {
-  const { otherColour, onlyOtherColour, otherSize, onlyOtherSize, otherPack, longest } = evidence
-  // Where a long model number agrees, so does another colour or size, the odd one out may be loose wording.
-  return Boolean(onlyOtherColour || onlyOtherSize || otherPack || ((otherColour || otherSize) && longest < 0.6))
-}
-
-function saysTheSame(evidence: Evidence): boolean {
-  const { sameWords, numbersMissing, missingOnOneSide, extended, colourOnOneSide, sizeOnOneSide, otherBrand } = evidence
-  return (
-    sameWords === 1 && numbersMissing + missingOnOneSide + extended + colourOnOneSide + sizeOnOneSide + otherBrand === 0
-  )
-}
-
-/** The weights were fitted to one pair of shops. These two hold for any, in any language. */
-function leastScore(evidence: Evidence): number {
-  if (saysTheSame(evidence)) return SAME_FROM
-  const { whole, missingOfOneKind, otherDigits, bothDeclaredMissing, otherBrand, otherOpening, substitute } = evidence
-  const contradicted = missingOfOneKind + otherDigits + bothDeclaredMissing + otherBrand + otherOpening + substitute > 0
-  return whole >= 0.75 && !contradicted ? LIKELY_FROM : 0
-}
-
-/** What a person should look at before a join, even where the score is high. */
-function leavesDoubt(evidence: Evidence): boolean {
-  const { otherColour, otherSize, otherBrand, substitute, packOnOneSide, priceGap, priceClose, whole, anyWhole } =
-    evidence
-  // A short model number is often a family's, which comes in several colours and sizes.
-  const variantUnstated = whole < 1 && evidence.colourOnOneSide + evidence.sizeOnOneSide + evidence.numbersOpposed > 0
-  const packUnstated = packOnOneSide === 1 && priceClose === 0 && !evidence.bothDeclared
-  const onWordsAlone = !anyWhole && !saysTheSame(evidence)
-  return (
-    otherColour + otherSize + otherBrand + substitute > 0 ||
-    variantUnstated ||
-    packUnstated ||
-    onWordsAlone ||
-    priceGap > SUSPECT_PRICE_GAP
-  )
 }
 
 function reasonsFor(evidence: Evidence, otherUnit: boolean): MatchReason[] {
@@ -92,7 +58,8 @@ export function compareProfiles(left: Profile, right: Profile): Comparison {
     const verdict = otherVariant || otherUnit || unrelated || evidence.priceGap > SUSPECT_PRICE_GAP ? 'likely' : 'same'
     return { verdict, score: verdict === 'same' ? 1 : SAME_FROM, reasons: ['same_barcode', ...reasons] }
   }
-  if (otherVariant || !left.flat || !right.flat) return { verdict: 'different', score: 0, reasons }
+  if (otherVariant || isOtherMake(evidence) || !left.flat || !right.flat)
+    return { verdict: 'different', score: 0, reasons }
 
   const score = Math.max(scoreOf(evidence), leastScore(evidence))
   const isSure = score >= SAME_FROM && !otherUnit && !nameOtherModels(left, right) && !leavesDoubt(evidence)

@@ -2,7 +2,7 @@ import { compact, isHan } from '../text/normalize'
 import { PACK } from '../text/units'
 import { compareModelNumbers } from './modelNumbers'
 import type { Profile } from './profile'
-import { COLOUR, compareTraits, type TraitComparison } from './traits'
+import { COLOUR, compareTraits, SIDES, type TraitComparison } from './traits'
 
 /** Whether a word turns up in a listing, also run together, split or cut short: "wifi", "wi-fi", "adapt". */
 function mentions(profile: Profile, word: string): boolean {
@@ -28,20 +28,25 @@ function compareWords(left: Profile, right: Profile) {
     return { missing: count, covered: 1 - count / Math.max(1, countMissing(one.words, one.words)) }
   }
   const [one, other] = [side(left, right), side(right, left)]
+  const saysAll = (source: Profile, target: Profile): boolean =>
+    source.words.every(
+      (word) =>
+        isHan(word) || target.words.includes(word) || target.flat.includes(word) || source.brands.includes(word),
+    )
   const fewerMissing = Math.min(one.missing, other.missing)
   return {
     bestCovered: Math.max(one.covered, other.covered),
     leastCovered: Math.min(one.covered, other.covered),
     wordsOpposed: Math.min(1, fewerMissing),
     wordsMissing: Math.min(1, fewerMissing / 4),
-    sameWords: Number(one.missing + other.missing === 0),
+    sameWords: Number(one.missing + other.missing === 0 && saysAll(left, right) && saysAll(right, left)),
     fewWords: 1 / Math.max(1, Math.min(left.words.length, right.words.length)),
   }
 }
 
-function compareNumbers(left: Profile, right: Profile) {
+function compareNumbers(left: Profile, right: Profile, { sharedAmounts }: TraitComparison) {
   const missing = (one: Profile, other: Profile): number =>
-    one.numbers.filter((number) => !other.mentionedNumbers.includes(number)).length
+    one.numbers.filter((number) => !other.mentionedNumbers.includes(number) && !sharedAmounts.includes(number)).length
   const [onLeft, onRight] = [missing(left, right), missing(right, left)]
   return {
     numbersOpposed: Math.min(1, onLeft, onRight),
@@ -70,6 +75,9 @@ function comparePrices({ unitPrice: left }: Profile, { unitPrice: right }: Profi
   return { priceGap: Math.min(1, gap / 1.5), priceClose: Math.max(0, 1 - gap / 0.2), priceUnknown: 0 }
 }
 
+/** Listings give different ones of a thing's several lengths. */
+const LOOSELY_STATED = ['length', SIDES]
+
 function isSize(dimension: string): boolean {
   return dimension !== COLOUR && dimension !== PACK
 }
@@ -83,7 +91,11 @@ function traitSignals({ shared, opposed, oneSided }: TraitComparison) {
     sameSize: Number(shared.some(isSize)),
     otherSize: Number(opposed.some(isSize)),
     sizeOnOneSide: Number(oneSided.some(isSize)),
-    onlyOtherSize: Number(opposed.some((dimension) => isSize(dimension) && !shared.includes(dimension))),
+    onlyOtherSize: Number(
+      opposed.some(
+        (dimension) => isSize(dimension) && !LOOSELY_STATED.includes(dimension) && !shared.includes(dimension),
+      ),
+    ),
     otherPack: Number(opposed.includes(PACK)),
     packOnOneSide: Number(oneSided.includes(PACK)),
   }
@@ -95,11 +107,16 @@ export function evidenceOf(left: Profile, right: Profile) {
   const signals = {
     ...compareModelNumbers(left, right),
     ...compareWords(left, right),
-    ...compareNumbers(left, right),
+    ...compareNumbers(left, right, traits),
     ...compareBrands(left, right),
     ...comparePrices(left, right),
     ...traitSignals(traits),
+    fitsOnOneSide: Number(left.fitsSomething !== right.fitsSomething),
     substitute: Number(left.substitute !== right.substitute),
+    accessory: Number(
+      left.accessories.some((name) => !right.flat.includes(name)) ||
+        right.accessories.some((name) => !left.flat.includes(name)),
+    ),
   }
   const { wordsOpposed, numbersOpposed, missingOfOneKind, anyWhole, sameBrand, leastCovered } = signals
   const unopposed = Number(!wordsOpposed && !numbersOpposed && !missingOfOneKind && traits.opposed.length === 0)

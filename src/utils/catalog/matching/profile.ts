@@ -1,23 +1,13 @@
 import { findCodes, type Code } from '../text/codes'
-import { compact, normalize } from '../text/normalize'
+import { compact } from '../text/normalize'
 import { tokenize, type Token } from '../text/tokens'
-import { brandNames, unifyBrands } from './brands'
+import { brandNames } from './brands'
 import { findTraits, type Trait } from './traits'
 import type { Listing } from './types'
+import { ACCESSORY, FILLERS, FITS, STANDARD, standardize, SUBSTITUTE, withoutNoise } from './wording'
 
 /** A specification up to this long describes the variant. A longer one is prose, and only confirms. */
 const SHORT_SPEC_CHARACTERS = 60
-const MAX_TEXT_CHARACTERS = 600
-
-const FILLERS = new Set('a an and by for in new of on or per the to w with x'.split(' '))
-const SALES_TALK =
-  /包邮|正品|官方|旗舰店|自营|新款|热卖|特价|批发|现货|办公用品|(?:规格|颜色|型号|品牌|包装数量|包装) ?:|(?<=[黑白红蓝绿黄橙紫棕灰银金粉])色|(?<=[支个只包盒卷本瓶袋])装/g
-const FITS = /\b(?:for|fits|compatible|replaces)\b|适用|兼容|适配/
-const SUBSTITUTE =
-  /\bcompatible\b(?! with)|\b(?:refurbished|remanufactured|recertified|refills?)\b|翻新|二手|兼容|再生|国产|[笔替]芯|替换装|补充装/
-/** Shaped like a model number, but shared by many goods: "1080p", "cat5e", "3-hole". */
-const STANDARD =
-  /^(?:\d+[pixk]|\d+(?:st|nd|rd|th)|\d{1,4}[a-z]*[aeiou][a-z]{2,}|(?:usb|cat|ddr|mp|mpeg|rj|class|sata|hdmi|ip|wifi)\d{1,2}[a-z]?|80211[a-z]*|\d+in1|\d{2,3}\d{2,3}mm|k?n95|101001?0*)$/
 
 /** A listing, read once into the parts that are compared. */
 export interface Profile {
@@ -28,8 +18,9 @@ export interface Profile {
   /** All of the listing with no spaces or punctuation, and the offsets at which those were. */
   flat: string
   edges: number[]
-  /** How much of `flat` is about the goods themselves, before what they fit and the prose. */
-  ownLength: number
+  /** Where in `flat` the goods' own description ends, and where what they fit does. Prose follows. */
+  ownEnd: number
+  fittedEnd: number
   model: string
   /** The model field in full, where `model` is only its number. */
   modelField: string
@@ -40,15 +31,12 @@ export interface Profile {
   brands: string[]
   traits: Trait[]
   mentionedTraits: Trait[]
-  /** Refurbished, a refill, or made by someone else to fit. */
+  fitsSomething: boolean
   substitute: boolean
+  accessories: string[]
   barcode: string
   unit: string
   unitPrice: number | null
-}
-
-function clean(text: string | null | undefined): string {
-  return unifyBrands(normalize((text ?? '').slice(0, MAX_TEXT_CHARACTERS)))
 }
 
 function wordsOf(tokens: readonly Token[]): string[] {
@@ -85,14 +73,14 @@ function runsOf(text: string): string[] {
 
 export function profileOf(listing: Listing): Profile {
   const [name, spec, brand, model] = [
-    clean(listing.name),
-    clean(listing.spec),
-    clean(listing.brand),
-    clean(listing.model),
+    standardize(listing.name),
+    standardize(listing.spec),
+    standardize(listing.brand),
+    standardize(listing.model),
   ]
   const isProse = spec.length > SHORT_SPEC_CHARACTERS
   const written = isProse ? name : `${name} ; ${spec}`
-  const stated = written.replace(SALES_TALK, ' ')
+  const stated = withoutNoise(written)
   const tokens = tokenize(stated)
   const aside = isProse ? `${model} ; ${spec}` : model
   const asideTokens = tokenize(aside)
@@ -101,7 +89,9 @@ export function profileOf(listing: Listing): Profile {
   const fitsFrom = FITS.exec(stated)?.index ?? Infinity
   // Shops append their own model number to a name, after whatever the goods are for.
   const isOwn = ({ text, start, end }: Code): boolean =>
-    start < fitsFrom || (/^\W*(;|$)/.test(stated.slice(end)) && (text.length > 5 || stated.endsWith('- ', start)))
+    start < fitsFrom ||
+    (/^\W*(;|$)/.test(stated.slice(end)) &&
+      (stated.endsWith('- ', start) || (text.length > 5 && /^[a-z]+( \S+){2}/.test(stated.slice(fitsFrom, start)))))
   const ownCodes = codes.filter(isOwn).map(({ text }) => text)
   const outsideCodes = tokens.filter(
     (token) => !codes.some(({ start, end }) => token.start >= start && token.end <= end),
@@ -112,7 +102,8 @@ export function profileOf(listing: Listing): Profile {
     ...runsOf(`${brand} ${model} ${stated.slice(0, fitsFrom)}`),
     ...(fitsFrom < Infinity ? ownCodes : []),
   ]
-  const runs = [...ownRuns, ...runsOf(`${stated.slice(fitsFrom)} ${isProse ? spec : ''}`)]
+  const statedRuns = [...ownRuns, ...runsOf(stated.slice(fitsFrom))]
+  const runs = isProse ? [...statedRuns, ...runsOf(spec)] : statedRuns
   const traits = findTraits(written, tokens)
   let offset = 0
   return {
@@ -121,7 +112,8 @@ export function profileOf(listing: Listing): Profile {
     mentionedNumbers: numbersOf([...tokens, ...asideTokens]),
     flat: runs.join(''),
     edges: [0, ...runs.map((run) => (offset += run.length))],
-    ownLength: ownRuns.join('').length,
+    ownEnd: ownRuns.join('').length,
+    fittedEnd: statedRuns.join('').length,
     model: modelCode,
     modelField: compact(model),
     codes: [...new Set(modelCode.length > 2 ? [modelCode, ...ownCodes] : ownCodes)],
@@ -129,9 +121,11 @@ export function profileOf(listing: Listing): Profile {
     brands: brandNames(brand, name),
     traits,
     mentionedTraits: isProse ? [...traits, ...findTraits(aside, asideTokens)] : traits,
+    fitsSomething: fitsFrom < Infinity,
     substitute: SUBSTITUTE.test(name),
-    barcode: barcodeOf(clean(listing.barcode)),
-    unit: compact(clean(listing.unit)),
+    accessories: name.match(ACCESSORY) ?? [],
+    barcode: barcodeOf(standardize(listing.barcode)),
+    unit: compact(standardize(listing.unit)),
     unitPrice: listing.unitPrice || null,
   }
 }

@@ -2,14 +2,15 @@ import type { Token } from '../text/tokens'
 import { PACK } from '../text/units'
 
 export const COLOUR = 'colour'
+export const SIDES = 'sides'
 
 /** One thing that sets a variant apart from its siblings: its colour, a size, or how many come in a pack. */
 export interface Trait {
   dimension: string
   value: string | number
-  /** How a number was written: its unit, and whether it had no decimals. */
+  /** How a measure was written. */
+  amount?: string
   unit?: string
-  whole?: boolean
 }
 
 /** For each dimension, its values, each with its other spellings. */
@@ -33,7 +34,8 @@ for (const [dimension, values] of Object.entries(NAMED)) {
 const NAME =
   /(?<![a-z\d])(?:[a-z]+(?![a-z\d码])|[ab]\d(?![a-z\d])|[57]号|[sml]码)|[加特]?[大中小五七]号|[特一二三]级|粉(?=红?色)|(?<!粉)[黑白红蓝绿黄橙紫棕灰](?=色|\P{sc=Han}|$)|[银金青](?=色)/gu
 const PACK_SIZE =
-  /\b(?:pack|box|set|case|carton) of (\d+)|(?<![\d./-])\b(\d+) ?(?:\/|per | )(?:box|bx|carton|ctn|case|pack|pk)\b|(?<=[a-z\p{sc=Han}] ?)\* ?(\d+)(?![\d.a-z*]|\p{sc=Han})/gu
+  /(?:\b(?:pack|box|set|case|carton) of |数量 ?: ?)(\d+)|(?<![\d./-])\b(\d+) ?(?:\/|per | )(?:box|bx|carton|ctn|case|pack|pk)\b|(?<=[a-z\p{sc=Han}] ?)\* ?(\d+)(?![\d.a-z*]|\p{sc=Han})/gu
+const DIRECTION = /([a-z]{3,}) ?(?: to |转) ?([a-z]{3,})/g
 const SPELT_COUNTS = '单两三四五六七八九十'
 const SPELT_PACK =
   /(?<![一二三四五六七八九十百])[单两三四五六七八九十](?=[支个只包盒卷本瓶袋双副罐]装?(?:\P{sc=Han}|$))/gu
@@ -46,14 +48,33 @@ export function findTraits(text: string, tokens: readonly Token[]): Trait[] {
         dimension: unit.dimension,
         value: Number(amount) * unit.size,
         unit: unit.symbol,
-        whole: !amount.includes('.'),
+        amount,
       })
   }
   for (const [, ...counts] of text.matchAll(PACK_SIZE))
     traits.push({ dimension: PACK, value: Number(counts.find(Boolean)) })
   for (const count of text.match(SPELT_PACK) ?? [])
     traits.push({ dimension: PACK, value: SPELT_COUNTS.indexOf(count) + 1 })
-  return traits
+  for (const [, from, to] of text.matchAll(DIRECTION))
+    traits.push({ dimension: [from, to].sort().join(), value: from! })
+  return [...traits, ...findSides(tokens)]
+}
+
+/** "10 x 20 x 10" as "10x10x20". Sizes in stated units are left to their lengths, and "550ml*24" is no size. */
+function findSides(tokens: readonly Token[]): Trait[] {
+  return tokens.flatMap((_, first) => {
+    if (tokens[first + 1]?.kind !== 'times' || tokens[first - 1]?.kind === 'times') return []
+    const sides = [tokens[first]!]
+    for (let at = first; tokens[at + 1]?.kind === 'times' && tokens[at + 2]; at += 2) sides.push(tokens[at + 2]!)
+    if (sides.some(({ unit }) => unit && unit.dimension !== 'length') || sides[0]!.unit) return []
+    return {
+      dimension: SIDES,
+      value: sides
+        .map(({ text }) => text)
+        .sort()
+        .join('x'),
+    }
+  })
 }
 
 /** Sellers round: 2 m is "6.6 ft", and 17.3 in is "17 in". Nothing else gets any slack. */
@@ -61,12 +82,14 @@ function agree(left: Trait, right: Trait): boolean {
   if (left.dimension !== right.dimension) return false
   if (typeof left.value === 'string' || typeof right.value === 'string' || left.dimension === PACK)
     return left.value === right.value
-  const rounded = left.unit !== right.unit || left.whole !== right.whole
+  const rounded = left.unit !== right.unit || left.amount?.includes('.') !== right.amount?.includes('.')
   return Math.abs(left.value - right.value) <= (rounded ? 0.03 * Math.max(left.value, right.value) : 0)
 }
 
 export interface TraitComparison {
   shared: string[]
+  /** The measures, as written, that the other side has too, perhaps in another unit. */
+  sharedAmounts: string[]
   /** Dimensions in which each side states a value that the other never mentions. */
   opposed: string[]
   /** Dimensions in which only one side does. */
@@ -81,15 +104,22 @@ interface Described {
 }
 
 export function compareTraits(left: Described, right: Described): TraitComparison {
-  const shared = new Set<string>()
+  const shared: Trait[] = []
   const unmatched = (one: Described, other: Described): Set<string> => {
     const dimensions = new Set<string>()
-    for (const trait of one.traits)
-      (other.mentionedTraits.some((candidate) => agree(trait, candidate)) ? shared : dimensions).add(trait.dimension)
+    for (const trait of one.traits) {
+      if (other.mentionedTraits.some((candidate) => agree(trait, candidate))) shared.push(trait)
+      else dimensions.add(trait.dimension)
+    }
     return dimensions
   }
   const [onLeft, onRight] = [unmatched(left, right), unmatched(right, left)]
-  const comparison: TraitComparison = { shared: [...shared], opposed: [], oneSided: [] }
+  const comparison: TraitComparison = {
+    shared: shared.map(({ dimension }) => dimension),
+    sharedAmounts: shared.flatMap(({ amount }) => amount ?? []),
+    opposed: [],
+    oneSided: [],
+  }
   for (const dimension of new Set([...onLeft, ...onRight]))
     comparison[onLeft.has(dimension) && onRight.has(dimension) ? 'opposed' : 'oneSided'].push(dimension)
   return comparison

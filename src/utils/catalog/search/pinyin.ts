@@ -7,6 +7,9 @@ const MAX_GUESSES = 24
 const MAX_LETTERS = 30
 const MAX_INITIALS = 10
 const TRIPLE_BITS = 22
+const PHRASE_END = '$'
+/** A reading that ends a phrase somewhere is a word, where another may straddle two. */
+const PHRASE_END_FACTOR = 30
 
 interface Path {
   text: string
@@ -55,8 +58,9 @@ export class PinyinReader {
       if (!this.followers.has(character)) this.meet(character)
       count('', character)
       const [second, third] = [terms[index + 1] ?? '', terms[index + 2] ?? '']
-      if (isHan(second)) count(character, second)
-      if (isHan(second) && isHan(third)) this.triples[slotOf(character, second, third)]!++
+      if (!isHan(second)) return
+      count(character, second)
+      this.triples[slotOf(character, second, isHan(third) ? third : PHRASE_END)]!++
     })
   }
 
@@ -64,9 +68,9 @@ export class PinyinReader {
     return this.bySyllable.has(letters)
   }
 
-  /** Whole syllables, of which the last may still be being typed. */
-  readSpelt(letters: string): Guess[] {
-    return this.read(letters, 0.95, (rest) =>
+  /** Whole syllables, of which the last may still be being typed. With `severalWords`, they need not all be neighbours. */
+  readSpelt(letters: string, severalWords = true): Guess[] {
+    return this.read(letters, 0.95, severalWords, (rest) =>
       [1, 2, 3, 4, 5, 6].flatMap((length) => {
         const source = length === rest.length && rest !== letters ? this.byBeginning : this.bySyllable
         const characters = length <= rest.length && source.get(rest.slice(0, length))
@@ -75,9 +79,9 @@ export class PinyinReader {
     )
   }
 
-  readInitials(letters: string): Guess[] {
+  readInitials(letters: string, severalWords: boolean): Guess[] {
     if (letters.length < 2 || letters.length > MAX_INITIALS || /[iuv]/.test(letters)) return []
-    return this.read(letters, 0.92, (rest) =>
+    return this.read(letters, 0.92, severalWords, (rest) =>
       [rest[0]!, ...(rest.match(/^[zcs]h(?=.)/) ?? [])].map((initial) => [
         initial.length,
         this.byBeginning.get(initial) ?? new Set(),
@@ -85,7 +89,7 @@ export class PinyinReader {
     )
   }
 
-  private read(letters: string, weight: number, stepsFor: Steps): Guess[] {
+  private read(letters: string, weight: number, severalWords: boolean, stepsFor: Steps): Guess[] {
     if (letters.length > MAX_LETTERS) return []
     const paths = Array.from({ length: letters.length + 1 }, (): Path[] => [])
     paths[0]!.push({ text: '', rarest: Infinity, jumps: 0, run: 0 })
@@ -93,21 +97,24 @@ export class PinyinReader {
       const open = best(paths[position]!, BEAM)
       // A new word may begin anywhere: 得力 and 中性笔 need not be neighbours in any name.
       const afresh = open
-        .slice(0, 1)
+        .slice(0, Number(severalWords))
         .filter(({ run }) => run > 1)
         .map((path) => ({ ...path, jumps: path.jumps + 1, run: 0 }))
       for (const [length, characters] of stepsFor(letters.slice(position))) {
         for (const path of [...open, ...afresh]) this.extend(path, characters, paths[position + length]!)
       }
     }
+    const endsPhrase = (text: string): boolean =>
+      text.length > 1 && this.triples[slotOf(text.at(-2)!, text.at(-1)!, PHRASE_END)]! > 0
+    const whole = paths[letters.length]!.filter(({ jumps, run }) => jumps === 0 || run > 1)
     const found = best(
-      paths[letters.length]!.filter(({ jumps, run }) => jumps === 0 || run > 1),
+      whole.map((path) => (endsPhrase(path.text) ? { ...path, rarest: path.rarest * PHRASE_END_FACTOR } : path)),
       MAX_GUESSES,
     )
     return found
       .filter(({ jumps }) => jumps === found[0]!.jumps)
       .map(({ text, rarest, jumps }) =>
-        guess(weight - 0.05 * jumps - 0.02 * Math.log(found[0]!.rarest / rarest), ...text),
+        guess(weight - 0.1 * jumps - 0.02 * Math.log(found[0]!.rarest / rarest), ...text),
       )
   }
 

@@ -14,38 +14,34 @@ const ROLE_WEIGHTS: Record<Role, number> = {
 }
 
 // Added to the share of the query that a product matches, which is at most about 1.
-const HEADS_AGREE = 0.16
-const HEAD_ASKED_FOR = 0.1
-const IN_ORDER = 0.12
+const HEADS_AGREE = 0.15
+const HEAD_ASKED_FOR = 0.11
+const IN_ORDER = 0.11
 const NOTHING_ELSE = 0.08
 
+/** Once the heads agree, roles matter this much less: "Filter for Wet Vacs" is a full answer to "vac filter". */
+const ROLES_FORGIVEN = 0.7
 const HEAD_IMPORTANCE = 1.2
 const NUMBER_IMPORTANCE = 0.85
 
-const NO_SENSES: Sense[] = []
-
-interface Relevance {
+export interface Relevance {
   score: number
   /** The weighted share of the query that is matched. */
   coverage: number
-}
-
-/** At most this many products hold a sense. */
-function reachOf({ terms }: Sense, vocabulary: Vocabulary): number {
-  return Math.min(...terms.map((term) => vocabulary.count(term)))
+  /** Equal for products that miss the same parts and are the same unasked-for kind of goods; '' for a full answer. */
+  shortfall: string
 }
 
 /** Each part's share of the query. Rarity is judged by the part's surest readings, so a rare wrong guess gains nothing. */
 function importances({ parts, senses, head }: Query, vocabulary: Vocabulary, products: number): number[] {
+  // Far fewer products hold a phrase than hold its rarest term.
+  const reachOf = ({ terms }: Sense): number =>
+    Math.min(...terms.map((term) => vocabulary.count(term))) / terms.length ** 2
   const weights = parts.map(({ kind }, index) => {
     const own = senses.filter(({ from, to }) => from <= index && index <= to)
     if (own.length === 0) return 0
     const surest = Math.min(1, Math.max(...own.map(({ weight }) => weight)))
-    const reach = Math.max(
-      ...own
-        .filter(({ weight }) => weight >= surest - 0.1)
-        .map((sense) => reachOf(sense, vocabulary) / sense.terms.length ** 2),
-    )
+    const reach = Math.max(...own.filter(({ weight }) => weight >= surest - 0.2).map(reachOf))
     // The root flattens rarity: one odd word should not outweigh two plain ones.
     const rarity = Math.log(2 + products / (reach + 1)) ** 0.7
     return rarity * (index === head ? HEAD_IMPORTANCE : kind === 'number' ? NUMBER_IMPORTANCE : 1)
@@ -61,56 +57,74 @@ function togetherness({ terms }: Sense, product: readonly string[], start: numbe
   return inPieces && terms.every((term) => product.includes(term)) ? 0.85 : 0
 }
 
-export function rankerFor(query: Query, vocabulary: Vocabulary, products: number): (reading: Reading) => Relevance {
+/** Where a query's senses occur in one product. */
+function findMatches({ terms, roles }: Reading, query: Query, sensesByOpening: ReadonlyMap<string, Sense[]>) {
+  const { parts, head, targetFrom } = query
+  const found = {
+    /** For each part of the query: its best match, and the same with the role counted. */
+    weights: parts.map(() => 0),
+    weightsInRole: parts.map(() => 0),
+    /** Bit n is set where part n follows part n − 1 in the product too. */
+    inOrder: 0,
+    headsAgree: 0,
+    headAskedFor: 0,
+    mainTermsNamed: 0,
+  }
+  const partsEndingAt: number[] = []
+  for (let start = 0; start < terms.length; start++) {
+    const senses = sensesByOpening.get(terms[start]!)
+    if (!senses) continue
+    const role = roles[start] as Role
+    let termsNamed = 0
+    for (const sense of senses) {
+      const weight = sense.weight * togetherness(sense, terms, start)
+      if (weight === 0) continue
+      const { from, to } = sense
+      const end = start + sense.terms.length - 1
+      const inRole = weight * (from >= targetFrom ? 1 : ROLE_WEIGHTS[role])
+      for (let part = from; part <= to; part++) {
+        found.weights[part] = Math.max(found.weights[part]!, weight)
+        found.weightsInRole[part] = Math.max(found.weightsInRole[part]!, inRole)
+        if (part > from || (part > 0 && (partsEndingAt[start - 1] ?? 0) & (1 << (part - 1)))) found.inOrder |= 1 << part
+      }
+      partsEndingAt[end] = (partsEndingAt[end] ?? 0) | (1 << to)
+      termsNamed = 1
+      if (roles[end] !== Role.head || from >= targetFrom) continue
+      found.headAskedFor = Math.max(found.headAskedFor, weight)
+      if (from <= head && head <= to) found.headsAgree = Math.max(found.headsAgree, weight)
+    }
+    if (role === Role.main || role === Role.head) found.mainTermsNamed += termsNamed
+  }
+  return found
+}
+
+export function rankerFor(query: Query, vocabulary: Vocabulary, products: number): (product: Reading) => Relevance {
   const shares = importances(query, vocabulary, products)
+  const shareOf = (weights: number[]): number => shares.reduce((sum, share, part) => sum + share * weights[part]!, 0)
   const sensesByOpening = new Map<string, Sense[]>()
   for (const sense of query.senses)
     sensesByOpening.set(sense.terms[0]!, [...(sensesByOpening.get(sense.terms[0]!) ?? []), sense])
 
-  return ({ terms, roles }) => {
-    const matched = shares.map(() => 0)
-    const matchedInRole = shares.map(() => 0)
-    // Bit n is set where part n follows part n − 1 in the product too.
-    let inOrder = 0
-    const partsEndingAt: number[] = []
-    let [headsAgree, headAskedFor, named, mainTerms] = [0, 0, 0, 0]
-
-    terms.forEach((term, start) => {
-      const role = roles[start] as Role
-      const isMain = role === Role.main || role === Role.head
-      if (isMain) mainTerms++
-      let isNamed = false
-      for (const sense of sensesByOpening.get(term) ?? NO_SENSES) {
-        const { from, to } = sense
-        const weight = sense.weight * togetherness(sense, terms, start)
-        if (weight === 0) continue
-        const end = start + sense.terms.length - 1
-        const worth = weight * (from >= query.targetFrom ? 1 : ROLE_WEIGHTS[role])
-        for (let part = from; part <= to; part++) {
-          matched[part] = Math.max(matched[part]!, weight)
-          matchedInRole[part] = Math.max(matchedInRole[part]!, worth)
-          if (part > from) inOrder |= 1 << part
-        }
-        if (from > 0 && (partsEndingAt[start - 1] ?? 0) & (1 << (from - 1))) inOrder |= 1 << from
-        partsEndingAt[end] = (partsEndingAt[end] ?? 0) | (1 << to)
-        isNamed = true
-        if (roles[end] !== Role.head || from >= query.targetFrom) continue
-        headAskedFor = Math.max(headAskedFor, weight)
-        if (from <= query.head && query.head <= to) headsAgree = Math.max(headsAgree, weight)
-      }
-      if (isMain && isNamed) named++
-    })
-
-    const shareOf = (weights: number[]): number => shares.reduce((sum, share, part) => sum + share * weights[part]!, 0)
-    const coverage = shareOf(matched)
-    // "Filter for Ridgid Vacs" is a full answer to "ridgid vac filter", since a filter is what was asked for.
-    const base = shareOf(matchedInRole) * (1 - 0.7 * headsAgree) + coverage * 0.7 * headsAgree
+  return (product) => {
+    const { weights, weightsInRole, inOrder, headsAgree, headAskedFor, mainTermsNamed } = findMatches(
+      product,
+      query,
+      sensesByOpening,
+    )
+    const coverage = shareOf(weights)
+    const forgiven = ROLES_FORGIVEN * Math.min(1, headsAgree)
     const order = shares.filter((_, part) => inOrder & (1 << part)).length / Math.max(1, shares.length - 1)
-    const bonus =
-      HEADS_AGREE * headsAgree +
-      HEAD_ASKED_FOR * headAskedFor +
-      IN_ORDER * order +
-      (NOTHING_ELSE * named) / Math.max(1, mainTerms)
-    return { coverage, score: base + bonus * Math.sqrt(coverage) }
+    const headAt = product.roles.indexOf(Role.head)
+    const named = mainTermsNamed / Math.max(1, mainTermsNamed, product.roles.lastIndexOf(Role.head) + 1)
+    const bonus = HEADS_AGREE * headsAgree + HEAD_ASKED_FOR * headAskedFor + IN_ORDER * order + NOTHING_ELSE * named
+    const missed = shares.reduce(
+      (bits, share, part) => (share > 0 && weights[part] === 0 ? bits | (1 << part) : bits),
+      0,
+    )
+    return {
+      coverage,
+      score: forgiven * coverage + (1 - forgiven) * shareOf(weightsInRole) + bonus * Math.sqrt(coverage),
+      shortfall: `${missed || ''}${headAskedFor > 0 ? '' : (product.terms[headAt] ?? '')}`,
+    }
   }
 }

@@ -71,11 +71,11 @@ export function splits(word: string, vocabulary: Vocabulary, most = 3): string[]
   }
   const found: string[][] = []
   if (word.length < 4 || word.length > LONGEST_WORD) return found
-  for (let cut = 1; cut <= word.length - 2; cut++) {
+  for (let cut = most > 2 ? 1 : 2; cut <= word.length - 2; cut++) {
     const first = termsFor(word.slice(0, cut))
     if (!first) continue
     const last = termsFor(word.slice(cut))
-    const endings = last ? [last] : most > 2 && cut > 1 ? splits(word.slice(cut), vocabulary, most - 1) : []
+    const endings = last ? [last] : most > 2 && cut > 2 ? splits(word.slice(cut), vocabulary, most - 1) : []
     found.push(...endings.map((ending) => [...first, ...ending]))
   }
   // What is left of "cabin" without its "in" is no reading of it.

@@ -1,15 +1,15 @@
 import { distance } from 'fastest-levenshtein'
 import { normalize, singular } from '../text/normalize'
 import { tokenize } from '../text/tokens'
-import { SYNONYM_GROUPS } from './synonymGroups'
+import { SYNONYM_GROUPS } from '../text/synonymGroups'
 import { STOP_WORDS } from './terms'
 
 export const LONGEST_SYNONYM = 4
 
 // Keyed without spaces, so that "weed eater" and "weedeater" are one name.
 const SYNONYMS = new Map<string, string[][]>()
-for (const group of SYNONYM_GROUPS.trim().split(/[;\n]/)) {
-  const names = group.split(',').map((name) =>
+for (const group of SYNONYM_GROUPS) {
+  const names = group.map((name) =>
     tokenize(normalize(name))
       .map(({ text }) => text)
       .filter((term) => !STOP_WORDS.has(term)),

@@ -4,7 +4,7 @@ import { readQuery } from './query'
 import { rankerFor } from './ranking'
 import { Retrieval } from './retrieval'
 import { readProduct, type Reading } from './terms'
-import { withVariety } from './variety'
+import { firstScreen } from './variety'
 import { Vocabulary } from './vocabulary'
 
 const MAX_HITS = 300
@@ -63,18 +63,23 @@ export class TextIndex<Item extends SearchText> {
     const rank = rankerFor(query, this.vocabulary, this.byId.size)
     const hits = this.retrieval
       .candidates(query, (key) => accept(this.byKey[key]!.item))
-      .map((key) => ({ product: this.byKey[key]!, relevance: rank(this.byKey[key]!) }))
-    const fullest = hits.reduce((most, { relevance }) => Math.max(most, relevance.coverage), 0)
-    const leastAt = (place: number): number =>
-      Math.max(
-        CHANCE_COVERAGE,
-        fullest * LEAST_COVERAGE[equalsOnly ? 'equal' : place < FIRST_SCREEN ? 'filler' : 'further'],
-      )
-    const best = hits
-      .sort((one, other) => other.relevance.score - one.relevance.score || one.product.key - other.product.key)
-      .filter(({ relevance }, place) => relevance.coverage >= leastAt(place))
-      .slice(0, MAX_HITS)
-      .map(({ product: { id, terms }, relevance: { score } }) => ({ id, terms, score }))
-    return withVariety(best, FIRST_SCREEN).map(({ id }) => id)
+      .map((key) => {
+        const product = this.byKey[key]!
+        const { score, coverage, shortfall } = rank(product)
+        return { key, id: product.id, terms: product.terms, score, coverage, shortfall }
+      })
+      .sort((one, other) => other.score - one.score || one.key - other.key)
+    const fullest = hits.reduce((most, { coverage }) => Math.max(most, coverage), 0)
+    const covering = (share: number): typeof hits =>
+      hits.filter(({ coverage }) => coverage >= Math.max(CHANCE_COVERAGE, share * fullest))
+    const best = equalsOnly
+      ? covering(LEAST_COVERAGE.equal)
+      : [
+          ...new Set([
+            ...firstScreen(covering(LEAST_COVERAGE.filler), FIRST_SCREEN),
+            ...covering(LEAST_COVERAGE.further),
+          ]),
+        ]
+    return best.slice(0, MAX_HITS).map(({ id }) => id)
   }
 }

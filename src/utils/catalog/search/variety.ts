@@ -1,20 +1,35 @@
-const SHORTLIST = 60
+const SHORTLIST = 90
+const SHORTLISTED_OF_A_KIND = 45
+/** For a twin of a hit that is already placed. */
+const LIKENESS_PENALTY = 0.08
+/** For each placed hit that falls short of the query in the same way. */
+const SHORTFALL_PENALTY = 0.04
 
-const REPEAT_PENALTY = 0.07
-
-interface Ranked {
+interface Hit {
   score: number
   terms: readonly string[]
+  /** See `Relevance`. */
+  shortfall: string
+}
+
+function shortlist<Item extends Hit>(hits: readonly Item[]): Item[] {
+  const counts = new Map<string, number>()
+  const isEarly = ({ shortfall }: Hit): boolean => {
+    counts.set(shortfall, (counts.get(shortfall) ?? 0) + 1)
+    return counts.get(shortfall)! <= (shortfall ? SHORTLISTED_OF_A_KIND / 3 : SHORTLISTED_OF_A_KIND)
+  }
+  return hits.filter(isEarly).slice(0, SHORTLIST)
 }
 
 /**
- * Among hits that answer about equally well, prefers one unlike those above it (maximal marginal relevance),
- * so that the first screen is not one product in ten colours. Takes and returns the best first.
+ * Picks the first screen from hits that are sorted best first. Among near equals it prefers one unlike those above it
+ * (maximal marginal relevance), so that the screen is neither one product in ten colours nor ten bets on one reading.
  */
-export function withVariety<Hit extends Ranked>(hits: readonly Hit[], places: number): Hit[] {
-  const waiting = hits.slice(0, SHORTLIST).map((hit) => ({ hit, terms: new Set(hit.terms), likeness: 0 }))
-  const placed: Hit[] = []
-  const worth = ({ hit, likeness }: (typeof waiting)[number]): number => hit.score - REPEAT_PENALTY * likeness
+export function firstScreen<Item extends Hit>(hits: readonly Item[], places: number): Item[] {
+  const waiting = shortlist(hits).map((hit) => ({ hit, terms: new Set(hit.terms), likeness: 0, repeats: 0 }))
+  const worth = ({ hit, likeness, repeats }: (typeof waiting)[number]): number =>
+    hit.score - LIKENESS_PENALTY * likeness - SHORTFALL_PENALTY * repeats
+  const placed: Item[] = []
   while (placed.length < places && waiting.length > 0) {
     const next = waiting.reduce((best, one) => (worth(one) > worth(best) ? one : best))
     waiting.splice(waiting.indexOf(next), 1)
@@ -23,7 +38,8 @@ export function withVariety<Hit extends Ranked>(hits: readonly Hit[], places: nu
       let shared = 0
       for (const term of other.terms) if (next.terms.has(term)) shared++
       other.likeness = Math.max(other.likeness, shared / (other.terms.size + next.terms.size - shared))
+      if (other.hit.shortfall && other.hit.shortfall === next.hit.shortfall) other.repeats++
     }
   }
-  return [...placed, ...waiting.map(({ hit }) => hit), ...hits.slice(SHORTLIST)]
+  return placed
 }

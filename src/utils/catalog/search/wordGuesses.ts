@@ -44,18 +44,21 @@ export function wordGuesses(
   { vocabulary, pinyin }: Lexicon,
 ): Guess[] {
   const known = vocabulary.count(word) > 0
-  const spelt = pinyin.readSpelt(written)
+  const inPinyin = [
+    ...pinyin.readSpelt(written, !known),
+    ...(known && word.length > 4 ? [] : pinyin.readInitials(written, !known)),
+  ]
+  const isOtherWord = inPinyin.some(({ weight }) => weight > 0.9) || synonymsOf([word]).length > 0
   const unit = word.length > 1 && unitNamed(word)
   const completions = unfinished || (!known && word.length > 2) ? vocabulary.completions(written, MAX_COMPLETIONS) : []
   return [
     guess(1, word),
     ...(unit ? [guess(0.9, unit.symbol)] : []),
-    ...vocabulary.relatives(word).map((term) => guess(known ? 0.75 : 0.9, term)),
+    ...vocabulary.relatives(word).map((term) => guess(0.8, term)),
     ...splits(written, vocabulary).map((terms) => guess(terms.length > 1 ? 0.95 : 0.7, ...terms)),
     ...completions.map((term, rank) => guess((known ? 0.62 : unfinished ? 0.9 : 0.8) - 0.007 * rank, term)),
-    ...scaled(known ? 0.8 : 1, spelt),
-    ...(known && word.length > 4 ? [] : scaled(known ? 0.7 : 1, pinyin.readInitials(written))),
-    ...scaled(spelt.length > 0 ? 0.75 : 1, spellingGuesses(word, written, vocabulary)),
+    ...scaled(known ? 0.75 : 1, inPinyin),
+    ...scaled(isOtherWord ? 0.75 : 1, spellingGuesses(word, written, vocabulary)),
   ]
 }
 

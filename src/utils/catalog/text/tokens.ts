@@ -45,6 +45,8 @@ function readUnit(number: Token, text: string): void {
   const next = text.slice(end, end + 2)
   // None of "3-in-1", "15m20" and "5卷尺" holds a measure.
   if (/^-?\d/.test(next) && /^(in|[a-z])$/.test(spelling)) return
+  // Ratings are round, unlike the model number 9501V.
+  if (/^[a-z]$/.test(spelling) && /^\d{3,}[1-9]$/.test(number.text)) return
   if (han && unit.dimension === PACK && isHan(next) && !/^[装每入一包盒箱袋]/.test(next)) return
   number.unit = unit
   if (NOUN_UNIT.test(spelling)) return

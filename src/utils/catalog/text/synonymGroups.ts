@@ -1,4 +1,4 @@
-/** Everyday and trade names for one thing. Groups are parted by lines or semicolons, and names by commas. */
+/** Everyday and trade names for one thing. Search widens by all of them; matching treats the Chinese ones as equal. */
 export const SYNONYM_GROUPS = `
 1, one, single; 2, two, double, dual; 3, three, triple; 4, four; 5, five; 6, six; 8, eight; 10, ten; 12, dozen
 refrigerator, fridge, frig; range, stove; cooktop, stove top, stovetop; range hood, vent hood, stove hood, exhaust hood
@@ -28,8 +28,11 @@ handrail, hand rail, railing; caster, wheel; pull, handle; lockset, door lock; r
 laptop, notebook computer; flash drive, thumb drive, usb stick, memory stick; hard drive, hdd, hard disk; ssd, solid state drive
 headphone, earphone, earbud; monitor, display; copy paper, printer paper, multipurpose paper; sticky note, post it, self stick note
 whiteboard, dry erase board; correction fluid, white out; cell phone, mobile phone, smartphone; ethernet cable, network cable, patch cable
-复印纸, 打印纸; 中性笔, 签字笔, 水笔; 记号笔, 马克笔, 油性笔; 便利贴, 便签, 报事贴; 订书机, 订书器; 回形针, 曲别针; 长尾夹, 燕尾夹
-胶带, 胶布, 胶纸; 固体胶, 胶棒; 记事本, 笔记本; 档案盒, 文件盒; 硒鼓, 粉盒, 碳粉盒; u盘, 优盘, 闪存盘; 插座, 插排, 排插, 插线板, 接线板
-螺丝刀, 起子, 改锥, 螺丝批; 螺丝, 螺钉; 螺母, 螺帽; 扳手, 扳子; 钢丝钳, 老虎钳; 美工刀, 裁纸刀, 壁纸刀; 扎带, 束线带; 安全帽, 头盔
-护目镜, 防护眼镜; 劳保鞋, 安全鞋; 断路器, 空开, 空气开关; 抽纸, 纸巾, 面巾纸; 卷纸, 卫生纸; 移动电源, 充电宝; 土豆, 马铃薯; 红枣, 大枣
+复印纸, 打印纸; 中性笔, 签字笔, 水笔; 记号笔, 马克笔, 油性笔; 便利贴, 便签纸, 报事贴; 订书机, 订书器, 钉书机; 回形针, 曲别针; 长尾夹, 燕尾夹
+胶带, 胶布, 胶纸; 固体胶, 胶棒; 笔记本, 记事本; 档案盒, 文件盒; 粉盒, 碳粉盒; u盘, 优盘, 闪存盘; 插座, 插排, 排插, 插线板, 接线板
+螺丝刀, 起子, 改锥, 螺丝批; 螺钉, 螺丝; 螺母, 螺帽; 扳手, 扳子; 钢丝钳, 老虎钳; 美工刀, 裁纸刀, 壁纸刀; 扎带, 束线带
+护目镜, 防护眼镜; 劳保鞋, 安全鞋; 断路器, 空开, 空气开关; 抽纸, 面巾纸; 卷纸, 卫生纸; 移动电源, 充电宝; 土豆, 马铃薯; 红枣, 大枣
 `
+  .trim()
+  .split(/[;\n]/)
+  .map((group) => group.trim().split(', '))
