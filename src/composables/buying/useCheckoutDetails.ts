@@ -1,9 +1,10 @@
 import { computed, reactive, shallowRef, watch, type Ref } from 'vue'
 import { readPreference, writePreference } from '@/services/preferences'
-import { activeSitesQuery, latestOrdersQuery } from '@/utils/buying/queries'
+import { activeSitesQuery } from '@/utils/buying/queries'
 import type { Budget } from '@/utils/model/budget'
 import type { Order, PassOverReason } from '@/utils/model/orders'
 import type { DeliverySite } from '@/utils/model/people'
+import { ownOrders } from '@/utils/orders/orderQueries'
 import { addDays, type Day } from '@/utils/time/calendar'
 import { useLiveQuery } from '../data/useLiveQuery'
 import { useQueryParam } from '../navigation/useQueryParam'
@@ -35,7 +36,7 @@ export function useCheckoutDetails(key: () => string, deliveryDays: () => number
   const budgetStore = useBudgetStore()
   const neededBy = useQueryParam('by', '')
   const liveSites = useLiveQuery<DeliverySite>(() => activeSitesQuery)
-  const latest = useLiveQuery<Order>(() => latestOrdersQuery(session.user.id, 1))
+  const latest = useLiveQuery<Order>(() => ({ ...ownOrders(session.user, 'all'), limit: 1 }))
 
   const draftKey = computed(() => `checkout.draft.${key()}`)
   const typed = shallowRef<Partial<Fields>>({})

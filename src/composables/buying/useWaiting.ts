@@ -1,7 +1,9 @@
 import { computed, type Ref } from 'vue'
 import type { LoadState, QuerySpec } from '@/utils/data/query'
-import type { Fulfilment, Order } from '@/utils/model/orders'
-import { useLiveQuery } from '../data/useLiveQuery'
+import type { Order } from '@/utils/model/orders'
+import type { Role } from '@/utils/model/people'
+import { ordersToDecide, partsToSupply } from '@/utils/orders/orderQueries'
+import { useLiveQuery, type LiveQuery } from '../data/useLiveQuery'
 import { useSession } from '../session/useSession'
 
 const DELIVERIES_SHOWN = 3
@@ -9,7 +11,7 @@ const DELIVERIES_SHOWN = 3
 const COUNTED = 20
 
 export interface WaitingCount {
-  kind: 'toApprove' | 'toAccept' | 'toShip'
+  kind: 'toApprove' | 'toShip'
   count: string
   path: string
 }
@@ -26,13 +28,6 @@ export interface Waiting {
 export function useWaiting(): Waiting {
   const session = useSession()
 
-  function partsQuery(state: Fulfilment['state']): QuerySpec | null {
-    const { supplierId } = session.user
-    if (!session.hasRole('supplier', 'catalog_admin')) return null
-    const own: QuerySpec['where'] = supplierId ? [['supplierId', '==', supplierId]] : []
-    return { collection: 'fulfilments', where: [...own, ['state', '==', state]], limit: COUNTED + 1 }
-  }
-
   const shipped = useLiveQuery<Order>(() =>
     session.hasRole('buyer')
       ? {
@@ -47,15 +42,13 @@ export function useWaiting(): Waiting {
         }
       : null,
   )
-  const pending = useLiveQuery(() =>
-    session.hasRole('approver', 'budget_admin')
-      ? { collection: 'orders', where: [['deciderIds', 'array-contains', session.user.id]], limit: COUNTED + 1 }
-      : null,
-  )
+  const counted = (roles: Role[], query: () => QuerySpec): LiveQuery<unknown> =>
+    useLiveQuery(() => (session.hasRole(...roles) ? { ...query(), limit: COUNTED + 1 } : null))
+  const toDecide = counted(['approver', 'budget_admin'], () => ordersToDecide(session.user))
+  const toSupply = counted(['supplier', 'catalog_admin'], () => partsToSupply(session.user, 'to_do'))
   const queues = [
-    { kind: 'toApprove', path: '/approvals', live: pending },
-    { kind: 'toAccept', path: '/supplier?state=to_accept', live: useLiveQuery(() => partsQuery('to_accept')) },
-    { kind: 'toShip', path: '/supplier?state=to_ship', live: useLiveQuery(() => partsQuery('to_ship')) },
+    { kind: 'toApprove', path: '/approvals', live: toDecide },
+    { kind: 'toShip', path: '/supplier', live: toSupply },
   ] as const
   const sources = [shipped, ...queues.map(({ live }) => live)]
 

@@ -8,17 +8,17 @@ import RowList from '@/components/kit/RowList.vue'
 import { useText } from '@/components/useText'
 import { useLiveQuery } from '@/composables/data/useLiveQuery'
 import { useSession } from '@/composables/session/useSession'
-import { latestOrdersQuery } from '@/utils/buying/queries'
 import { homeText } from '@/utils/locales/home'
 import type { Order } from '@/utils/model/orders'
 import { formatYuan } from '@/utils/money/fen'
+import { ownOrders } from '@/utils/orders/orderQueries'
 
 const SHOWN = 3
 
 const { t, formatDay, dayOf } = useText(homeText)
 const session = useSession()
 const goodsOf = useGoodsSummary()
-const { items: orders } = useLiveQuery<Order>(() => latestOrdersQuery(session.user.id, SHOWN))
+const { items: orders } = useLiveQuery<Order>(() => ({ ...ownOrders(session.user, 'all'), limit: SHOWN }))
 </script>
 
 <template>

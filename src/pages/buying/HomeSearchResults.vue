@@ -2,7 +2,7 @@
 import { computed } from 'vue'
 import MenuSelect from '@/components/kit/MenuSelect.vue'
 import { useText } from '@/components/useText'
-import { useQueryParam } from '@/composables/navigation/useQueryParam'
+import { useChoiceParam } from '@/composables/navigation/useChoiceParam'
 import { browsingText } from '@/utils/locales/browsing'
 import { commonText } from '@/utils/locales/common'
 import { SCENARIO_CODES, type ScenarioCode } from '@/utils/model/catalog'
@@ -12,7 +12,11 @@ defineProps<{ text: string }>()
 
 const { t } = useText(browsingText)
 const { t: common } = useText(commonText)
-const scenario = useQueryParam<ScenarioCode | ''>('scenario', '')
+const scenario = useChoiceParam<ScenarioCode | ''>(
+  'scenario',
+  { '': true, office: true, mro: true, specialty: true },
+  '',
+)
 const scenarios = computed(() => [
   { value: '' as const, label: t('everyScenario') },
   ...SCENARIO_CODES.map((value) => ({ value, label: common(value) })),

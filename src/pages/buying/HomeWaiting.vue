@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import { checkmarkDoneOutline, cubeOutline, fileTrayFullOutline } from 'ionicons/icons'
+import { checkmarkDoneOutline, cubeOutline } from 'ionicons/icons'
 import { useGoodsSummary } from '@/components/buying/useGoodsSummary'
 import AppButton from '@/components/kit/AppButton.vue'
 import ListRow from '@/components/kit/ListRow.vue'
@@ -9,6 +9,7 @@ import PageSection from '@/components/kit/PageSection.vue'
 import ProductPlate from '@/components/kit/ProductPlate.vue'
 import RowList from '@/components/kit/RowList.vue'
 import StatusTag from '@/components/kit/StatusTag.vue'
+import { goodsSummary } from '@/components/orders/goodsSummary'
 import { useText } from '@/components/useText'
 import { useWaiting } from '@/composables/buying/useWaiting'
 import { useAction } from '@/composables/data/useAction'
@@ -16,7 +17,7 @@ import { homeText } from '@/utils/locales/home'
 import type { Order } from '@/utils/model/orders'
 import { formatYuan } from '@/utils/money/fen'
 
-const ICONS = { toApprove: checkmarkDoneOutline, toAccept: fileTrayFullOutline, toShip: cubeOutline }
+const ICONS = { toApprove: checkmarkDoneOutline, toShip: cubeOutline }
 
 const { t } = useText(homeText)
 const goodsOf = useGoodsSummary()
@@ -25,7 +26,10 @@ const receipt = useAction('confirmReceipt')
 
 async function receive(order: Order): Promise<void> {
   const { id: orderId, number, inTransitAmount } = order
-  const message = t('receiveMessage', { goods: goodsOf(order), amount: formatYuan(inTransitAmount) })
+  const message = t('receiveMessage', {
+    goods: goodsSummary(order.goods, order.lineCount),
+    amount: formatYuan(inTransitAmount),
+  })
   if (!(await askToConfirm({ title: t('receiveQuestion', { number }), message, confirmLabel: t('confirmReceipt') })))
     return
   if ((await receipt.run({ orderId })).ok) showToast(t('received', { number }))
@@ -60,7 +64,7 @@ async function receive(order: Order): Promise<void> {
           </AppButton>
         </template>
       </ListRow>
-      <ListRow v-if="moreDeliveries" :title="t('moreToReceive')" to="/orders?filter=in_progress" />
+      <ListRow v-if="moreDeliveries" :title="t('moreToReceive')" to="/orders?filter=inProgress" />
     </RowList>
     <LoadState v-else-if="state === 'error'" state="error" @retry="retry" />
     <p v-else class="soft">

@@ -17,6 +17,7 @@ import { usePriceRange } from '@/composables/buying/usePriceRange'
 import { useProcurementType } from '@/composables/buying/useProcurementType'
 import { useScenarioProducts } from '@/composables/buying/useScenarioProducts'
 import { useLiveDocument } from '@/composables/data/useLiveDocument'
+import { useChoiceParam } from '@/composables/navigation/useChoiceParam'
 import { useQueryParam } from '@/composables/navigation/useQueryParam'
 import { useSession } from '@/composables/session/useSession'
 import { PRODUCT_SORTS, type ProductSort } from '@/utils/buying/productQuery'
@@ -38,7 +39,7 @@ const type = useProcurementType()
 const typeOptions = useProcurementTypeOptions()
 const text = useQueryParam('q', '')
 const category = useQueryParam('category', '')
-const sort = useQueryParam<ProductSort>('sort', 'price')
+const sort = useChoiceParam('sort', PRODUCT_SORTS, 'price')
 const range = usePriceRange()
 const frame = useTemplateRef('frame')
 
@@ -59,7 +60,9 @@ const categories = computed(() => [
     .map(([value, english]) => ({ value, label: (locale.value === 'en' && english) || value }))
     .sort((a, b) => a.label.localeCompare(b.label, locale.value)),
 ])
-const sorts = computed(() => PRODUCT_SORTS.map((value) => ({ value, label: t(`sort_${value}`) })))
+const sorts = computed(() =>
+  (Object.keys(PRODUCT_SORTS) as ProductSort[]).map((value) => ({ value, label: t(`sort_${value}`) })),
+)
 const narrowed = computed(() => Boolean(category.value) || (range.value.minPrice ?? range.value.maxPrice) !== null)
 
 function clearFilters(): void {

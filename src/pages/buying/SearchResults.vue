@@ -13,7 +13,7 @@ import { useText } from '@/components/useText'
 import { usePriceRange } from '@/composables/buying/usePriceRange'
 import { useProcurementType } from '@/composables/buying/useProcurementType'
 import { useCatalogSearch } from '@/composables/catalog/useCatalogSearch'
-import { useQueryParam } from '@/composables/navigation/useQueryParam'
+import { useChoiceParam } from '@/composables/navigation/useChoiceParam'
 import { useConnection } from '@/composables/session/useConnection'
 import { browsingText } from '@/utils/locales/browsing'
 import { commonText } from '@/utils/locales/common'
@@ -29,7 +29,7 @@ const { t: common } = useText(commonText)
 const { online } = useConnection()
 const type = useProcurementType()
 const range = usePriceRange()
-const sort = useQueryParam<(typeof SORTS)[number]>('rank', 'relevance')
+const sort = useChoiceParam('rank', { relevance: true, price: true }, 'relevance')
 const { products, total, loading, failed, notCached, hasMore, showMore, retry } = useCatalogSearch(
   () => props.text,
   () => ({

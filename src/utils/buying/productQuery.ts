@@ -3,8 +3,9 @@ import type { ProcurementType } from '../model/catalog'
 import type { Locale } from '../model/stored'
 import type { Fen } from '../money/fen'
 
-export const PRODUCT_SORTS = ['price', 'price_desc', 'name'] as const
-export type ProductSort = (typeof PRODUCT_SORTS)[number]
+/** Each with the direction in which it orders prices. */
+export const PRODUCT_SORTS = { price: 'asc', price_desc: 'desc', name: 'asc' } as const
+export type ProductSort = keyof typeof PRODUCT_SORTS
 
 export interface PriceRange {
   minPrice: Fen | null
@@ -41,7 +42,7 @@ export function productQuery(filters: ProductFilters, locale: Locale): QuerySpec
   return {
     collection: 'products',
     where: [...shelfOf(filters), ...range],
-    orderBy: [...byName, ['lowestPrice', sort === 'price_desc' ? 'desc' : 'asc']],
+    orderBy: [...byName, ['lowestPrice', PRODUCT_SORTS[sort]]],
   }
 }
 

@@ -34,15 +34,3 @@ export function activeOffersQuery(productIds: readonly string[]): QuerySpec {
     limit: MAX_OFFERS_PER_PRODUCT * productIds.length,
   }
 }
-
-export function latestOrdersQuery(userId: string, limit: number): QuerySpec {
-  return {
-    collection: 'orders',
-    where: [
-      ['receiverId', '==', userId],
-      ['deletedByBuyer', '==', false],
-    ],
-    orderBy: [['createdAt', 'desc']],
-    limit,
-  }
-}

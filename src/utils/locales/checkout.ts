@@ -33,7 +33,7 @@ export const checkoutText = defineText('checkout', {
   },
 
   passOver: { en: 'Why not the lowest, {price} from {supplier}?', zh: '为何不选最低价（{supplier}，{price}）？' },
-  reason_faster: { en: 'Faster', zh: '到货更快' },
+  reason_faster: { en: 'Faster', zh: '交货更快' },
   reason_stock: { en: 'Stock', zh: '库存充足' },
   reason_quality: { en: 'Quality', zh: '质量更好' },
   reason_service: { en: 'Service', zh: '服务更好' },
