@@ -1,6 +1,7 @@
 import { quoteOf, withOffers } from '../catalog/quotes'
+import { searchEntryWrites } from '../catalog/search/shards'
 import type { Offer, Product } from '../model/catalog'
-import { update, type Write } from '../plans/plan'
+import { set, update, type Write } from '../plans/plan'
 
 /** Units going back to each offer's stock, by offer id. Negative to reserve. */
 export type StockMoves = Map<string, number>
@@ -19,13 +20,13 @@ export function productsAffectedBy(offers: readonly Offer[], moves: StockMoves):
 
 export function stockWrites(offers: readonly Offer[], products: readonly Product[], moves: StockMoves): Write[] {
   const after = moved(offers, moves)
-  const affected = productsAffectedBy(offers, moves)
-  const summaryWrite = (product: Product): Write => {
-    const own = after.filter((offer) => offer.productId === product.id)
-    return update<Product>('products', product.id, withOffers(product, own))
-  }
+  const affectedIds = productsAffectedBy(offers, moves)
+  const affected = products.filter((product) => affectedIds.includes(product.id))
+  const offersOf = (product: Product): Offer[] => after.filter((offer) => offer.productId === product.id)
+  const revised = affected.map((product) => ({ ...product, ...withOffers(product, offersOf(product)) }))
   return [
     ...after.map(({ id, stock }) => update<Offer>('offers', id, { stock })),
-    ...products.filter((product) => affected.includes(product.id)).map(summaryWrite),
+    ...revised.map((product) => set('products', product)),
+    ...searchEntryWrites(revised, affected),
   ]
 }

@@ -37,5 +37,9 @@ export const generalRefusals = {
     en: 'Too many requests at once. Wait a minute and try again.',
     zh: '操作过于频繁，请一分钟后再试。',
   },
+  newer_data: {
+    en: 'The server is older than your company’s data. Ask your administrator to deploy the latest release.',
+    zh: '服务端版本低于数据版本，请联系管理员部署最新版本。',
+  },
   attempt_reused: { en: 'This request was mixed up with another. Try again.', zh: '请求与另一次操作冲突，请重试。' },
 }

@@ -1,0 +1,24 @@
+import type { Firestore } from 'firebase-admin/firestore'
+import type { Journal } from '../journal'
+import { Books } from './books'
+import { auditApprovals, auditChats, auditSubmits } from './decisions'
+import { auditDeliveries, auditStock } from './goods'
+import { auditBudgets, auditKeptTotals, auditOrderMoney } from './money'
+
+const CHECKS = [
+  auditBudgets,
+  auditOrderMoney,
+  auditKeptTotals,
+  auditSubmits,
+  auditApprovals,
+  auditStock,
+  auditDeliveries,
+  auditChats,
+]
+
+/** Every way in which what is stored differs from what should be, in words. */
+export async function audit(firestore: Firestore, journal: Journal): Promise<string[]> {
+  const books = await Books.open(firestore, journal)
+  for (const check of CHECKS) check(books)
+  return books.violations
+}

@@ -1,0 +1,19 @@
+/** What one request asked and how it finally ended, however many times it was sent. */
+export interface JournalEntry {
+  name: string
+  userId: string
+  attemptId: string
+  input: Record<string, unknown>
+  /** Null when it was carried out. */
+  refusal: string | null
+}
+
+/** All that the auditor is told. The rest it reads from the database. */
+export interface Journal {
+  enterpriseId: string
+  timeZone: string
+  requests: JournalEntry[]
+  openingStock: Record<string, number>
+  /** Each budget's rules as they stood at each version, by "id@version". */
+  budgetRules: Record<string, { allocated: number; approvalAbove: number; hardStop: boolean; closed: boolean }>
+}

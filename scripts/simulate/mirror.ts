@@ -1,0 +1,22 @@
+import type { DocumentData } from 'firebase-admin/firestore'
+import type { CommittedWrite } from './tap'
+
+/** The top-level documents as they were last written, so that choosing what to do next costs no query. */
+export class Mirror {
+  private readonly collections = new Map<string, Map<string, DocumentData>>()
+
+  /** Returns whether the write made a new document. */
+  apply({ op, path, data }: CommittedWrite): boolean {
+    const [collection = '', id = '', nested] = path.split('/')
+    if (nested) return op === 'create'
+    const documents = this.collections.get(collection) ?? new Map<string, DocumentData>()
+    this.collections.set(collection, documents)
+    const before = documents.get(id)
+    documents.set(id, op === 'update' ? { ...before, ...data } : data)
+    return !before
+  }
+
+  all<Document>(collection: string): Document[] {
+    return [...(this.collections.get(collection)?.values() ?? [])] as Document[]
+  }
+}

@@ -1,0 +1,90 @@
+import { chargeableBudgets } from '@/utils/budget/periods'
+import type { Budget } from '@/utils/model/budget'
+import type { Offer } from '@/utils/model/catalog'
+import type { Order } from '@/utils/model/orders'
+import type { DeliverySite, User } from '@/utils/model/people'
+import { addDays } from '@/utils/time/calendar'
+import type { Operation, Scene } from '../scene'
+
+async function submit(scene: Scene): Promise<void> {
+  const { random, today } = scene
+  const buyerId = scene.someone('buyer')
+  const { departmentId } = scene.all<User>('users').find((user) => user.id === buyerId)!
+  const own = chargeableBudgets(scene.all<Budget>('budgets'), today).filter(
+    (budget) => budget.departmentId === departmentId,
+  )
+  const budget = scene.choose<Budget>('budgets', (one) => own.includes(one))
+  if (!budget) return
+  const lines = Array.from({ length: random.between(1, 3) }, () => {
+    const {
+      productId,
+      id: offerId,
+      unitPrice,
+    } = random.pick(scene.all<Offer>('offers').filter((offer) => offer.stock > 0 || random.chance(10)))!
+    return { productId, offerId, unitPrice, quantity: random.chance(5) ? 1 : random.between(2, 8) }
+  })
+  if (random.chance(10)) await scene.send(buyerId, 'checkBudget', { budgetId: budget.id, lines })
+
+  // The purpose carries the attempt id, so that the auditor can count an attempt's orders.
+  const attemptId = scene.nextId()
+  const delivery = {
+    deliverySiteId: scene.all<DeliverySite>('deliverySites')[0]!.id,
+    requiredBy: addDays(today, random.between(0, 9)),
+  }
+  await scene.send(
+    buyerId,
+    'submitOrder',
+    { budgetId: budget.id, budgetVersion: budget.version, lines, purpose: attemptId, ...delivery },
+    attemptId,
+  )
+}
+
+function onOrder(
+  weight: number,
+  fits: (order: Order) => boolean,
+  act: (scene: Scene, order: Order) => unknown,
+): Operation {
+  return {
+    weight,
+    run(scene) {
+      const order = scene.choose<Order>('orders', fits)
+      return order && act(scene, order)
+    },
+  }
+}
+
+const isPending = (order: Order): boolean => order.status === 'pending_approval'
+
+function deciderOf({ random }: Scene, order: Order): string {
+  return (random.chance(90) && random.pick(order.deciderIds)) || order.buyerId
+}
+
+export const buyingOperations: Operation[] = [
+  { weight: 160, run: submit },
+  onOrder(70, isPending, (scene, order) => {
+    const verdict = scene.random.chance(82)
+      ? ({ decision: 'approved' } as const)
+      : ({ decision: 'rejected', comment: 'Not now' } as const)
+    return scene.send(deciderOf(scene, order), 'decideApproval', { orderId: order.id, ...verdict })
+  }),
+  onOrder(12, isPending, async (scene, order) => {
+    const deciderId = deciderOf(scene, order)
+    const orderIds = scene
+      .all<Order>('orders')
+      .filter(isPending)
+      .slice(0, 5)
+      .map(({ id }) => id)
+    await scene.send(deciderId, 'readApprovalBudgets', { orderIds })
+    await scene.send(deciderId, 'approveOrders', { orderIds })
+  }),
+  onOrder(
+    18,
+    (order) => isPending(order) || order.status === 'approved',
+    (scene, order) => scene.send(order.receiverId, 'cancelOrder', { orderId: order.id }),
+  ),
+  onOrder(
+    8,
+    (order) => order.status === 'cancelled' && !order.deletedByBuyer,
+    (scene, order) => scene.send(order.receiverId, 'deleteOrder', { orderId: order.id }),
+  ),
+]

@@ -1,0 +1,46 @@
+export interface PlantedBug {
+  name: string
+  file: string
+  right: string
+  wrong: string
+}
+
+/** Mistakes of the kinds that purchasing systems have made. The simulation must notice each. */
+export const PLANTED_BUGS: PlantedBug[] = [
+  {
+    name: 'A repeated request is carried out again',
+    file: 'functions/core/attempts.ts',
+    right: "[actor.id, attemptId, ...(step ? [step] : [])].join('~')",
+    wrong: "[actor.id, attemptId, step, Math.random()].join('~')",
+  },
+  {
+    name: 'The hard stop forgets what is committed',
+    file: 'src/utils/budget/decideCharge.ts',
+    right: 'if (overspend && budget.hardStop)',
+    wrong: 'if (shortfall > budget.committed && budget.hardStop)',
+  },
+  {
+    name: 'A release is one fen short',
+    file: 'src/utils/orders/orderPlan.ts',
+    right: 'fen(order.openAmount - after.openAmount)',
+    wrong: 'fen(order.openAmount - after.openAmount - 1)',
+  },
+  {
+    name: 'Goods lost on the way go back into stock',
+    file: 'src/utils/orders/planEnding.ts',
+    right: 'restock: unshippedStock(closing)',
+    wrong: 'restock: new Map(closing.flatMap((part) => part.items).map((item) => [item.offerId, openQuantity(item)]))',
+  },
+  {
+    name: 'A head approves their own order',
+    file: 'src/utils/orders/transitions.ts',
+    right: 'order.buyerId === userId || order.receiverId === userId',
+    wrong: 'false',
+  },
+  {
+    name: 'A refund raises the kept totals',
+    file: 'src/utils/budget/bookSpend.ts',
+    right: '?? 0) + line.amount)',
+    wrong: '?? 0) + Math.abs(line.amount))',
+  },
+]
