@@ -1,5 +1,5 @@
 import type { Evidence } from './evidence'
-import fitted from './weights.json'
+import fitted from './weights.json' with { type: 'json' }
 
 export type Weights = Record<keyof Evidence | 'bias', number>
 
