@@ -5,10 +5,9 @@ import type { Day } from '../time/calendar'
 import { parseDay, type DayOrder } from '../time/parseDay'
 import { findChoice } from './choices'
 import { plainDecimal } from './decimal'
-import { listed, unreadable, type ProblemCode, type ProblemParams } from './problem'
+import { listed, shortened, unreadable, type ProblemCode, type ProblemParams } from './problem'
 import type { Choice } from './types'
 
-const SHOWN_CHARACTERS = 40
 const NOTHING = /^(?:[-–—/\\]+|n\/?a|#n\/a|null|none|nan|无|暂无)$/i
 const PER_UNIT = /\s*(?:[/／]\s*(?:\p{sc=Han}{1,2}|[a-z]{1,6})|each|ea)$/iu
 const DECIMAL_DOT = /\d\.(?:\d{1,2}|\d{4,})(?!\d)|(?:\d{4}|\b0)\.\d/
@@ -47,8 +46,7 @@ export class ColumnReader {
   ) {}
 
   refuse(code: ProblemCode, cell: string, params: ProblemParams = {}): never {
-    const value = cell.length > SHOWN_CHARACTERS ? `${cell.slice(0, SHOWN_CHARACTERS).toWellFormed()}…` : cell
-    unreadable(code, { column: this.label, value, ...params })
+    unreadable(code, { column: this.label, value: shortened(cell), ...params })
   }
 
   /** "-" and "n/a" are how people leave a cell empty. */

@@ -22,6 +22,13 @@ export function worded<Key extends string>(
   return { zh: wordedIn('zh'), en: wordedIn('en') }
 }
 
+const QUOTED_CHARACTERS = 60
+
+/** Someone's text, short enough to quote in a message. */
+export function shortened(text: string): string {
+  return text.length > QUOTED_CHARACTERS ? `${text.slice(0, QUOTED_CHARACTERS).replace(/[\ud800-\udbff]$/, '')}…` : text
+}
+
 export function listed(labels: readonly Localized[]): Localized {
   return { zh: labels.map((label) => label.zh).join('、'), en: labels.map((label) => label.en).join(', ') }
 }

@@ -6,6 +6,7 @@ import type { Product, Supplier } from '../../model/catalog'
 import type { CatalogMatch, ProductDetails, SupplierListing } from '../../model/listings'
 import type { Localized } from '../../model/stored'
 import { create } from '../../plans/plan'
+import { shortened } from '../../tables/problem'
 import type { CatalogDraft } from '../admin/draft'
 import { link, pendingMatch, sideOf } from '../admin/joins'
 import { isOfferedBy } from '../admin/offers'
@@ -64,10 +65,9 @@ export function addListing(draft: CatalogDraft, row: SentPriceListRow, supplier:
   const twin = matches.find(({ item }) => item.procurementType !== supplier.kind)
 
   const joins = rival?.verdict === 'same'
-  const product = joins
-    ? rival.item
-    : buildProduct({ id, enterpriseId: enterprise.id, code: draft.nextProductCode() }, details)
-  if (!joins) draft.putProduct({ ...product, joinedInto: null })
+  if (!joins)
+    draft.putProduct(buildProduct({ id, enterpriseId: enterprise.id, code: draft.nextProductCode() }, details))
+  const product = draft.product(joins ? rival.item.id : id)
   const terms = {
     unitPrice: row.unitPrice,
     stock: row.stock ?? Math.max(DEFAULTS.stock, row.minQty ?? 0),
@@ -87,5 +87,8 @@ export function addListing(draft: CatalogDraft, row: SentPriceListRow, supplier:
   if (isLinkable) note(twin, 'link', twin.verdict === 'same' && { relinked: link(draft, product, twin.item) })
 
   const told = rival ?? (isLinkable ? twin : undefined)
-  return told && inBothLanguages(priceListText, told.verdict === 'same' ? 'joins' : 'mayJoin', { name: told.item.name })
+  return (
+    told &&
+    inBothLanguages(priceListText, told.verdict === 'same' ? 'joins' : 'mayJoin', { name: shortened(told.item.name) })
+  )
 }

@@ -10,7 +10,7 @@ import { requireSeller } from '../admin/offers'
 import { auditSupplier } from '../admin/suppliers'
 import { buildSupplier } from '../build'
 import { addListing } from './addListing'
-import { importedId, listingsAgree } from './identity'
+import { importedId, importedSupplierId, listingsAgree } from './identity'
 import { changeOf, updateListing } from './updateListing'
 
 /** The supplier's own offers on a row's candidates. One of them may be this row, made by hand or from other columns. */
@@ -39,6 +39,7 @@ function offerOfRow(draft: CatalogDraft, row: SentPriceListRow): ManagedOffer | 
 function supplierOfRow(draft: CatalogDraft, row: SentPriceListRow, suppliers: Map<string, Supplier>): Supplier {
   let supplier = suppliers.get(row.supplierId)
   if (!supplier) {
+    if (row.supplierId !== importedSupplierId(draft.context.enterprise.id, row.supplierName)) refuse('not_found')
     const kind = row.procurementType ?? 'open_market'
     supplier = buildSupplier({
       id: row.supplierId,

@@ -1,0 +1,118 @@
+import iconv from 'iconv-lite'
+import { yuan } from '../support/world'
+import { expect, test } from './support/fixtures'
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true })
+const choose = (page, buffer, name = 'list.csv') =>
+  page.locator('input[type=file]').setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(buffer) })
+
+test('Price list: a Chinese Excel file goes in, and its goods are found, compared and ordered', async ({
+  page,
+  world,
+  signIn,
+  openAs,
+}) => {
+  const lines = [
+    '2027 年报价单',
+    '店铺名称,商品名称,型号,售价（元）',
+    '晨光,惠普 CF218A 黑色硒鼓,CF218A,300',
+    '齐心,惠普 CF218A 黑色硒鼓,CF218A,"¥280.00"',
+    '得力,惠普 CF218A 黑色硒鼓,CF218A,３５０',
+    '得力,碎纸机,,面议',
+    '合计,,,930',
+  ]
+  const file = iconv.encode(lines.join('\r\n'), 'gb18030')
+  await signIn(world.catalogAdmin, '/catalog/import')
+  await choose(page, file)
+  await expect(page.getByRole('list', { name: 'Refused' })).toContainText(/Row\s*6.*“面议” is not an amount/)
+  expect(await world.list('offers')).toEqual([])
+  await button(page, 'Import 3 rows').click()
+  await expect(page.getByText('3 new, 0 changed, 1 skipped, 1 refused.')).toBeVisible()
+  await choose(page, file)
+  await expect(button(page, 'Nothing to import')).toBeDisabled()
+
+  const shop = await openAs(world.buyer, '/home?q=xigu')
+  await shop.getByRole('link', { name: /硒鼓/ }).click()
+  await expect(shop.getByText('+25% vs lowest')).toBeVisible()
+  await button(shop, 'Buy now').click()
+  await shop.getByRole('button', { name: /^Submit/ }).click()
+  await expect.poll(() => world.list('orders')).toMatchObject([{ total: yuan(280) }])
+})
+
+test('Price list: unknown headings are mapped by hand, and a lost connection loses nothing', async ({
+  page,
+  world,
+  signIn,
+}) => {
+  await signIn(world.catalogAdmin, '/catalog/import')
+  await choose(page, '%PDF-1.7', 'scan.csv')
+  await expect(page.getByRole('alert').filter({ hasText: 'scan.csv' })).toContainText('no .xlsx or CSV')
+
+  await choose(page, 'Wares;Amount due\nDesk lamp;13,75\nFloor fan;99')
+  await expect(button(page, 'Preview')).toBeDisabled()
+  await page.getByLabel('Product name *').selectOption({ label: 'A · Wares' })
+  await page.getByLabel('Unit price *').selectOption({ label: 'B · Amount due' })
+  await page.getByLabel('Supplier *').selectOption({ label: 'The same for every row…' })
+  await page.getByLabel('Supplier for every row').fill('Alder Office')
+  await button(page, 'Preview').click()
+  await expect(page.getByText('Desk lamp · Alder Office · ¥13.75')).toBeVisible()
+
+  // The server does the work each time, but its answer never arrives.
+  await page.route('**/workbench', (route) => route.fetch().then(() => route.abort()))
+  await button(page, 'Import 2 rows').click()
+  await expect(page.getByText('Stopped after 0 of 2 rows')).toBeVisible()
+  await page.unroute('**/workbench')
+  await button(page, 'Continue').click()
+  await expect(page.getByText('Import finished')).toBeVisible()
+  expect(await world.list('offers', { supplierId: world.suppliers[0].id })).toHaveLength(2)
+})
+
+test('Price rise: it waits until a catalogue administrator accepts it', async ({ page, world, signIn, openAs }) => {
+  const { offer } = await world.addProduct({ name: 'Desk lamp', prices: [10, 12] })
+  await signIn(world.supplier, '/my-offers')
+  await button(page, 'Edit Desk lamp').click()
+  await page.getByRole('dialog').getByLabel('Unit price').fill('11')
+  await button(page, 'Save').click()
+  await expect(page.getByText('¥11 awaits approval')).toBeVisible()
+  expect((await world.read(`offers/${offer.id}`)).unitPrice).toBe(yuan(10))
+
+  const desk = await openAs(world.catalogAdmin, '/catalog?view=rises')
+  await expect(desk.getByRole('row', { name: /Desk lamp/ })).toContainText(/¥10.*¥11.*¥12/)
+  await button(desk, 'Accept').click()
+  const row = page.getByRole('row', { name: /Desk lamp/ })
+  await expect(row).not.toContainText('awaits approval')
+  await expect(row).toContainText('¥11')
+})
+
+test('Catalogue: a product is made by hand, joined to its twin and separated again', async ({
+  page,
+  world,
+  signIn,
+}) => {
+  await world.addProduct({ name: 'Desk lamp, white', prices: [12] })
+  await signIn(world.catalogAdmin, '/catalog')
+  const dialog = page.getByRole('dialog')
+  await button(page, 'Add product').click()
+  await dialog.getByLabel('Name', { exact: true }).fill('Desk lamp')
+  await button(dialog, 'Save').click()
+  await expect(dialog.getByText('Fill this in.')).toBeVisible()
+  await dialog.getByLabel('Unit', { exact: true }).fill('pc')
+  await button(dialog, 'Save').click()
+
+  await button(page, 'Add offer').click()
+  await dialog.getByLabel('Supplier').selectOption({ label: 'Birch Trading' })
+  await dialog.getByLabel('Unit price').fill('10')
+  await dialog.getByLabel('Stock').fill('40')
+  await dialog.getByLabel('Delivery days').fill('3')
+  await button(dialog, 'Save').click()
+
+  const offers = page.getByRole('table', { name: 'Offers' })
+  await expect(offers).toContainText('Birch Trading')
+  await button(page, 'Join to another product').click()
+  await button(dialog, 'Desk lamp, white').click()
+  await button(page.getByRole('alertdialog'), 'Same goods').click()
+  await expect(page.getByRole('heading', { name: 'Desk lamp, white' })).toBeVisible()
+  await expect(offers).toContainText(/Birch Trading.*Alder Office/)
+  await button(page, 'Undo').click()
+  await expect(offers).not.toContainText('Birch Trading')
+})
