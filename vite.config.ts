@@ -4,6 +4,8 @@ import { defineConfig } from 'vite'
 import { VitePWA } from 'vite-plugin-pwa'
 import { MISSING_DEPLOY_CONFIG, readDeployConfig } from './scripts/lib/deployConfig.ts'
 
+const source = fileURLToPath(new URL('./src', import.meta.url))
+
 function firebaseProject(): Record<string, string> {
   const config = readDeployConfig()
   if (!config) console.warn(`${MISSING_DEPLOY_CONFIG} Until then, the app shows only this message.`)
@@ -36,10 +38,24 @@ const installable = VitePWA({
   },
 })
 
+// On a phone's network a request costs more than a few kilobytes do, so what most screens need travels together.
+const SHARED_BY_SCREENS = [
+  /@capacitor\/(preferences|network|device)\//,
+  /src\/composables\/(data\/(?!useForm)|navigation\/)/,
+  /src\/components\/kit\/(?!SwipeRow|Data|FilePicker|QuantityStepper|\w*Field|TextArea|useTyped)/,
+  /src\/utils\/model\//,
+]
+const chunks = [
+  { name: 'shell', tags: ['$initial' as const] },
+  { name: 'screens', test: (id: string) => SHARED_BY_SCREENS.some((pattern) => pattern.test(id)) },
+  { name: 'fields', test: /src\/components\/kit\/(?!SwipeRow)/ },
+  { name: 'firebase', test: /src\/services\/firebase\/sdk\.ts/ },
+]
+
 export default defineConfig(({ mode }) => ({
   cacheDir: '.cache/vite',
   plugins: [vue(), installable],
-  resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
+  resolve: { alias: { '@': source, re2js: `${source}/services/firebase/withoutRegex.ts` } },
   define: {
     __VUE_I18N_FULL_INSTALL__: false,
     __VUE_I18N_LEGACY_API__: false,
@@ -49,6 +65,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     chunkSizeWarningLimit: 800,
     rolldownOptions: {
+      output: { codeSplitting: { groups: chunks } },
       // Ionic does not declare its components free of side effects, so all of them would be bundled.
       treeshake: { moduleSideEffects: (id) => (id.includes('@ionic/core/components/') ? false : undefined) },
     },

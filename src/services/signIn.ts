@@ -20,7 +20,12 @@ async function signInNatively(providerId: string): Promise<void> {
 export async function signInWithProvider(providerId: string): Promise<void> {
   if (isNative()) return signInNatively(providerId)
   await writePreference(REDIRECT_PENDING, true)
-  await (await backend()).auth.redirectToProvider(providerId)
+  try {
+    await (await backend()).auth.redirectToProvider(providerId)
+  } catch (error) {
+    await writePreference(REDIRECT_PENDING, null)
+    throw error
+  }
 }
 
 export async function finishProviderSignIn(): Promise<void> {

@@ -1,12 +1,17 @@
 <script setup lang="ts">
-import { watchEffect } from 'vue'
+import { computed, watchEffect } from 'vue'
+import { LANGUAGE_NAMES } from '@/utils/locales/account'
 import { shellText } from '@/utils/locales/shell'
 import { signInText } from '@/utils/locales/signIn'
 import { SCENARIO_CODES } from '@/utils/model/catalog'
+import type { Locale } from '@/utils/model/stored'
 import { useText } from '../useText'
 
-const { t } = useText(signInText)
+defineEmits<{ chooseLanguage: [locale: Locale] }>()
+
+const { t, locale } = useText(signInText)
 const shell = useText(shellText)
+const other = computed((): Locale => (locale.value === 'zh' ? 'en' : 'zh'))
 
 watchEffect(() => (document.title = shell.t('appName')))
 </script>
@@ -14,6 +19,7 @@ watchEffect(() => (document.title = shell.t('appName')))
 <template>
   <div class="cover">
     <header>
+      <button type="button" :lang="other" @click="$emit('chooseLanguage', other)">{{ LANGUAGE_NAMES[other] }}</button>
       <h1 class="serif">{{ shell.t('appName') }}</h1>
       <p>{{ t('tagline') }}</p>
       <div class="plates">
@@ -34,10 +40,30 @@ watchEffect(() => (document.title = shell.t('appName')))
   background: var(--page);
 }
 header {
-  padding: calc(40px + var(--ion-safe-area-top, 0px)) max(var(--gutter), 50% - 13rem) 24px;
+  --focus: var(--brass-bright);
+  position: relative;
+  padding: calc(52px + var(--ion-safe-area-top, 0px)) max(var(--gutter), 50% - 13rem) 24px;
   border-bottom: 4px solid var(--brass-bright);
   background: var(--masthead);
   color: var(--on-masthead);
+}
+button {
+  position: absolute;
+  top: calc(4px + var(--ion-safe-area-top, 0px));
+  right: 4px;
+  min-height: var(--tap);
+  padding-inline: 12px;
+  border: 0;
+  background: none;
+  color: var(--brass-bright);
+  font: inherit;
+  cursor: pointer;
+}
+button:active {
+  opacity: 0.7;
+}
+main :deep(h2.serif) {
+  font-size: 1.25rem;
 }
 h1 {
   font-size: min(1.875rem, 9vw);
@@ -46,6 +72,7 @@ h1 {
 header p {
   margin-top: 8px;
   color: var(--on-masthead-soft);
+  text-wrap: balance;
 }
 .plates {
   display: grid;

@@ -41,7 +41,8 @@ export async function forgetSession(uid: string, { signOut }: { signOut: boolean
     // Within this tab's turn, so that the others hear of it only when they have nothing left to do.
     await (await backend()).auth.forgetIdentity()
     return true
-  })
+    // A browser that blocks storage refuses the lock too. It has kept nothing, so the restart is enough.
+  }).catch(() => null)
   // After a dead token the address stays, so that signing in again leads back to it.
   if (signOut) history.replaceState(null, '', '/')
   location.reload()

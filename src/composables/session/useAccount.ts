@@ -18,6 +18,8 @@ export const useAccount = defineStore('account', () => {
   const profile = shallowRef<Profile | null>(null)
   /** Why an invitation could not be claimed, when there is more to say than that there is none. */
   const claimRefusal = shallowRef<Refusal | null>(null)
+  /** A profile's language is only a default until its owner has been here. */
+  const isNewcomer = ref(false)
   let ownerOfData: string | undefined
   let stopProfile: (() => void) | undefined
   let claimTried = false
@@ -38,7 +40,7 @@ export const useAccount = defineStore('account', () => {
   }
 
   async function claimInvitation(): Promise<void> {
-    claimTried = true
+    claimTried = isNewcomer.value = true
     status.value = 'loading'
     const outcome = await call('claimInvitation', {})
     // On success the profile's listener takes over.
@@ -92,5 +94,5 @@ export const useAccount = defineStore('account', () => {
     else location.reload()
   }
 
-  return { status, identity, profile, claimRefusal, start, retry, signOut: () => leave({ signOut: true }) }
+  return { status, identity, profile, claimRefusal, isNewcomer, start, retry, signOut: () => leave({ signOut: true }) }
 })

@@ -26,7 +26,10 @@ export const useLanguage = defineStore('language', () => {
     locale.value = (await readPreference<Locale>(DEVICE_PREFERENCES.locale)) ?? (await deviceLocale())
     watch(
       () => account.profile?.user.locale,
-      (saved) => saved && show(saved),
+      (saved, before) => {
+        if (saved && !before && account.isNewcomer) choose(locale.value)
+        else if (saved) show(saved)
+      },
       { immediate: true },
     )
   }

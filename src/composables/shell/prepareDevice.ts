@@ -1,13 +1,11 @@
 import { watch } from 'vue'
 import { loadCallables } from '@/services/callables'
-import { isNative } from '@/services/platform'
 import { readPreference, writePreference } from '@/services/preferences'
-import { installServiceWorker } from '@/services/serviceWorker'
 import { HOUR_MS } from '@/utils/time/calendar'
 import { usePush } from '../account/usePush'
 import { useConnection } from '../session/useConnection'
 import { useSession } from '../session/useSession'
-import { pendingUpdate } from './deviceState'
+import { watchForUpdates } from './watchForUpdates'
 
 const PREFETCHED_AT = 'prefetchedAt'
 /** Each prefetch is billed as reads, and what the person opens is kept fresh anyway. */
@@ -29,8 +27,7 @@ export function prepareDevice(): void {
   void loadCallables().catch(() => null)
   watch(useConnection().online, prefetchIfDue, { immediate: true })
 
+  watchForUpdates()
   // Approvers are asked at once, since orders wait for them. Everyone else is offered it in the inbox.
-  if (isNative()) void usePush().start({ ask: useSession().hasRole('approver') })
-  // A browser may refuse a service worker, as in a private window; the app then needs a network to start.
-  else installServiceWorker((switchToIt) => (pendingUpdate.value = switchToIt)).catch(() => null)
+  void usePush().start({ ask: useSession().hasRole('approver') })
 }

@@ -1,7 +1,6 @@
 <script setup lang="ts">
 import { logOutOutline } from 'ionicons/icons'
 import { computed } from 'vue'
-import LanguageSwitch from '@/components/account/LanguageSwitch.vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import CountBadge from '@/components/kit/CountBadge.vue'
 import FactList from '@/components/kit/FactList.vue'
@@ -10,6 +9,7 @@ import { askToConfirm } from '@/components/kit/overlays'
 import PageFrame from '@/components/kit/PageFrame.vue'
 import PageSection from '@/components/kit/PageSection.vue'
 import RowList from '@/components/kit/RowList.vue'
+import SegmentedControl from '@/components/kit/SegmentedControl.vue'
 import StatusTag from '@/components/kit/StatusTag.vue'
 import { useText } from '@/components/useText'
 import { useLiveDocument } from '@/composables/data/useLiveDocument'
@@ -18,11 +18,14 @@ import { useAccount } from '@/composables/session/useAccount'
 import { useConnection } from '@/composables/session/useConnection'
 import { useLanguage } from '@/composables/session/useLanguage'
 import { useSession } from '@/composables/session/useSession'
-import { accountText } from '@/utils/locales/account'
+import { accountText, LANGUAGE_NAMES } from '@/utils/locales/account'
 import { commonText } from '@/utils/locales/common'
 import { shellText } from '@/utils/locales/shell'
 import type { Department } from '@/utils/model/people'
+import { LOCALES } from '@/utils/model/stored'
 import { inGroups } from '@/utils/navigation/destinations'
+
+const LANGUAGES = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))
 
 const { t, locale } = useText(accountText)
 const common = useText(commonText)
@@ -82,7 +85,12 @@ async function signOut(): Promise<void> {
       </RowList>
     </PageSection>
     <PageSection :title="t('language')">
-      <LanguageSwitch @choose="language.choose" />
+      <SegmentedControl
+        :model-value="locale"
+        :options="LANGUAGES"
+        :label="t('language')"
+        @update:model-value="language.choose"
+      />
     </PageSection>
     <AppButton block :icon="logOutOutline" @click="signOut">{{ t('signOut') }}</AppButton>
   </PageFrame>

@@ -1,13 +1,15 @@
 <script setup lang="ts">
 import { defineAsyncComponent, ref, watch } from 'vue'
-import LanguageSwitch from '@/components/account/LanguageSwitch.vue'
 import SignInFrame from '@/components/account/SignInFrame.vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
+import StatusStrip from '@/components/shell/StatusStrip.vue'
 import { useText } from '@/components/useText'
 import { useSignIn } from '@/composables/account/useSignIn'
 import { useAccount } from '@/composables/session/useAccount'
 import { useLanguage } from '@/composables/session/useLanguage'
+import { useStatusStrip } from '@/composables/shell/useStatusStrip'
+import { watchForUpdates } from '@/composables/shell/watchForUpdates'
 import { signInText } from '@/utils/locales/signIn'
 import AccountProblem from './AccountProblem.vue'
 import CompanySignIn from './CompanySignIn.vue'
@@ -21,7 +23,10 @@ const { t } = useText(signInText)
 const account = useAccount()
 const language = useLanguage()
 const signIn = useSignIn()
+const { status, update } = useStatusStrip()
 const byEmail = ref(false)
+
+watchForUpdates()
 
 watch(
   () => signIn.openedLink,
@@ -30,7 +35,8 @@ watch(
 </script>
 
 <template>
-  <SignInFrame>
+  <StatusStrip v-if="status === 'update'" :status="status" @update="update" />
+  <SignInFrame @choose-language="language.choose">
     <template v-if="account.status === 'signed_out'">
       <NoticeBar v-if="signIn.failed" tone="danger">{{ t('failed') }}</NoticeBar>
       <div class="stack-tight">
@@ -43,6 +49,5 @@ watch(
       <component :is="DemoAccounts" v-if="DemoAccounts && !byEmail" />
     </template>
     <AccountProblem v-else-if="account.status !== 'ready' && account.status !== 'loading'" :problem="account.status" />
-    <LanguageSwitch @choose="language.choose" />
   </SignInFrame>
 </template>

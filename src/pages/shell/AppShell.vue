@@ -9,10 +9,11 @@ import { loadRefusalText, useText } from '@/components/useText'
 import { detourFrom } from '@/composables/navigation/access'
 import { useBoundedPages } from '@/composables/navigation/useBoundedPages'
 import { useNavigation } from '@/composables/navigation/useNavigation'
-import { useConnection } from '@/composables/session/useConnection'
 import { useSession } from '@/composables/session/useSession'
 import { useBackgroundWork } from '@/composables/shell/useBackgroundWork'
-import { keyboardOpen, pendingUpdate } from '@/composables/shell/deviceState'
+import { keyboardOpen } from '@/composables/shell/deviceState'
+import { useSearchShortcut } from '@/composables/shell/useSearchShortcut'
+import { useStatusStrip } from '@/composables/shell/useStatusStrip'
 import { shellText } from '@/utils/locales/shell'
 
 const { t } = useText(shellText)
@@ -20,7 +21,7 @@ const router = useRouter()
 const ionRouter = useIonRouter()
 const session = useSession()
 const navigation = useNavigation()
-const { online } = useConnection()
+const { status: strip, update } = useStatusStrip()
 const main = useTemplateRef('main')
 const outlet = useTemplateRef<{ id: string }>('outlet')
 
@@ -35,13 +36,13 @@ watchEffect(() => {
 })
 
 const showTabs = computed(() => !navigation.atDesk && !router.currentRoute.value.meta.hideTabs && !keyboardOpen.value)
-const strip = computed(() => (online.value ? pendingUpdate.value && 'update' : 'offline'))
 
 function open(path: string): void {
   if (path !== router.currentRoute.value.path) ionRouter.navigate(path, 'none', 'push')
 }
 
 useBoundedPages(() => outlet.value?.id)
+useSearchShortcut()
 useBackgroundWork(loadRefusalText)
 </script>
 
@@ -59,7 +60,7 @@ useBackgroundWork(loadRefusalText)
       />
     </template>
     <div class="column">
-      <StatusStrip :status="strip" @update="pendingUpdate?.()" />
+      <StatusStrip :status="strip" @update="update" />
       <main ref="main" tabindex="-1" :class="{ 'under-strip': strip, 'over-tabs': showTabs }">
         <IonRouterOutlet v-if="admitted" ref="outlet" :animated="!navigation.atDesk" />
       </main>

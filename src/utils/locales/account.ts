@@ -1,4 +1,8 @@
+import type { Localized } from '../model/stored'
 import { defineText } from './text'
+
+/** Each is written in itself, so that someone who cannot read the other finds it. */
+export const LANGUAGE_NAMES: Localized = { zh: '中文', en: 'English' }
 
 export const accountText = defineText('account', {
   profile: { en: 'Profile', zh: '我的' },
