@@ -8,21 +8,11 @@ import { database } from '../../functions/core/database'
 import { atExit } from '../lib/exit'
 import { BACKUP_KIND, encodeLine, type Counts } from './format'
 
-const PAGE = 5000
-
-/** Every page is read as of the first one's moment, so that balances and ledgers agree while people go on working. */
-async function* everyDocument(): AsyncGenerator<QueryDocumentSnapshot> {
+/** One query reads one moment, so balances and ledgers agree while people go on working. */
+function everyDocument(): AsyncIterable<QueryDocumentSnapshot> {
   // A group with no name is every collection at every depth, so a new collection cannot be forgotten.
-  const all = database().collectionGroup('').orderBy(FieldPath.documentId()).limit(PAGE)
-  const first = await all.get()
-  let page = first.docs
-  yield* page
-  while (page.length === PAGE) {
-    const next = all.startAfter(page.at(-1))
-    page = (await database().runTransaction((moment) => moment.get(next), { readOnly: true, readTime: first.readTime }))
-      .docs
-    yield* page
-  }
+  const stream = database().collectionGroup('').orderBy(FieldPath.documentId()).stream()
+  return stream as unknown as AsyncIterable<QueryDocumentSnapshot>
 }
 
 // Nobody has a password: staff sign in through their provider, and suppliers by an emailed link.
