@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util'
 import { compareListings, type Listing } from '@/utils/catalog/matching'
 import { evidenceOf } from '@/utils/catalog/matching/evidence'
 import { profileOf } from '@/utils/catalog/matching/profile'
-import { scoreOf, type Weights } from '@/utils/catalog/matching/score'
+import { scoreOf, type Signals } from '@/utils/catalog/matching/score'
 import { runCommand, userPath } from './lib/report'
 
 const USAGE = 'Usage: npm run fit:matching -- PAIRS.jsonl [--measure]   (each line: { "left", "right", "same" })'
@@ -11,7 +11,7 @@ const WEIGHTS_FILE = new URL('../src/utils/catalog/matching/weights.json', impor
 const HELD_OUT_SHARE = 0.25
 const ROUNDS = 300
 const STEP = 0.6
-const SHRINKAGE = 1
+const SHRINKAGE = 2
 
 interface Pair {
   left: Listing
@@ -32,29 +32,31 @@ const VIEWS: Record<string, (listing: Listing) => Listing> = {
 }
 
 /** Logistic regression by AdaGrad over the whole set, which needs no random numbers. */
-function fit(pairs: Pair[]): Weights {
+function fit(pairs: Pair[]): Signals {
   const examples = Object.values(VIEWS).flatMap((view) =>
     pairs.map(({ left, right, same }) => {
-      const evidence = evidenceOf(profileOf(view(left)), profileOf(view(right)))
-      return { evidence, same, inputs: [...Object.values(evidence), 1] }
+      const evidence: Signals = evidenceOf(profileOf(view(left)), profileOf(view(right)))
+      return { evidence, same, inputs: Object.values(evidence).flatMap((signals) => Object.values(signals)) }
     }),
   )
-  const names = [...Object.keys(examples[0]!.evidence), 'bias'] as (keyof Weights)[]
-  const named = (valueOf: (name: keyof Weights) => number): Weights =>
-    Object.fromEntries(names.map((name) => [name, valueOf(name)])) as Weights
-  const weights = named(() => 0)
-  const squares = names.map(() => 1e-9)
+  const weights = structuredClone(examples[0]!.evidence)
+  const slots = Object.values(weights).flatMap((group) =>
+    Object.keys(group).map((name) => ({ group, name, squares: 1e-9 })),
+  )
+  for (const { group, name } of slots) group[name] = 0
   for (let round = 0; round < ROUNDS; round++) {
-    const slopes = names.map((name) => SHRINKAGE * weights[name])
+    const slopes = slots.map(({ group, name }) => SHRINKAGE * group[name]!)
     for (const { evidence, same, inputs } of examples) {
       const error = scoreOf(evidence, weights) - Number(same)
       inputs.forEach((input, index) => (slopes[index]! += error * input))
     }
-    slopes.forEach(
-      (slope, index) => (weights[names[index]!] -= (STEP * slope) / Math.sqrt((squares[index]! += slope ** 2))),
-    )
+    slots.forEach((slot, index) => {
+      slot.squares += slopes[index]! ** 2
+      slot.group[slot.name]! -= (STEP * slopes[index]!) / Math.sqrt(slot.squares)
+    })
   }
-  return named((name) => Number(weights[name].toFixed(2)))
+  for (const { group, name } of slots) group[name] = Number(group[name]!.toFixed(2))
+  return weights
 }
 
 function measure(pairs: Pair[], view: (listing: Listing) => Listing): Record<string, number> {

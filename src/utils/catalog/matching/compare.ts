@@ -27,19 +27,21 @@ function nameOtherModels({ modelField: left }: Profile, { modelField: right }: P
 }
 
 function reasonsFor(evidence: Evidence, otherUnit: boolean): MatchReason[] {
+  const { model, unshared, words, brand, colour, size, length, sides, pack, numbers, price } = evidence
+  const otherSize = size.opposed || length.opposed || sides.opposed || numbers.opposed
   const found: [MatchReason, number | boolean][] = [
-    ['same_model', evidence.anyWhole],
-    ['same_brand', evidence.sameBrand],
-    ['same_name', evidence.sameWords],
-    ['similar_name', !evidence.sameWords && evidence.bestCovered >= 0.6],
-    ['same_size', evidence.sameSize && !evidence.otherSize],
-    ['different_model', !evidence.anyWhole && evidence.missingOnBothSides],
-    ['different_brand', evidence.otherBrand],
-    ['different_colour', evidence.otherColour],
-    ['different_size', evidence.otherSize || evidence.numbersOpposed],
-    ['different_pack', evidence.otherPack || otherUnit],
-    ['different_name', evidence.bestCovered < 0.6],
-    ['price_gap', evidence.priceGap > SUSPECT_PRICE_GAP],
+    ['same_model', model.anyWhole],
+    ['same_brand', brand.same],
+    ['same_name', words.same],
+    ['similar_name', !words.same && words.bestCovered >= 0.6],
+    ['same_size', (size.same || length.same) && !otherSize],
+    ['different_model', unshared.siblings || (!model.anyWhole && unshared.onBothSides)],
+    ['different_brand', brand.other],
+    ['different_colour', colour.opposed],
+    ['different_size', otherSize],
+    ['different_pack', pack.opposed || otherUnit],
+    ['different_name', words.bestCovered < 0.6],
+    ['price_gap', price.gap > SUSPECT_PRICE_GAP],
   ]
   return found.filter(([, holds]) => holds).map(([reason]) => reason)
 }
@@ -54,8 +56,9 @@ export function compareProfiles(left: Profile, right: Profile): Comparison {
     if (left.barcode !== right.barcode)
       return { verdict: 'different', score: 0, reasons: ['different_barcode', ...reasons] }
     // Sellers put a single item's barcode on a carton of them, and copy one down a whole column.
-    const unrelated = evidence.otherBrand === 1 && evidence.bestCovered < 0.5
-    const verdict = otherVariant || otherUnit || unrelated || evidence.priceGap > SUSPECT_PRICE_GAP ? 'likely' : 'same'
+    const unrelated =
+      evidence.brand.other === 1 || (evidence.words.bestCovered < 0.5 && evidence.unshared.ofOneKind === 1)
+    const verdict = otherVariant || otherUnit || unrelated || evidence.price.gap > SUSPECT_PRICE_GAP ? 'likely' : 'same'
     return { verdict, score: verdict === 'same' ? 1 : SAME_FROM, reasons: ['same_barcode', ...reasons] }
   }
   if (otherVariant || isOtherMake(evidence) || !left.flat || !right.flat)

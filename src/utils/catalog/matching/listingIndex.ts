@@ -33,10 +33,13 @@ interface MatchOptions<Item> {
 export class ListingIndex<Item extends Listing> {
   private readonly filed: { item: Item; profile: Profile }[] = []
   private readonly postings = new Map<string, number[]>()
+  /** Working space, by position, that is all zeros between look-ups. */
+  private readonly overlap: number[] = []
 
   add(item: Item): void {
     const profile = profileOf(item)
     const position = this.filed.push({ item, profile }) - 1
+    this.overlap.push(0)
     for (const key of keysOf(profile).keys()) {
       const positions = this.postings.get(key)
       if (positions) positions.push(position)
@@ -60,21 +63,26 @@ export class ListingIndex<Item extends Listing> {
     const rarestFirst = [...keysOf(profile)]
       .map(([key, weight]) => ({ positions: this.postings.get(key) ?? [], weight }))
       .sort((one, other) => one.positions.length - other.positions.length)
-    const overlap = new Map<number, number>()
+    const touched: number[] = []
     let allowance = MAX_POSTINGS_VISITED
     for (const { positions, weight } of rarestFirst) {
-      if (positions.length > allowance && overlap.size > 0) break
+      if (positions.length > allowance && touched.length > 0) break
       const share = weight * Math.log(1 + this.filed.length / positions.length)
-      for (const position of positions.slice(0, allowance)) overlap.set(position, (overlap.get(position) ?? 0) + share)
+      for (const position of positions.slice(0, allowance)) {
+        if (this.overlap[position] === 0) touched.push(position)
+        this.overlap[position]! += share
+      }
       allowance -= positions.length
     }
 
     const best: { position: number; shared: number }[] = []
-    overlap.forEach((shared, position) => {
-      if (shared <= (best[MAX_COMPARED - 1]?.shared ?? 0) || !accept(this.filed[position]!.item)) return
-      best.push({ position, shared })
-      best.sort((one, other) => other.shared - one.shared).splice(MAX_COMPARED)
-    })
+    for (const position of touched) {
+      const shared = this.overlap[position]!
+      this.overlap[position] = 0
+      if (shared <= (best[MAX_COMPARED - 1]?.shared ?? 0) || !accept(this.filed[position]!.item)) continue
+      best.splice(best.findLastIndex((other) => other.shared >= shared) + 1, 0, { position, shared })
+      best.splice(MAX_COMPARED)
+    }
     return best.map(({ position }) => this.filed[position]!)
   }
 }

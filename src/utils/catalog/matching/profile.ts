@@ -68,7 +68,7 @@ function modelOf(model: string, brand: string): string {
 }
 
 function runsOf(text: string): string[] {
-  return text.match(/\p{sc=Han}|[a-z\d]+/gu) ?? []
+  return text.match(/[a-z\d]+|\p{L}/gu) ?? []
 }
 
 export function profileOf(listing: Listing): Profile {

@@ -19,7 +19,7 @@ const NAMED: Record<string, string> = {
     grey/gray/silver/graphite/charcoal/灰/银 gold/金 beige cyan/青 magenta`,
   fit: 'xs small/小号/s码 medium/中号/m码 large/大号/l码 xl/加大号/特大号 xxl xxxl',
   paper: 'a3 a4 a5 a6 b4 b5 letter/ltr legal/lgl',
-  cell: 'aa/5号/五号 aaa/7号/七号',
+  cell: 'aa/5号 aaa/7号',
   grade: '特级 一级 二级 三级',
 }
 
@@ -32,7 +32,7 @@ for (const [dimension, values] of Object.entries(NAMED)) {
 
 // A lone 红 or 白 is a colour only before 色 or at the end of a phrase: 红茶 is tea, and 白板 a whiteboard.
 const NAME =
-  /(?<![a-z\d])(?:[a-z]+(?![a-z\d码])|[ab]\d(?![a-z\d])|[57]号|[sml]码)|[加特]?[大中小五七]号|[特一二三]级|粉(?=红?色)|(?<!粉)[黑白红蓝绿黄橙紫棕灰](?=色|\P{sc=Han}|$)|[银金青](?=色)/gu
+  /(?<![a-z\d])(?:[a-z]+(?![a-z\d码])|[ab]\d(?![a-z\d])|[57]号|[sml]码)|[加特]?[大中小]号|[特一二三]级|粉(?=红?色)|(?<!粉)[黑白红蓝绿黄橙紫棕灰](?=色|\P{sc=Han}|$)|[银金青](?=色)/gu
 const PACK_SIZE =
   /(?:\b(?:pack|box|set|case|carton) of |数量 ?: ?)(\d+)|(?<![\d./-])\b(\d+) ?(?:\/|per | )(?:box|bx|carton|ctn|case|pack|pk)\b|(?<=[a-z\p{sc=Han}] ?)\* ?(\d+)(?![\d.a-z*]|\p{sc=Han})/gu
 const DIRECTION = /([a-z]{3,}) ?(?: to |转) ?([a-z]{3,})/g
@@ -78,49 +78,10 @@ function findSides(tokens: readonly Token[]): Trait[] {
 }
 
 /** Sellers round: 2 m is "6.6 ft", and 17.3 in is "17 in". Nothing else gets any slack. */
-function agree(left: Trait, right: Trait): boolean {
+export function agree(left: Trait, right: Trait): boolean {
   if (left.dimension !== right.dimension) return false
   if (typeof left.value === 'string' || typeof right.value === 'string' || left.dimension === PACK)
     return left.value === right.value
   const rounded = left.unit !== right.unit || left.amount?.includes('.') !== right.amount?.includes('.')
   return Math.abs(left.value - right.value) <= (rounded ? 0.03 * Math.max(left.value, right.value) : 0)
-}
-
-export interface TraitComparison {
-  shared: string[]
-  /** The measures, as written, that the other side has too, perhaps in another unit. */
-  sharedAmounts: string[]
-  /** Dimensions in which each side states a value that the other never mentions. */
-  opposed: string[]
-  /** Dimensions in which only one side does. */
-  oneSided: string[]
-}
-
-interface Described {
-  /** In the name or a short specification. */
-  traits: Trait[]
-  /** Those too, and whatever a long description mentions in passing. */
-  mentionedTraits: Trait[]
-}
-
-export function compareTraits(left: Described, right: Described): TraitComparison {
-  const shared: Trait[] = []
-  const unmatched = (one: Described, other: Described): Set<string> => {
-    const dimensions = new Set<string>()
-    for (const trait of one.traits) {
-      if (other.mentionedTraits.some((candidate) => agree(trait, candidate))) shared.push(trait)
-      else dimensions.add(trait.dimension)
-    }
-    return dimensions
-  }
-  const [onLeft, onRight] = [unmatched(left, right), unmatched(right, left)]
-  const comparison: TraitComparison = {
-    shared: shared.map(({ dimension }) => dimension),
-    sharedAmounts: shared.flatMap(({ amount }) => amount ?? []),
-    opposed: [],
-    oneSided: [],
-  }
-  for (const dimension of new Set([...onLeft, ...onRight]))
-    comparison[onLeft.has(dimension) && onRight.has(dimension) ? 'opposed' : 'oneSided'].push(dimension)
-  return comparison
 }
