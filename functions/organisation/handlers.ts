@@ -1,4 +1,29 @@
 import type { organisationCallables } from '@/utils/callables/organisation'
 import type { Handlers } from '../core/context'
+import * as approvals from './approvals'
+import { claimInvitation } from './claim'
+import {
+  deactivatePerson,
+  findCandidates,
+  importPeople,
+  reactivatePerson,
+  savePerson,
+  withdrawInvitation,
+} from './people'
+import { rerouteOrders } from './rerouteOrders'
+import { readSetup } from './setup'
+import * as structure from './structure'
 
-export const handlers: Handlers<typeof organisationCallables> = {}
+export const handlers: Handlers<typeof organisationCallables> = {
+  ...approvals,
+  ...structure,
+  claimInvitation,
+  readSetup,
+  savePerson,
+  deactivatePerson,
+  reactivatePerson,
+  withdrawInvitation,
+  importPeople,
+  findCandidates,
+  rerouteOrders: (_, context) => rerouteOrders(context),
+}

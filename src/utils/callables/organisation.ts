@@ -1,1 +1,155 @@
-export const organisationCallables = {}
+import * as z from 'zod/mini'
+import type { RowOutcome } from '../imports/kind'
+import { MAX_NAME_CHARACTERS } from '../limits'
+import { ROLES, type User } from '../model/people'
+import { isEmail, plainEmail } from '../people/email'
+import {
+  MAX_ADDRESS_CHARACTERS,
+  MAX_APPROVERS_PER_DEPARTMENT,
+  MAX_DEPARTMENTS,
+  MAX_EMAIL_CHARACTERS,
+  MAX_PHONE_CHARACTERS,
+  MAX_WAIT_HOURS,
+  PEOPLE_PER_CALL,
+} from '../people/limits'
+import { callable } from './define'
+import { amountField, dayField, idField, requiredTextField, textField, wholeNumberField } from './fields'
+
+/** What a change did to open orders. */
+export interface Rerouting {
+  changed: number
+  /** One call changes a bounded number of orders. `rerouteOrders` or the hourly job does the rest. */
+  unfinished: boolean
+  /** Pending orders that nobody can decide. */
+  withoutApprover: number
+  /** Open orders that found no new receiver. */
+  withoutReceiver: number
+}
+
+export interface Saved {
+  id: string
+  rerouting: Rerouting
+}
+
+export type Candidate = Pick<User, 'id' | 'name' | 'email' | 'invited'>
+
+/** What an organisation administrator may know of budgets, goods and orders: how many there are. */
+export interface Setup {
+  counts: Record<
+    'departments' | 'people' | 'invitations' | 'sites' | 'budgets' | 'products' | 'withoutApprover',
+    number
+  >
+  /** Departments whose orders would find no approver. */
+  unattended: string[]
+  budgetAdmins: Candidate[]
+  catalogAdmins: Candidate[]
+  /** People whose open orders still need a new receiver. */
+  leavers: Candidate[]
+}
+
+const ADMIN = ['org_admin'] as const
+const optionalId = z._default(z.nullable(idField), null)
+const nameField = requiredTextField(MAX_NAME_CHARACTERS)
+const hoursField = z.nullable(wholeNumberField(1, MAX_WAIT_HOURS, 'invalid_hours'))
+const rolesField = z.array(z.enum(ROLES)).check(z.minLength(1, { error: 'roles_required' }), z.maxLength(ROLES.length))
+
+export const emailField = z
+  .string({ error: 'required' })
+  .check(z.overwrite(plainEmail), z.refine(isEmail, { error: 'invalid_email' }))
+
+/** Null leaves a person's value as it is. */
+const personRow = z.strictObject({
+  row: z.int(),
+  name: nameField,
+  email: emailField,
+  department: z.nullable(nameField),
+  roles: z.nullable(rolesField),
+  approvesFor: z.nullable(textField(2000)),
+  supplier: z.nullable(nameField),
+  hasLeft: z.boolean(),
+})
+export type PersonRow = z.output<typeof personRow>
+
+export const organisationCallables = {
+  claimInvitation: callable()('signed_in', z.strictObject({})),
+  readSetup: callable<Setup>()(ADMIN, z.strictObject({})),
+
+  saveDepartment: callable<Saved>()(
+    ADMIN,
+    z.strictObject({
+      departmentId: optionalId,
+      name: nameField,
+      parentId: optionalId,
+      approverUserIds: z
+        .array(idField)
+        .check(z.maxLength(MAX_APPROVERS_PER_DEPARTMENT, { error: 'too_many_approvers' })),
+    }),
+  ),
+  deleteDepartment: callable<Saved>()(ADMIN, z.strictObject({ departmentId: idField })),
+
+  saveSite: callable<string>()(
+    ADMIN,
+    z.strictObject({
+      siteId: optionalId,
+      name: nameField,
+      detail: requiredTextField(MAX_ADDRESS_CHARACTERS),
+      contactName: nameField,
+      contactPhone: requiredTextField(MAX_PHONE_CHARACTERS).check(
+        z.regex(/(?:\p{N}\P{N}*){3}/u, { error: 'invalid_phone' }),
+      ),
+      active: z.boolean(),
+    }),
+  ),
+
+  /** With no `userId`, this invites. */
+  savePerson: callable<Saved>()(
+    ADMIN,
+    z.strictObject({
+      userId: optionalId,
+      /** The version that was edited. Null saves over any. */
+      version: z._default(z.nullable(z.int()), null),
+      name: nameField,
+      email: emailField,
+      departmentId: optionalId,
+      supplierId: optionalId,
+      roles: rolesField,
+      approvesFor: z._default(z.array(idField).check(z.maxLength(MAX_DEPARTMENTS)), []),
+      /** Who receives their open orders, if this takes the buyer role away. */
+      successorId: optionalId,
+    }),
+  ),
+  /** For someone already deactivated, this names another successor. */
+  deactivatePerson: callable<Saved>()(ADMIN, z.strictObject({ userId: idField, successorId: optionalId })),
+  reactivatePerson: callable<Saved>()(ADMIN, z.strictObject({ userId: idField })),
+  withdrawInvitation: callable<Saved>()(ADMIN, z.strictObject({ userId: idField })),
+  importPeople: callable<RowOutcome[]>()(
+    ADMIN,
+    z.strictObject({ rows: z.array(personRow).check(z.maxLength(PEOPLE_PER_CALL)), dryRun: z.boolean() }),
+  ),
+  /** For choosing an approver, a delegate or a successor. */
+  findCandidates: callable<Candidate[]>()(
+    ['org_admin', 'approver'],
+    z.strictObject({
+      role: z.enum(['approver', 'buyer']),
+      text: textField(MAX_EMAIL_CHARACTERS),
+      withInvited: z.boolean(),
+    }),
+  ),
+
+  saveApprovalSettings: callable<Saved>()(
+    ADMIN,
+    z.strictObject({
+      fallbackApproverId: optionalId,
+      remindAfterHours: hoursField,
+      escalateAfterHours: hoursField,
+      financeStepAbove: z.nullable(amountField()),
+      financeStepOnOverspend: z.boolean(),
+    }),
+  ),
+  setDelegation: callable<Saved>()(
+    ['approver', 'org_admin'],
+    z.strictObject({ userId: idField, toUserId: idField, from: dayField, to: dayField }),
+  ),
+  endDelegation: callable<Saved>()(['approver', 'org_admin'], z.strictObject({ userId: idField })),
+  rerouteOrders: callable<Rerouting>()(['approver', 'org_admin'], z.strictObject({})),
+}

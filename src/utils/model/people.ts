@@ -1,5 +1,5 @@
 import type { Fen } from '../money/fen'
-import type { Day } from '../time/calendar'
+import type { Day, Instant } from '../time/calendar'
 import type { Locale, Stored } from './stored'
 
 export const ROLES = [
@@ -46,7 +46,10 @@ export interface Delegation {
   to: Day
 }
 
-/** `users/{uid}` */
+/**
+ * `users/{uid}`. An invitation is an inactive profile under a random id, so that invited people can be listed, edited
+ * and named as approvers like anyone else. Their first sign-in moves it to their uid.
+ */
 export interface User extends Stored {
   authSubject: string
   name: string
@@ -60,6 +63,17 @@ export interface User extends Stored {
   /** Mirrors `Department.approverUserIds`, so that security rules need one read. */
   approvesFor: string[]
   delegation: Delegation | null
+  /** Has not signed in yet. */
+  invited: boolean
+  invitedAt: Instant | null
+  /** No longer a buyer, and may still have open orders that need a new receiver. */
+  handingOver: boolean
+  /** Who should take those orders over, if an administrator chose someone. */
+  successorId: string | null
+  /** The beginnings of the name and address, for search. */
+  keywords: string[]
+  /** Rises with every change by an administrator. */
+  version: number
 }
 
 /** `departments/{id}` */
@@ -80,4 +94,11 @@ export interface DeliverySite extends Stored {
 
 export function hasRole(user: Pick<User, 'roles'>, ...roles: readonly Role[]): boolean {
   return roles.some((role) => user.roles.includes(role))
+}
+
+export type Standing = 'invited' | 'active' | 'deactivated'
+
+export function standingOf({ active, invited }: Pick<User, 'active' | 'invited'>): Standing {
+  if (invited) return 'invited'
+  return active ? 'active' : 'deactivated'
 }

@@ -1,4 +1,5 @@
 import type { User } from '../model/people'
+import { personKeywords } from './search'
 
 export function newUser(fields: Pick<User, 'id' | 'enterpriseId' | 'name' | 'email'> & Partial<User>): User {
   return {
@@ -10,6 +11,12 @@ export function newUser(fields: Pick<User, 'id' | 'enterpriseId' | 'name' | 'ema
     supplierId: null,
     approvesFor: [],
     delegation: null,
+    invited: false,
+    invitedAt: null,
+    handingOver: false,
+    successorId: null,
+    keywords: personKeywords(fields),
+    version: 1,
     ...fields,
   }
 }

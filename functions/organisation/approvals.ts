@@ -1,0 +1,18 @@
+import * as plan from '@/utils/people/planApprovals'
+import type { Handler } from '../core/context'
+import { holdersOf, only, saveInDirectory } from './changeDirectory'
+
+export const saveApprovalSettings: Handler<'saveApprovalSettings'> = (settings, context) =>
+  saveInDirectory(
+    context,
+    { userIds: [settings.fallbackApproverId], others: (read) => holdersOf(read, 'budget_admin') },
+    (directory) => only(plan.saveApprovalSettings(directory, settings)),
+  )
+
+export const setDelegation: Handler<'setDelegation'> = (input, context) =>
+  saveInDirectory(context, { userIds: [input.userId, input.toUserId] }, (directory) =>
+    plan.setDelegation(directory, input),
+  )
+
+export const endDelegation: Handler<'endDelegation'> = ({ userId }, context) =>
+  saveInDirectory(context, { userIds: [userId] }, (directory) => only(plan.endDelegation(directory, userId)))

@@ -1,0 +1,32 @@
+import { parseArgs } from 'node:util'
+import { Refused } from '@/utils/callables/refusal'
+import { signInLink } from '@/utils/people/signInLink'
+import { addAdministrator, foundEnterprise } from '../functions/organisation/founding'
+import { adminOf, codeOf, detailsOf, OPTIONS } from './createEnterprise/options'
+import { explain } from './import/lib/output'
+import { connectToBackend } from './lib/backend'
+import { requireDeployConfig } from './lib/deployConfig'
+import { report, runCommand } from './lib/report'
+
+runCommand(async () => {
+  const { values } = parseArgs({ options: OPTIONS })
+  const details = values['add-admin'] ? null : detailsOf(values)
+  const code = codeOf(values)
+  const admin = adminOf(values)
+
+  // Like every Firebase tool, it uses the emulator that the environment names.
+  if (values.firebase || !process.env.FIRESTORE_EMULATOR_HOST) await connectToBackend({ firebase: values.firebase })
+  const done = details ? foundEnterprise(details, admin, Date.now()) : addAdministrator(code, admin, Date.now())
+  const { id, name, providerId, timeZone } = await done.catch((error: unknown) => {
+    throw error instanceof Refused ? new Error(explain(error.refusal)) : error
+  })
+
+  const link = signInLink(values.firebase ? `https://${requireDeployConfig().firebase.authDomain}` : '', code)
+  report(values.out, { enterpriseId: id, name, code, providerId, timeZone, admin: admin.email, link }, () =>
+    [
+      details ? `Created ${name} (time zone ${timeZone}, provider ${providerId}).` : `Updated ${name}.`,
+      `${admin.email} is an organisation administrator, and signs in at ${link}`,
+      ...(values.firebase ? [] : ['on the address that npm start prints.']),
+    ].join('\n'),
+  )
+})

@@ -1,0 +1,60 @@
+import { MAX_NAME_CHARACTERS } from '@/utils/limits'
+import type { Enterprise } from '@/utils/model/people'
+import { isEmail, plainEmail } from '@/utils/people/email'
+import { DEFAULT_TIME_ZONE } from '@/utils/time/calendar'
+import type { FirstAdmin } from '../../functions/organisation/founding'
+
+const USAGE = `Usage: npm run create-enterprise -- --name NAME --code CODE --admin EMAIL
+  [--admin-name NAME] [--time-zone ${DEFAULT_TIME_ZONE}] [--provider oidc.CODE] [--firebase] [--out FILE]
+or: npm run create-enterprise -- --add-admin --code CODE --admin EMAIL [--admin-name NAME] [--firebase]`
+
+export const OPTIONS = {
+  name: { type: 'string' },
+  code: { type: 'string' },
+  admin: { type: 'string' },
+  'admin-name': { type: 'string' },
+  'time-zone': { type: 'string' },
+  provider: { type: 'string' },
+  'add-admin': { type: 'boolean' },
+  firebase: { type: 'boolean' },
+  out: { type: 'string' },
+} as const
+
+type TextOption = 'name' | 'code' | 'admin' | 'admin-name' | 'time-zone' | 'provider'
+type Given = Partial<Record<TextOption, string>>
+
+function read(given: Given, option: TextOption, fallback = ''): string {
+  const value = given[option]?.trim() || fallback
+  if (!value) throw new Error(`--${option} is missing. ${USAGE}`)
+  if (value.length > MAX_NAME_CHARACTERS) throw new Error(`--${option} is over ${MAX_NAME_CHARACTERS} characters.`)
+  return value
+}
+
+export function codeOf(given: Given): string {
+  const code = read(given, 'code').toLowerCase()
+  if (/^[a-z0-9][a-z0-9-]{1,29}$/.test(code)) return code
+  throw new Error(`The code "${code}" must be 2 to 30 letters, digits or hyphens, such as acme.`)
+}
+
+export function adminOf(given: Given): FirstAdmin {
+  const email = plainEmail(read(given, 'admin'))
+  if (!isEmail(email)) throw new Error(`"${email}" is not an email address.`)
+  return { email, name: read(given, 'admin-name', email.split('@')[0]) }
+}
+
+function timeZoneNamed(name: string): string {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone
+  } catch {
+    throw new Error(`"${name}" is not a time zone. Use a name such as ${DEFAULT_TIME_ZONE} or Europe/London.`)
+  }
+}
+
+export function detailsOf(given: Given): Pick<Enterprise, 'name' | 'code' | 'timeZone' | 'providerId'> {
+  const name = read(given, 'name')
+  const code = codeOf(given)
+  const providerId = read(given, 'provider', `oidc.${code}`)
+  if (!/^oidc\.[\w.-]+$/.test(providerId))
+    throw new Error(`"${providerId}" is not the id of an OpenID Connect provider, such as oidc.${code}.`)
+  return { name, code, providerId, timeZone: timeZoneNamed(read(given, 'time-zone', DEFAULT_TIME_ZONE)) }
+}

@@ -1,0 +1,1 @@
+export { default } from '@/utils/imports/kinds/people'

@@ -1,0 +1,10 @@
+export const MAX_DEPARTMENTS = 1000
+export const MAX_SITES = 200
+export const MAX_APPROVERS_PER_DEPARTMENT = 20
+export const MAX_EMAIL_CHARACTERS = 254
+export const MAX_ADDRESS_CHARACTERS = 200
+export const MAX_PHONE_CHARACTERS = 40
+export const MAX_WAIT_HOURS = 720
+export const MAX_DELEGATION_DAYS = 366
+export const PEOPLE_PER_CALL = 200
+export const MAX_CANDIDATES = 20

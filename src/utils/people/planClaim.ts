@@ -1,0 +1,43 @@
+import { refuse } from '../callables/refusal'
+import type { Enterprise, User } from '../model/people'
+import type { Directory } from './directory'
+
+/** What the sign-in service vouches for. */
+export interface SignIn {
+  email: string
+  verified: boolean
+  provider: string
+}
+
+export interface Offered {
+  invitation: User
+  enterprise: Enterprise
+}
+
+// Firebase reports a sign-in by emailed link as "password".
+const EMAIL_PROVIDER = 'password'
+
+/** The provider tells two enterprises' invitations to one address apart. Of two for a supplier, the older wins. */
+export function chooseInvitation(offers: readonly Offered[], { email, verified, provider }: SignIn): Offered {
+  if (offers.length === 0) refuse('no_profile')
+  if (!verified) refuse('email_unverified', { params: { email } })
+  const [oldest] = offers
+    .filter(
+      ({ invitation, enterprise }) => provider === (invitation.supplierId ? EMAIL_PROVIDER : enterprise.providerId),
+    )
+    .sort((a, b) => a.invitation.invitedAt! - b.invitation.invitedAt!)
+  return oldest ?? refuse('wrong_provider', { params: { email, provider } })
+}
+
+/** Moves an invitation, and the posts that it holds, to the account that signed in. */
+export function claimInvitation(directory: Directory, invitation: User, uid: string): void {
+  directory.users.set(uid, { ...invitation, id: uid, authSubject: uid, active: true, invited: false })
+  for (const departmentId of invitation.approvesFor) {
+    directory.setApprover(departmentId, invitation.id, false)
+    directory.setApprover(departmentId, uid, true)
+  }
+  if (directory.approval.fallbackApproverId === invitation.id)
+    directory.approval = { ...directory.approval, fallbackApproverId: uid }
+  directory.users.delete(invitation.id)
+  directory.claimedFrom.set(uid, invitation.id)
+}

@@ -1,0 +1,93 @@
+import { nameKey } from '../budget/settings'
+import type { PersonRow } from '../callables/organisation'
+import { refuse, Refused } from '../callables/refusal'
+import type { RowOutcome } from '../imports/kind'
+import { organisationNoticeText } from '../locales/organisationNotices'
+import { inBothLanguages } from '../locales/translate'
+import { standingOf, type Role, type User } from '../model/people'
+import { describeChanges } from './auditWording'
+import type { Directory } from './directory'
+import { changedFields, describePerson } from './directoryWrites'
+import { savePerson, setActive, withdrawInvitation, type PersonInput } from './planPerson'
+
+type Verdict = Omit<RowOutcome, 'row'>
+type IdsByName = Map<string, string>
+interface Names {
+  departments: IdsByName
+  suppliers: IdsByName
+}
+
+const idsByName = (items: Map<string, { id: string; name: string }>): IdsByName =>
+  new Map([...items.values()].map(({ id, name }) => [nameKey(name), id]))
+
+const noted = (status: Verdict['status'], key: keyof typeof organisationNoticeText.messages): Verdict => ({
+  status,
+  note: inBothLanguages(organisationNoticeText, key),
+})
+
+/** Staff directories export a path, such as "Head office/Sales". */
+function departmentNamed(ids: IdsByName, name: string): string {
+  const last = name.split(/[/\\>]/).at(-1)!
+  return ids.get(nameKey(name)) ?? ids.get(nameKey(last)) ?? refuse('unknown_department', { params: { name } })
+}
+
+/** The whole cell is tried first, because a name may itself hold a comma. */
+function departmentsListed(ids: IdsByName, cell: string): string[] {
+  const names = ids.has(nameKey(cell)) ? [cell] : cell.split(/[,;|，；、]/).map((name) => name.trim())
+  return names.filter(Boolean).map((name) => departmentNamed(ids, name))
+}
+
+function inputOf(row: PersonRow, before: User | undefined, { departments, suppliers }: Names): PersonInput {
+  const { name, email, department, supplier } = row
+  const roles: Role[] = row.roles ?? before?.roles ?? [supplier ? 'supplier' : 'buyer']
+  if (supplier && !roles.includes('supplier')) refuse('supplier_role_alone')
+  if (row.approvesFor && !roles.includes('approver')) refuse('not_an_approver', { params: { name } })
+  return {
+    userId: before?.id ?? null,
+    version: null,
+    successorId: null,
+    name,
+    email,
+    roles,
+    departmentId: department ? departmentNamed(departments, department) : (before?.departmentId ?? null),
+    approvesFor: row.approvesFor ? departmentsListed(departments, row.approvesFor) : (before?.approvesFor ?? []),
+    supplierId: supplier
+      ? (suppliers.get(nameKey(supplier)) ?? refuse('unknown_supplier', { params: { name: supplier } }))
+      : (before?.supplierId ?? null),
+  }
+}
+
+function importLeaver(directory: Directory, before: User | undefined): Verdict {
+  if (!before) return noted('unchanged', 'leftAlready')
+  if (before.invited) withdrawInvitation(directory, before.id)
+  else setActive(directory, before.id, false, null)
+  return noted('changed', before.invited ? 'withdrawn' : 'deactivated')
+}
+
+function importRow(directory: Directory, row: PersonRow, names: Names): Verdict {
+  const before = [...directory.users.values()].find(({ email }) => email === row.email)
+  // An old file must not let a leaver back in.
+  if (before && standingOf(before) === 'deactivated') return noted('unchanged', 'staysDeactivated')
+  if (row.hasLeft) return importLeaver(directory, before)
+
+  const id = savePerson(directory, inputOf(row, before, names))
+  if (!before) return { status: 'new' }
+  const earlier = describePerson(directory, before)
+  const changes = Object.entries(changedFields(earlier, describePerson(directory, directory.user(id)))).map(
+    ([field, after]) => ({ field, before: earlier[field] ?? null, after: after ?? null }),
+  )
+  return changes.length === 0 ? { status: 'unchanged' } : { status: 'changed', note: describeChanges(changes) }
+}
+
+/** Matches people by address. A refused row changes nothing, and nobody missing from the file is touched. */
+export function importPeople(directory: Directory, rows: readonly PersonRow[]): RowOutcome[] {
+  const names = { departments: idsByName(directory.departments), suppliers: idsByName(directory.suppliers) }
+  return rows.map((row) => {
+    try {
+      return { row: row.row, ...importRow(directory, row, names) }
+    } catch (error) {
+      if (error instanceof Refused) return { row: row.row, status: 'refused', refusal: error.refusal }
+      throw error
+    }
+  })
+}
