@@ -22,7 +22,7 @@ const {
 }>()
 
 const { t, locale } = useText(cartText)
-const words = useVerdictWords()
+const wordsOf = useVerdictWords()
 
 function detailsOf(decision: ChargeDecision): string[] {
   if (decision.outcome === 'blocked') return [t('blocked')]
@@ -32,16 +32,17 @@ function detailsOf(decision: ChargeDecision): string[] {
   return names ? [why, t('approvers', { names })] : [why]
 }
 
+const words = computed(() => wordsOf(verdict))
 const warn = computed(() => verdict.decision.outcome !== 'blocked' && verdict.decision.warn)
 </script>
 
 <template>
   <NoticeBar
-    :tone="words(verdict).tone"
-    :icon="words(verdict).tone === 'info' ? personOutline : undefined"
-    :title="withoutHeadline ? undefined : words(verdict).headline"
+    :tone="words.tone"
+    :icon="words.tone === 'info' ? personOutline : undefined"
+    :title="withoutHeadline ? undefined : words.headline"
   >
-    <p v-if="!withoutHeadline && words(verdict).route" class="strong">{{ words(verdict).route }}</p>
+    <p v-if="!withoutHeadline && words.route" class="strong">{{ words.route }}</p>
     <p v-for="detail in detailsOf(verdict.decision)" :key="detail">{{ detail }}</p>
     <p v-if="warn" class="text-warn">{{ t('warning', { percent: budget.warnPercent }) }}</p>
   </NoticeBar>

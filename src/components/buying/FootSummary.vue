@@ -25,6 +25,7 @@ const words = computed(() => props.verdict && wordsOf(props.verdict))
     <p class="verdict small strong" role="status" :data-tone="words?.tone">
       <span v-if="words">{{ words.headline }}</span>
       <span v-if="words?.route">{{ words.route }}</span>
+      <span v-if="words?.warning" class="text-warn">{{ words.warning }}</span>
       <span v-if="note" class="soft">{{ note }}</span>
     </p>
   </div>
@@ -44,5 +45,14 @@ const words = computed(() => props.verdict && wordsOf(props.verdict))
   gap: 0 10px;
   color: var(--tone);
   line-height: 1.3;
+}
+@media (min-width: 992px) {
+  .summary {
+    margin-right: 12px;
+    text-align: end;
+  }
+  .verdict {
+    justify-content: flex-end;
+  }
 }
 </style>

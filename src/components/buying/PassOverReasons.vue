@@ -22,6 +22,12 @@ const question = computed(() => {
 <template>
   <template v-if="question">
     <p class="small text-warn" aria-hidden="true">{{ question }}</p>
-    <ChipGroup v-model="reason" :options="options" :label="question" />
+    <ChipGroup v-model="reason" class="reasons" :options="options" :label="question" />
   </template>
 </template>
+
+<style scoped>
+.reasons :deep(.option) {
+  padding-inline: 9px;
+}
+</style>

@@ -34,8 +34,9 @@ const records = computed(() =>
 
 <template>
   <FactList>
-    <FactItem :label="t('trendOf', { supplier: offer.supplierName })">
-      {{ trendText }}
+    <FactItem :label="t('trend')">
+      <p class="strong">{{ offer.supplierName }}</p>
+      <p>{{ trendText }}</p>
       <PriceLine v-if="trend" :history="offer.priceHistory" />
     </FactItem>
     <FactItem :label="t('lastPaid')">{{ lastPaidText }}</FactItem>

@@ -11,6 +11,8 @@ interface VerdictWords {
   headline: string
   /** '' unless it needs approval. */
   route: string
+  /** '' unless it fits but reaches the budget's warning level. */
+  warning: string
   tone: Tone
 }
 
@@ -22,6 +24,7 @@ export function useVerdictWords(): (verdict: ShownVerdict) => VerdictWords {
     return {
       headline: over ? t('exceeds', { shortfall: formatYuan(fen(total - available)) }) : t('withinBudget'),
       route: decision.outcome === 'needs_approval' ? t('toApprover') : '',
+      warning: !over && decision.outcome !== 'blocked' && decision.warn ? t('runningLow') : '',
       tone: tones[decision.outcome],
     }
   }

@@ -22,7 +22,7 @@ const parts = computed(() => [
   { kind: 'spent', label: common('spent'), amount: budget.spent },
   { kind: 'committed', label: common('committed'), amount: budget.committed },
   ...(extra ? [{ kind: 'extra', label: t('thisOrder'), amount: extra }] : []),
-  { kind: 'left', label: common('available'), amount: left.value },
+  { kind: 'left', label: extra ? t('leftAfter') : common('available'), amount: left.value },
 ])
 const description = computed(() =>
   t('budgetUse', {

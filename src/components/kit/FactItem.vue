@@ -19,6 +19,9 @@ defineProps<{ label: string }>()
   border-bottom: var(--hairline);
   font-size: 0.875rem;
 }
+.fact:last-child {
+  border-bottom: 0;
+}
 dt {
   flex: 0 0 7rem;
   max-width: 100%;

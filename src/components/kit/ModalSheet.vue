@@ -2,6 +2,7 @@
 import { useBackButton } from '@ionic/vue'
 import { onBeforeUnmount, onMounted, useId, useTemplateRef, watch } from 'vue'
 import { useRoute } from 'vue-router'
+import { openSheets } from './overlays'
 
 defineProps<{ title: string; wide?: boolean }>()
 const emit = defineEmits<{
@@ -26,9 +27,13 @@ watch(
 )
 
 let leaving = false
-onMounted(() => dialog.value?.showModal())
+onMounted(() => {
+  dialog.value!.showModal()
+  openSheets.value = [...openSheets.value, dialog.value!]
+})
 onBeforeUnmount(() => {
   leaving = true
+  openSheets.value = openSheets.value.filter((sheet) => sheet !== dialog.value)
   backButton.unregister()
   // Closing, unlike removing, gives the focus back to whatever opened it.
   dialog.value?.close()

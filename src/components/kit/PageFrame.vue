@@ -140,6 +140,11 @@ h1 {
   flex-direction: column;
   gap: 1.5rem;
 }
+/* The header's own rule opens the first section. */
+.column:first-child > :deep(.section:first-child) {
+  margin-top: -8px;
+  border-top: 0;
+}
 .column:empty {
   display: none;
 }
@@ -175,6 +180,10 @@ h1 {
   }
   .frame:not([data-width='narrow']) .split {
     grid-template-columns: minmax(0, 1fr) min(22rem, 40%);
+  }
+  .frame:not([data-width='narrow']) .column > :deep(.section:first-child) {
+    margin-top: -8px;
+    border-top: 0;
   }
   .foot .measure > :deep(.button) {
     flex: 0 1 auto;

@@ -10,10 +10,12 @@ defineProps<{ label?: string }>()
 
 <style scoped>
 .rows > :deep(li) {
-  border-bottom: var(--hairline);
   /* Rows out of sight are not laid out, which keeps thousands of them smooth. */
   content-visibility: auto;
   contain-intrinsic-block-size: auto 4.5rem;
   overflow-clip-margin: 4px;
+}
+.rows > :deep(li + li) {
+  border-top: var(--hairline);
 }
 </style>

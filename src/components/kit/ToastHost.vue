@@ -3,7 +3,7 @@ import { alertCircle, checkmarkCircle } from 'ionicons/icons'
 import { watch } from 'vue'
 import { RouterLink } from 'vue-router'
 import AppIcon from './AppIcon.vue'
-import { shownToast as toast } from './overlays'
+import { openSheets, shownToast as toast } from './overlays'
 
 const GLANCE_MS = 3000
 const MS_PER_CHARACTER = 60
@@ -29,21 +29,26 @@ watch(
 </script>
 
 <template>
-  <div class="host" aria-live="polite">
-    <div v-if="toast" :key="toast.message" class="toast" role="status">
-      <AppIcon class="mark" :icon="toast.tone === 'danger' || toast.tone === 'warn' ? alertCircle : checkmarkCircle" />
-      <span class="grow">{{ toast.message }}</span>
-      <component
-        :is="toast.action.to ? RouterLink : 'button'"
-        v-if="toast.action"
-        class="action pressable"
-        :to="toast.action.to"
-        @click="act"
-      >
-        {{ toast.action.label }}
-      </component>
+  <Teleport :to="openSheets.at(-1) ?? 'body'">
+    <div class="host" aria-live="polite">
+      <div v-if="toast" :key="toast.message" class="toast" role="status">
+        <AppIcon
+          class="mark"
+          :icon="toast.tone === 'danger' || toast.tone === 'warn' ? alertCircle : checkmarkCircle"
+        />
+        <span class="grow">{{ toast.message }}</span>
+        <component
+          :is="toast.action.to ? RouterLink : 'button'"
+          v-if="toast.action"
+          class="action pressable"
+          :to="toast.action.to"
+          @click="act"
+        >
+          {{ toast.action.label }}
+        </component>
+      </div>
     </div>
-  </div>
+  </Teleport>
 </template>
 
 <style scoped>
@@ -88,6 +93,9 @@ watch(
   .host {
     bottom: 88px;
   }
+}
+dialog > .host {
+  inset: calc(12px + var(--ion-safe-area-top, 0px)) 16px auto;
 }
 @keyframes rise {
   from {

@@ -16,6 +16,8 @@ interface ToastOptions {
 }
 
 export const openQuestion = shallowRef<(Question & { answer: (confirmed: boolean) => void }) | null>(null)
+/** The open dialogs, the topmost last. Everything outside that one is dimmed and inert, so a toast goes inside it. */
+export const openSheets = shallowRef<HTMLDialogElement[]>([])
 export const shownToast = shallowRef<(ToastOptions & { message: string }) | null>(null)
 
 /** A second question answers the first with no, so a double tap can be confirmed only once. */

@@ -25,8 +25,8 @@
   --scrim: rgb(8 16 13 / 55%);
 
   --font-sans:
-    system-ui, -apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', 'PingFang SC', 'Microsoft YaHei',
-    'Noto Sans CJK SC', sans-serif;
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, 'Noto Sans', 'Liberation Sans', 'PingFang SC',
+    'Microsoft YaHei', 'Noto Sans CJK SC', system-ui, sans-serif;
   --font-serif: 'Source Serif 4', var(--font-sans);
 
   --gutter: 16px;

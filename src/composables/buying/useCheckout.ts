@@ -3,7 +3,7 @@ import { useRouter } from 'vue-router'
 import { deliveryDaysOf, hasNewPrice, totalOf, type ReviewedLine } from '@/utils/buying/lines'
 import type { SubmitResult } from '@/utils/buying/submitWithRechecks'
 import { goodsOf, submissionOf, requestedLines } from '@/utils/buying/submission'
-import type { BudgetCheck } from '@/utils/callables/orders'
+import type { BudgetCheck, OrderResult } from '@/utils/callables/orders'
 import type { Refusal } from '@/utils/callables/refusal'
 import type { LoadState } from '@/utils/data/query'
 import type { Fen } from '@/utils/money/fen'
@@ -40,7 +40,8 @@ export interface Checkout extends Pick<CheckoutSource, 'setQuantity' | 'remove' 
   retryUnanswered: () => Promise<void>
 }
 
-export function useCheckout(): Checkout {
+/** `submittedUnseen` hears of an order that went through after the buyer had left the page. */
+export function useCheckout(submittedUnseen: (order: OrderResult) => void): Checkout {
   const session = useSession()
   const router = useRouter()
   const { online } = useConnection()
@@ -91,6 +92,7 @@ export function useCheckout(): Checkout {
     if (result?.kind === 'submitted') {
       details.forget()
       if (visible.value) await router.replace(`/orders/${result.order.orderId}`)
+      else submittedUnseen(result.order)
     } else if (result?.kind === 'changed') {
       adopt(result.check)
       verdictChanged.value = true

@@ -32,7 +32,7 @@ export function useReviewedLines(wanted: () => readonly WantedLine[]): ReviewedL
     if (states.value.includes('error')) return 'error'
     if (lines.value.length === 0) return 'empty'
     // Lines that are on screen stay there while a further one loads.
-    return loading.value && !lines.value.some((line) => line.product) ? 'loading' : 'ready'
+    return loading.value && !lines.value.some((line) => line.offer && line.product) ? 'loading' : 'ready'
   })
 
   return { lines, state, retry: () => [offers, products].forEach(({ retry }) => retry()) }

@@ -1,9 +1,11 @@
 <script setup lang="ts">
 import { cartOutline } from 'ionicons/icons'
+import { closeOutline } from 'ionicons/icons'
 import { computed, defineAsyncComponent, ref } from 'vue'
 import FootSummary from '@/components/buying/FootSummary.vue'
 import LeftOutNotice from '@/components/buying/LeftOutNotice.vue'
 import AppButton from '@/components/kit/AppButton.vue'
+import IconButton from '@/components/kit/IconButton.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
@@ -40,7 +42,7 @@ const saving = ref(false)
 
     <UnansweredNotice />
     <LeftOutNotice :items="cart.leftOut">
-      <AppButton small @click="cart.leftOut = []">{{ common('close') }}</AppButton>
+      <IconButton :icon="closeOutline" :label="common('close')" @click="cart.leftOut = []" />
     </LeftOutNotice>
     <LoadState
       :state="state"

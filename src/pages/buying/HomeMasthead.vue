@@ -30,8 +30,10 @@ const closeKeyboard = (): void => void (navigation.atDesk || (document.activeEle
         <p class="enterprise small">{{ session.enterprise.name }}</p>
         <h1 class="serif">{{ t('greeting', { name: session.user.name }) }}</h1>
       </div>
+      <!-- Only where the tab bar has no room for it. -->
       <IconButton
-        class="inbox phone-only"
+        v-if="navigation.backFrom('/inbox')"
+        class="inbox"
         :icon="notificationsOutline"
         :label="t('inbox')"
         :badge="navigation.badgeOf('/inbox')"

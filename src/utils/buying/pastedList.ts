@@ -18,9 +18,12 @@ export interface PastedList {
 
 const CODE_HEADING = /^(?:(?:product|item) ?)?(?:code|sku)$|^(?:商品|物料|产品)?(?:编码|编号|代码|货号)$/i
 const QUANTITY_HEADING = /^(?:qty\.?|quantity|count|(?:采购|订购)?数量)$/i
+const OTHER_NUMBER_HEADING = /price|amount|total|cost|^(?:no\.?|#)$|价|金额|序号/i
 const CODE = /^(?=.*[A-Z\d])[\w./-]{2,40}$/i
 /** "5", "x5", "5x", "5.0", "5个", "5pcs". */
 const QUANTITY = /^x?([\d,]+)(?:\.0+)?(?:x|pcs?|ea|\p{Script=Han}{1,2})?$/iu
+/** "2万" and "2 dozen" are not 2. */
+const MULTIPLIER = /\d ?(?:[十百千万打]|(?:k|dozens?|doz|hundred|thousand)\b)/i
 const LIST_MARK = /^(?:[-•·*]\s+|\d{1,3}(?:[.)]\s+|[、)]\s*))/
 
 function cellsOf(row: string, separator: RegExp): string[] {
@@ -32,6 +35,7 @@ const COLUMN_BREAK = /[\t;|]|(?<!(?:^|[\s,;"x×*:])\d{1,3}),|,(?!\d{3}(?!\d))/i
 const WORD_BREAK = new RegExp(`[\\s:=×*、]|${COLUMN_BREAK.source}`, 'i')
 
 function quantityOf(cell: string): number | null {
+  if (MULTIPLIER.test(cell)) return null
   const count = parseCount(QUANTITY.exec(cell.replaceAll(' ', ''))?.[1] ?? '')
   return count && count <= MAX_QUANTITY ? count : null
 }
@@ -49,11 +53,20 @@ function readLoosely(row: string): PastedEntry | null {
   const words = cellsOf(text, text.includes('\t') ? /\t/ : WORD_BREAK).filter((word) => word && !/^x$/i.test(word))
   const isNumber = (word: string): boolean => /^[-+¥]?[\d.,]+$/.test(word) || QUANTITY.test(word.replaceAll(' ', ''))
   const [first = '', ...rest] = words
-  const code = [first, ...rest].find((word) => CODE.test(word) && /\d/.test(word) && !isNumber(word)) ?? first
+  const codes = words.filter((word) => CODE.test(word) && /\d/.test(word) && !isNumber(word))
+  if (!text.includes('\t') && (codes.length > 1 || MULTIPLIER.test(text))) return null
+  const code = codes[0] ?? first
   const numbers = words.toSpliced(words.indexOf(code), 1).filter(isNumber)
   // Words after a code with no number among them may be the quantity, spelled out.
   if (numbers.length > 1 || (numbers.length === 0 && rest.length > 0)) return null
   return entryOf(code, numbers[0])
+}
+
+function readColumns(cells: readonly string[], headings: readonly string[]): PastedEntry | null {
+  const under = (heading: RegExp): string | undefined => cells[headings.findIndex((one) => heading.test(one))]
+  const [code, quantity] = [under(CODE_HEADING), under(QUANTITY_HEADING)]
+  if (code !== undefined && quantity !== undefined) return entryOf(code, quantity)
+  return readLoosely(cells.filter((_, column) => !OTHER_NUMBER_HEADING.test(headings[column] ?? '')).join('\t'))
 }
 
 /** Codes and quantities as people paste them: from a spreadsheet, a message or a note. */
@@ -61,16 +74,16 @@ export function readPastedList(text: string): PastedList {
   const rows = text.normalize('NFKC').split(/[\r\n]+/)
   const headingAt = rows.findIndex((row) => cellsOf(row, WORD_BREAK).some((cell) => CODE_HEADING.test(cell)))
   const headings = cellsOf(rows[headingAt] ?? '', COLUMN_BREAK)
-  const codeColumn = headings.findIndex((heading) => CODE_HEADING.test(heading))
-  const quantityColumn = headings.findIndex((heading) => QUANTITY_HEADING.test(heading))
 
   const entries = new Map<string, PastedEntry>()
   const unreadable: string[] = []
   for (const [index, row] of rows.entries()) {
     if (index === headingAt || !/[\p{L}\p{N}]/u.test(row)) continue
     const cells = cellsOf(row, row.includes('\t') ? /\t/ : COLUMN_BREAK)
-    const inColumns = index > headingAt && codeColumn >= 0 && quantityColumn >= 0 && cells.length === headings.length
-    const entry = inColumns ? entryOf(cells[codeColumn], cells[quantityColumn]) : readLoosely(row.trim())
+    const entry =
+      headings.length > 1 && index > headingAt && cells.length === headings.length
+        ? readColumns(cells, headings)
+        : readLoosely(row.trim())
     const earlier = entry && entries.get(entry.code)
     if (!entry) unreadable.push(row.trim())
     else if (earlier) earlier.quantity = (earlier.quantity ?? 1) + (entry.quantity ?? 1)

@@ -42,6 +42,7 @@ export const cartText = defineText('cart', {
   aboveLimit: { en: 'Orders above {limit} need approval.', zh: '超过 {limit} 的订单需要审批。' },
   flaggedOverspend: { en: 'It will be flagged as an overspend.', zh: '订单将标记为超预算。' },
   autoApproved: { en: 'Approved as soon as you submit.', zh: '提交后自动通过，无需审批。' },
+  runningLow: { en: 'Budget running low', zh: '预算即将用完' },
   warning: {
     en: 'Warning: with this order, {percent}% or more of the budget is used.',
     zh: '预警：本单提交后，预算使用率将达到 {percent}% 或以上。',

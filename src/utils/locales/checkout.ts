@@ -19,9 +19,10 @@ export const checkoutText = defineText('checkout', {
   },
   purpose: { en: 'Purpose (optional)', zh: '用途（选填）' },
   budget: { en: 'Budget to charge', zh: '使用预算' },
-  budgetOption: { en: '{name} ({available} available)', zh: '{name}（可用 {available}）' },
+  submitted: { en: 'Order {number} submitted', zh: '订单 {number} 已提交' },
   submit: { en: 'Submit order', zh: '提交订单' },
   offline: { en: 'Offline: submit when you are connected', zh: '离线中，联网后可提交' },
+  cannotSubmit: { en: 'Cannot be submitted: see Budget', zh: '暂无法提交，原因见“预算”' },
   confirmFirst: { en: 'Confirm the new price first', zh: '请先确认新价格' },
 
   priceUpdated: { en: 'Price updated', zh: '价格已更新' },

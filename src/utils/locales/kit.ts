@@ -18,6 +18,7 @@ export const kitText = defineText('kit', {
   discard: { en: 'Discard', zh: '放弃' },
   keepEditing: { en: 'Keep editing', zh: '继续填写' },
   thisOrder: { en: 'This order', zh: '本单' },
+  leftAfter: { en: 'Left after it', zh: '下单后剩余' },
   budgetUse: {
     en: '{spent} spent and {committed} committed, of {allocated}',
     zh: '额度 {allocated}，已支出 {spent}，已占用 {committed}',

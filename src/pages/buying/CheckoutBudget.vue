@@ -1,0 +1,43 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import SelectField from '@/components/kit/SelectField.vue'
+import { useText } from '@/components/useText'
+import type { Checkout } from '@/composables/buying/useCheckout'
+import { checkoutText } from '@/utils/locales/checkout'
+import { commonText } from '@/utils/locales/common'
+import BudgetPanel from './BudgetPanel.vue'
+
+const checkout = defineModel<Checkout>({ required: true })
+
+const { t, explain } = useText(checkoutText)
+const { t: common } = useText(commonText)
+const options = computed(() => checkout.value.details.budgets.map(({ id, name }) => ({ value: id, label: name })))
+</script>
+
+<template>
+  <PageSection :title="common('budget')">
+    <SelectField
+      v-if="checkout.budget"
+      v-model="checkout.details.budgetId"
+      :options="options"
+      :label="t('budget')"
+      :disabled="checkout.busy"
+    />
+    <NoticeBar v-if="checkout.obstacle" tone="danger">
+      {{ explain(checkout.obstacle) }}
+      <template #action
+        ><AppButton small @click="checkout.recheck">{{ common('retry') }}</AppButton></template
+      >
+    </NoticeBar>
+    <BudgetPanel
+      v-else
+      :budget="checkout.budget"
+      :verdict="checkout.verdict"
+      :approver-names="checkout.verdict?.approverNames"
+      without-headline
+    />
+  </PageSection>
+</template>
