@@ -61,8 +61,8 @@ function numberIn([written, whole, above, below]: RegExpExecArray): string {
 /** Splits normalised text. Letters and digits always part, so "4x8wood" reads like "4 x 8 wood". */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = []
-  let position = 0
-  for (let piece = at(PIECE, text, 0); piece; piece = at(PIECE, text, position)) {
+
+  for (let piece = at(PIECE, text, 0); piece; piece = at(PIECE, text, tokens.at(-1)!.end)) {
     const written = piece[0]
     const token: Token = { kind: 'word', text: written, unit: null, start: piece.index, end: PIECE.lastIndex }
     const afterNumber = tokens.at(-1)?.kind === 'number'
@@ -76,7 +76,6 @@ export function tokenize(text: string): Token[] {
     else if (/^[ *(),;:]/.test(written)) token.kind = 'break'
     else token.text = singular(written)
     tokens.push(token)
-    position = token.end
   }
   return tokens
 }
