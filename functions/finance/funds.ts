@@ -3,7 +3,7 @@ import type { Budget } from '@/utils/model/budget'
 import type { FundsRequest } from '@/utils/model/finance'
 import type { Handler } from '../core/context'
 import { changePair } from './changePair'
-import { idsOfRole } from './people'
+import { readFinanceIds } from './people'
 
 export const adjustBudget: Handler<'adjustBudget'> = (input, context) =>
   context.transact([`budgets/${input.budgetId}`], async (read) =>
@@ -17,7 +17,7 @@ export const requestFunds: Handler<'requestFunds'> = ({ budgetId, amount }, cont
   context.transact([`fundsRequests/${context.actor.id}`], async (read) => {
     const [budget, financeIds, [listed]] = await Promise.all([
       context.read.find<Budget>('budgets', budgetId),
-      idsOfRole(context.read, 'budget_admin'),
+      readFinanceIds(context.read),
       context.read.query<FundsRequest>('fundsRequests', (requests) =>
         requests
           .where('requesterId', '==', context.actor.id)

@@ -6,7 +6,7 @@ import { LIVE_STATUSES } from '@/utils/orders/transitions'
 import type { ServerContext } from '../core/context'
 import { database } from '../core/database'
 import { readerFor } from '../core/reader'
-import { idsOfRole } from './people'
+import { readFinanceIds } from './people'
 
 const BUDGETS_PER_STEP = 10
 
@@ -66,6 +66,6 @@ export async function reconcileStep(context: ServerContext, reportId: string | n
   })
   const checked = await Promise.all(next.slice(0, BUDGETS_PER_STEP).map(({ id }) => readEvidence(enterprise.id, id)))
   const finished = next.length <= BUDGETS_PER_STEP
-  const financeIds = finished ? await idsOfRole(read, 'budget_admin') : []
+  const financeIds = finished ? await readFinanceIds(read) : []
   return context.transact([], async () => planFindings(context, report, { checked, finished, financeIds }))
 }

@@ -13,7 +13,6 @@ import type { Plan } from '@/utils/plans/plan'
 import type { Handler, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
 import { locksOf, readOrderFacts } from '../orders/changeOrder'
-import { sellerIdsOf } from './people'
 
 /** Whatever writes an order's returns or spend lines writes the order too. So while it is held, these cannot change. */
 function ofHeldOrder<Row extends Stored>(
@@ -45,18 +44,12 @@ async function changeReturn(
 
 export const requestReturn: Handler<'requestReturn'> = (input, context) =>
   holdOrder(context, input.orderId, async (facts) => {
-    const [returns, sellerIds] = await Promise.all([
-      ofHeldOrder<GoodsReturn>(context, 'returns', facts),
-      sellerIdsOf(context.read, input.supplierId),
-    ])
-    return planReturnRequest(context, { ...facts, returns, sellerIds }, input)
+    const returns = await ofHeldOrder<GoodsReturn>(context, 'returns', facts)
+    return planReturnRequest(context, { ...facts, returns }, input)
   })
 
 export const withdrawReturn: Handler<'withdrawReturn'> = ({ returnId }, context) =>
-  changeReturn(context, returnId, async (facts, goodsReturn) => {
-    const sellerIds = await sellerIdsOf(context.read, goodsReturn.supplierId)
-    return planReturnWithdrawal(context, { ...facts, sellerIds }, goodsReturn)
-  })
+  changeReturn(context, returnId, (facts, goodsReturn) => planReturnWithdrawal(context, facts, goodsReturn))
 
 function answerWith(status: 'accepted' | 'refused') {
   return ({ returnId, answer }: { returnId: string; answer: string }, context: ServerContext): Promise<null> =>

@@ -9,6 +9,7 @@ import { create, stampOf, type PlanContext, type Write } from '../plans/plan'
 import { available } from './decideCharge'
 import { reviseBudget, type BudgetChanges, type Posting } from './ledger'
 import { fullName, settingsOf } from './settings'
+import { unused } from './standing'
 
 /** Why a budget changes, for the allocation log and the audit trail. */
 export interface Grounds extends Pick<AllocationChange, 'cause' | 'reason'> {
@@ -37,7 +38,7 @@ function logWrite(context: PlanContext, after: Budget, change: number, grounds: 
 
 function auditedFields(budget: Budget): Record<string, AuditValue> {
   const { departmentName, closed } = budget
-  return { ...settingsOf(budget), departmentName, closed, lapsed: closed ? Math.max(0, available(budget)) : null }
+  return { ...settingsOf(budget), departmentName, closed, lapsed: closed ? unused(budget) : null }
 }
 
 function recordWrites(context: PlanContext, before: Budget | null, after: Budget, grounds: Grounds): Write[] {
@@ -77,7 +78,7 @@ export function shiftAllocation(context: PlanContext, budget: Budget, by: number
   const field = 'amount'
   const left = available(budget)
   if (left + by < 0 && by < 0) {
-    const params = { budget: budget.name, available: formatYuan(fen(Math.max(0, left))) }
+    const params = { budget: budget.name, available: formatYuan(unused(budget)) }
     refuse('above_available', { field, params })
   }
   if (left + by < 0) {

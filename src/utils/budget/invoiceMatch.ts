@@ -29,9 +29,13 @@ export function invoiceMatch(statement: Statement): InvoiceMatch {
   return { status: gap < 0 ? 'under' : 'over', difference }
 }
 
-/** What was ordered on the order lines that had a receipt. A line that came in several receipts counts once. */
-export function orderedValue(lines: readonly SpendLine[]): Fen {
+/**
+ * What was ordered on the order lines that had a receipt, or null while `lines` lacks some of the statement's.
+ * A line that came in several receipts counts once.
+ */
+export function orderedValue(statement: Statement, lines: readonly SpendLine[]): Fen | null {
   const receipts = lines.filter((line) => line.kind === 'receipt')
+  if (sumFen(receipts, (line) => line.amount) !== statement.received) return null
   const distinct = new Map(receipts.map((line) => [`${line.orderId}/${line.lineId}`, line]))
   return sumFen([...distinct.values()], (line) => line.orderedQuantity * line.unitPrice)
 }

@@ -2,39 +2,28 @@ import type { CheckedInputOf, ResultOf } from '../callables'
 import { refuse } from '../callables/refusal'
 import type { GoodsReturn, ReturnItem } from '../model/finance'
 import type { FulfilmentItem, Order } from '../model/orders'
-import { fen, formatYuan, sumFen } from '../money/fen'
+import { fen, sumFen } from '../money/fen'
 import { chooseQuantities } from '../orders/chooseQuantities'
 import type { OrderFacts } from '../orders/orderPlan'
 import { bySupplier, requireOwnPart } from '../orders/planSupply'
 import { reviseOrder, type Happening } from '../orders/reviseOrder'
 import { set, withWrites, type Plan, type PlanContext, type Write } from '../plans/plan'
 import { MAX_RETURNS_PER_ORDER } from './limits'
-import { notify } from './notify'
 import { refundWrites, type RefundFacts } from './refund'
 import { mayBecome, returnableQuantity, type ReturnStep } from './returnRules'
 
-const SUPPLIER_PAGE = '/supplier/returns'
-
-interface Telling {
-  userIds: readonly string[]
-  link: string
-}
-
-/** Stores a return as it now stands, puts it on the order's timeline, and tells the other side. */
+/** Stores a return as it now stands. Its event on the order's timeline is what notifies the other side. */
 function stepWrites(
   context: PlanContext,
   order: Order,
   goodsReturn: GoodsReturn,
-  happening: Omit<Happening, 'kind'>,
-  { userIds, link }: Telling,
+  detail: Omit<Happening, 'kind'> = {},
 ): Write[] {
-  const { id, status, number, amount, supplierId, supplierName, reason, answer } = goodsReturn
-  const params = { number, amount: formatYuan(amount), supplier: supplierName, reason, answer }
+  const { status, amount, supplierId, supplierName } = goodsReturn
+  const happening: Happening = { kind: `return_${status}`, amount, supplierId, supplierName, ...detail }
   return [
     set('returns', { ...goodsReturn, updatedAt: context.now }),
-    ...reviseOrder(context, order, [{ kind: `return_${status}`, amount, supplierId, supplierName, ...happening }])
-      .writes,
-    ...notify(context, userIds, { kind: status, about: id, link, params }),
+    ...reviseOrder(context, order, [happening]).writes,
   ]
 }
 
@@ -48,7 +37,7 @@ function requireReceiver({ actor }: PlanContext, order: Order): void {
 
 export function planReturnRequest(
   context: PlanContext,
-  { order, parts, returns, sellerIds }: OrderFacts & { returns: GoodsReturn[]; sellerIds: string[] },
+  { order, parts, returns }: OrderFacts & { returns: GoodsReturn[] },
   { supplierId, lines, reason }: CheckedInputOf<'requestReturn'>,
 ): Plan<ResultOf<'requestReturn'>> {
   requireReceiver(context, order)
@@ -82,18 +71,17 @@ export function planReturnRequest(
     createdAt: context.now,
     updatedAt: context.now,
   }
-  const writes = stepWrites(context, order, goodsReturn, { note: reason }, { userIds: sellerIds, link: SUPPLIER_PAGE })
+  const writes = stepWrites(context, order, goodsReturn, { note: reason })
   return { writes, result: { returnId: goodsReturn.id } }
 }
 
 export function planReturnWithdrawal(
   context: PlanContext,
-  { order, sellerIds }: OrderFacts & { sellerIds: string[] },
+  { order }: OrderFacts,
   goodsReturn: GoodsReturn,
 ): Plan<null> {
   requireReceiver(context, order)
-  const telling = { userIds: sellerIds, link: SUPPLIER_PAGE }
-  return { writes: stepWrites(context, order, movedOn(goodsReturn, 'withdrawn'), {}, telling), result: null }
+  return { writes: stepWrites(context, order, movedOn(goodsReturn, 'withdrawn')), result: null }
 }
 
 export function planReturnAnswer(
@@ -104,8 +92,7 @@ export function planReturnAnswer(
 ): Plan<null> {
   const part = requireOwnPart(context.actor, parts, goodsReturn.supplierId)
   const happening = { note: answer ?? '', ...bySupplier(context.actor, part) }
-  const telling = { userIds: [order.receiverId], link: `/orders/${order.id}` }
-  return { writes: stepWrites(context, order, movedOn(goodsReturn, status, answer), happening, telling), result: null }
+  return { writes: stepWrites(context, order, movedOn(goodsReturn, status, answer), happening), result: null }
 }
 
 /** The order keeps its status: only its spent amount and its returned quantities change. */

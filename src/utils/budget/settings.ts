@@ -1,6 +1,7 @@
 import type { Refusal } from '../callables/refusal'
 import type { Budget } from '../model/budget'
-import { fen, formatYuan, type Fen } from '../money/fen'
+import { formatYuan, type Fen } from '../money/fen'
+import { used } from './standing'
 
 const SETTINGS = [
   'name',
@@ -26,9 +27,8 @@ export function changedSettings(before: BudgetSettings, after: BudgetSettings): 
 
 /** Only a change of allocation is checked, so that an overspent budget's other fields stay editable. */
 export function allocationRefusal(budget: Budget, allocated: Fen): Refusal | null {
-  const used = fen(budget.committed + budget.spent)
-  if (allocated === budget.allocated || allocated >= used) return null
-  return { reason: 'allocated_below_used', field: 'allocated', params: { used: formatYuan(used) } }
+  if (allocated === budget.allocated || allocated >= used(budget)) return null
+  return { reason: 'allocated_below_used', field: 'allocated', params: { used: formatYuan(used(budget)) } }
 }
 
 /** Letter case, width and spacing do not make another name. */

@@ -1,0 +1,18 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import { available } from '@/utils/budget/decideCharge'
+import { budgetText } from '@/utils/locales/budgets'
+import type { Budget } from '@/utils/model/budget'
+import { fen, formatYuan } from '@/utils/money/fen'
+import { useText } from '../useText'
+
+const props = defineProps<{ budget: Budget; by: number }>()
+const { t } = useText(budgetText)
+const after = computed(() => fen(available(props.budget) + props.by))
+</script>
+
+<template>
+  <p class="small figure" :class="{ 'text-danger': after < 0 }">
+    {{ t('availableChange', { name: budget.name, before: formatYuan(available(budget)), after: formatYuan(after) }) }}
+  </p>
+</template>

@@ -1,0 +1,61 @@
+<script setup lang="ts">
+import { computed, ref } from 'vue'
+import { commonText } from '@/utils/locales/common'
+import { reconciliationText } from '@/utils/locales/reconciliation'
+import type { Difference, Reconciliation } from '@/utils/model/finance'
+import { fen, formatYuan } from '@/utils/money/fen'
+import AppButton from '../kit/AppButton.vue'
+import DataTable from '../kit/DataTable.vue'
+import NoticeBar from '../kit/NoticeBar.vue'
+import type { Column, Tone } from '../kit/types'
+import { useText } from '../useText'
+import BudgetName from './BudgetName.vue'
+
+const props = defineProps<{ report: Reconciliation; latest: boolean }>()
+const { t, formatTime } = useText(reconciliationText)
+const { t: common } = useText(commonText)
+const opened = ref(false)
+const listed = computed(() => props.report.differenceCount > 0 && (props.latest || opened.value))
+
+const verdict = computed((): { tone: Tone; title: string } => {
+  const { finished, differenceCount, budgetCount } = props.report
+  if (!finished) return { tone: 'info', title: t('unfinished', { count: budgetCount }) }
+  if (differenceCount > 0) return { tone: 'warn', title: t('differs', { count: differenceCount }) }
+  return { tone: props.latest ? 'good' : 'neutral', title: t('agrees', { count: budgetCount }) }
+})
+
+// A figure that was edited by hand need not be whole fen, or a number at all.
+const shown = ({ check }: Difference, value: number): string =>
+  check === 'entryCount' || !Number.isSafeInteger(value) ? String(value) : formatYuan(fen(value))
+const columns = computed((): Column<Difference>[] => [
+  { key: 'budget', label: common('budget') },
+  { key: 'check', label: t('check'), value: ({ check }) => t(check) },
+  { key: 'stored', label: t('stored'), numeric: true, value: (row) => shown(row, row.stored) },
+  { key: 'rebuilt', label: t('rebuilt'), numeric: true, value: (row) => shown(row, row.rebuilt) },
+  { key: 'difference', label: t('difference'), numeric: true, value: (row) => shown(row, row.stored - row.rebuilt) },
+])
+</script>
+
+<template>
+  <div class="stack-tight">
+    <NoticeBar v-bind="verdict">
+      <p class="figure">{{ formatTime(report.at) }} · {{ report.actorName || t('nightly') }}</p>
+      <p v-if="listed">{{ t('advice') }}</p>
+      <template v-if="report.differenceCount > 0 && !listed" #action>
+        <AppButton small @click="opened = true">{{ common('more') }}</AppButton>
+      </template>
+    </NoticeBar>
+    <DataTable
+      v-if="listed"
+      :label="verdict.title"
+      :rows="report.differences"
+      :columns="columns"
+      :row-key="(row) => row.budgetId + row.check"
+      :to="(row) => `/budgets/${row.budgetId}`"
+    >
+      <template #budget="{ row }"
+        ><BudgetName :budget="{ name: row.budgetName, departmentName: row.departmentName }"
+      /></template>
+    </DataTable>
+  </div>
+</template>

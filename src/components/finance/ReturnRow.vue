@@ -1,0 +1,41 @@
+<script setup lang="ts">
+import { returnText } from '@/utils/locales/returns'
+import { returnStatusText } from '@/utils/locales/returnStatus'
+import { wordingOf } from '@/utils/model/catalog'
+import type { GoodsReturn } from '@/utils/model/finance'
+import ListRow from '../kit/ListRow.vue'
+import MoneyText from '../kit/MoneyText.vue'
+import StatusTag from '../kit/StatusTag.vue'
+import { useText } from '../useText'
+
+const TONES = {
+  requested: 'warn',
+  accepted: 'info',
+  completed: 'good',
+  refused: 'danger',
+  withdrawn: 'neutral',
+} as const
+
+defineProps<{ goodsReturn: GoodsReturn }>()
+const { t, locale, dayOf } = useText(returnText)
+const { t: status } = useText(returnStatusText)
+</script>
+
+<template>
+  <ListRow :title="goodsReturn.number" :subtitle="`${goodsReturn.supplierName} · ${dayOf(goodsReturn.createdAt)}`">
+    <span
+      ><StatusTag :tone="TONES[goodsReturn.status]">{{ status(goodsReturn.status) }}</StatusTag></span
+    >
+    <span v-for="item in goodsReturn.items" :key="item.lineId" class="small figure">
+      {{ wordingOf(item, 'productName', locale) }} × {{ item.quantity }} {{ wordingOf(item, 'unit', locale) }}
+    </span>
+    <span class="soft small user-text">{{
+      t('said', { name: goodsReturn.requesterName, words: goodsReturn.reason })
+    }}</span>
+    <span v-if="goodsReturn.answer" class="soft small user-text">{{
+      t('said', { name: goodsReturn.supplierName, words: goodsReturn.answer })
+    }}</span>
+    <template #trailing><MoneyText :amount="goodsReturn.amount" /></template>
+    <template v-if="$slots.actions" #actions><slot name="actions" /></template>
+  </ListRow>
+</template>

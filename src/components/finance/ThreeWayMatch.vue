@@ -1,0 +1,45 @@
+<script setup lang="ts">
+import { payable } from '@/utils/budget/invoiceMatch'
+import { statementText } from '@/utils/locales/statements'
+import type { Statement } from '@/utils/model/budget'
+import { fen, formatYuan, type Fen } from '@/utils/money/fen'
+import FactItem from '../kit/FactItem.vue'
+import FactList from '../kit/FactList.vue'
+import StatFigure from '../kit/StatFigure.vue'
+import StatGrid from '../kit/StatGrid.vue'
+import StatusTag from '../kit/StatusTag.vue'
+import { useText } from '../useText'
+import MatchTag from './MatchTag.vue'
+
+/** `ordered` is null until all of the statement's lines have been loaded. */
+defineProps<{ statement: Statement; ordered: Fen | null }>()
+const { t } = useText(statementText)
+</script>
+
+<template>
+  <div class="stack">
+    <StatGrid>
+      <StatFigure :label="t('ordered')" :amount="ordered ?? undefined" value="…" />
+      <StatFigure :label="t('received')" :amount="statement.received" />
+      <StatFigure
+        :label="t('payable')"
+        :amount="payable(statement)"
+        :hint="statement.returned ? t('lessReturns', { amount: formatYuan(statement.returned) }) : undefined"
+      />
+      <StatFigure :label="t('invoiced')" :amount="statement.invoiced" />
+    </StatGrid>
+    <FactList>
+      <FactItem :label="t('orderToReceipt')">
+        <span v-if="ordered === null" class="soft">{{ t('needsAllLines') }}</span>
+        <StatusTag v-else-if="ordered === statement.received" tone="good">{{ t('matched') }}</StatusTag>
+        <template v-else>
+          <StatusTag tone="warn">{{
+            t('shortOfOrder', { difference: formatYuan(fen(ordered - statement.received)) })
+          }}</StatusTag>
+          <p class="soft small">{{ t('shortOfOrderHint') }}</p>
+        </template>
+      </FactItem>
+      <FactItem :label="t('receiptToInvoice')"><MatchTag :statement="statement" /></FactItem>
+    </FactList>
+  </div>
+</template>

@@ -1,0 +1,15 @@
+import type { RouteLocationRaw } from 'vue-router'
+import type { Fen } from '@/utils/money/fen'
+
+export interface Slice {
+  label: string
+  amount: Fen
+  to: RouteLocationRaw
+}
+
+const TOKENS = ['--pine', '--brass-bright', '--info', '--danger', '--brass', '--ink']
+
+/** The theme's token for a slice. The small ones at the end share one. */
+export function sliceToken(index: number): string {
+  return TOKENS[index] ?? '--edge'
+}

@@ -1,0 +1,72 @@
+import { computed, reactive } from 'vue'
+import { calendarYear } from '@/utils/budget/periods'
+import type { Filter, QuerySpec } from '@/utils/data/query'
+import type { Department } from '@/utils/model/people'
+import { useQueryParam } from '../navigation/useQueryParam'
+import { useSession } from '../session/useSession'
+import { useAllDepartments } from './lookups'
+
+export interface BudgetScope {
+  /** "current", "all" or a year. */
+  period: string
+  /** Empty for all, which only finance and auditors may choose. */
+  departmentId: string
+  readonly seesAll: boolean
+  readonly departments: Department[]
+  /** What a query needs to stay within the department. Null for an approver who has none. */
+  readonly where: Filter[] | null
+  readonly budgetsQuery: QuerySpec | null
+  /** Takes the same choice to another page. */
+  readonly address: Record<string, string>
+}
+
+/** The period and department that a finance page shows, kept in the address. */
+export function useBudgetScope(): BudgetScope {
+  const session = useSession()
+  const period = useQueryParam('period', 'current')
+  const chosenId = useQueryParam('department', '')
+  const allDepartments = useAllDepartments()
+
+  const seesAll = computed(() => session.hasRole('budget_admin', 'auditor'))
+  const maySee = (id: string): boolean => seesAll.value || session.user.approvesFor.includes(id)
+  const departmentId = computed({
+    get: () => (maySee(chosenId.value) ? chosenId.value : (session.user.approvesFor[0] ?? '')),
+    set: (id) => (chosenId.value = id),
+  })
+  const where = computed((): Filter[] | null => {
+    if (departmentId.value) return [['departmentId', '==', departmentId.value]]
+    return seesAll.value ? [] : null
+  })
+
+  function periodFilters(): Filter[] {
+    if (period.value === 'all') return []
+    const isYear = /^\d{4}$/.test(period.value)
+    const span = isYear ? calendarYear(period.value) : { periodStart: session.today, periodEnd: session.today }
+    return [
+      ['periodEnd', '>=', span.periodStart],
+      ['periodStart', '<=', span.periodEnd],
+    ]
+  }
+
+  const budgetsQuery = computed(
+    (): QuerySpec | null =>
+      where.value && {
+        collection: 'budgets',
+        where: [...where.value, ...periodFilters()],
+        orderBy: [
+          ['periodEnd', 'desc'],
+          ['periodStart', 'asc'],
+          ['departmentName', 'asc'],
+        ],
+      },
+  )
+  return reactive({
+    period,
+    departmentId,
+    seesAll,
+    departments: computed(() => allDepartments.value.filter(({ id }) => maySee(id))),
+    where,
+    budgetsQuery,
+    address: computed(() => ({ period: period.value, department: departmentId.value })),
+  })
+}

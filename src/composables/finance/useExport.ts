@@ -1,0 +1,88 @@
+import { onScopeDispose, shallowRef, type Ref } from 'vue'
+import { refuse, Refused } from '@/utils/callables/refusal'
+import { withinEnterprise, type QuerySpec } from '@/utils/data/query'
+import type { SheetName } from '@/utils/exports/sheets'
+import type { Cell } from '@/utils/exports/workbook'
+import { exportText } from '@/utils/locales/exports'
+import type { Budget } from '@/utils/model/budget'
+import { useSession } from '../session/useSession'
+import { useFeedback } from '../useFeedback'
+import { useFiles } from '../useFiles'
+
+/** Excel's own limit, less the heading. */
+const MAX_ROWS = 1_048_575
+
+export interface Export {
+  /** Null while idle. `total` is null until the rows have been counted. */
+  progress: Readonly<Ref<{ done: number; total: number | null } | null>>
+  /** `about` goes into the file's name. */
+  run: (name: SheetName, query: QuerySpec, about?: string) => Promise<void>
+  cancel: () => void
+}
+
+/** Saves every row of a query as an xlsx file. A failed or cancelled export saves nothing. */
+export function useExport(): Export {
+  const session = useSession()
+  const { toast } = useFeedback()
+  const { saveFile } = useFiles()
+  const progress = shallowRef<Export['progress']['value']>(null)
+  let running: AbortController | null = null
+
+  function requireFitting(count: number): void {
+    if (count > MAX_ROWS) refuse('export_too_large', { params: { count, max: MAX_ROWS } })
+  }
+
+  async function build(name: SheetName, query: QuerySpec, signal: AbortSignal): Promise<Blob> {
+    const [{ countRows, readPages }, { sheetOf }, { writeWorkbook }] = await Promise.all([
+      import('@/services/firebase/bulkRead'),
+      import('@/utils/exports/sheets'),
+      import('@/utils/exports/workbook'),
+    ])
+    const { locale, enterprise } = session
+    const spec = withinEnterprise(query, enterprise.id)
+    const total = (await countRows(spec)) || refuse('export_empty')
+    requireFitting(total)
+
+    const budgets = new Map<string, Budget>()
+    if (name === 'ledger' || name === 'spend') {
+      for await (const page of readPages<Budget>(withinEnterprise({ collection: 'budgets' }, enterprise.id))) {
+        for (const budget of page) budgets.set(budget.id, budget)
+      }
+    }
+    const sheet = sheetOf(name, { locale, timeZone: enterprise.timeZone, budgets })
+
+    async function* rows(): AsyncGenerator<Cell[][]> {
+      let [done, written] = [0, 0]
+      signal.throwIfAborted()
+      progress.value = { done, total }
+      for await (const documents of readPages(spec)) {
+        signal.throwIfAborted()
+        const page = sheet.rowsOf(documents)
+        requireFitting((written += page.length))
+        progress.value = { done: (done += documents.length), total: Math.max(total, done) }
+        yield page
+      }
+    }
+    return writeWorkbook(exportText.messages[name][locale], sheet.columns, rows())
+  }
+
+  function cancel(): void {
+    running?.abort()
+    progress.value = null
+  }
+
+  const run: Export['run'] = async (name, query, about = session.today) => {
+    if (progress.value) return
+    const { signal } = (running = new AbortController())
+    progress.value = { done: 0, total: null }
+    try {
+      await saveFile(await build(name, query, signal), `${exportText.messages[name][session.locale]} ${about}.xlsx`)
+    } catch (error) {
+      if (!signal.aborted) toast(error instanceof Refused ? error.refusal : { reason: 'retry' })
+    }
+    if (!signal.aborted) progress.value = null
+  }
+
+  onScopeDispose(cancel)
+  return { progress, run, cancel }
+}

@@ -1,0 +1,73 @@
+import { computed, type Ref } from 'vue'
+import { BREAKDOWNS, keptAmounts, type Breakdown } from '@/utils/budget/breakdown'
+import { MAX_IN_VALUES } from '@/utils/budget/limits'
+import type { Filter, QuerySpec } from '@/utils/data/query'
+import type { Budget } from '@/utils/model/budget'
+import { NO_MONEY, type Fen } from '@/utils/money/fen'
+import { useQueryParam } from '../navigation/useQueryParam'
+import { inNameOrder } from './lookups'
+import { useBudgetScope } from './useBudgetScope'
+import { useKeptTotals, type KeptTotals } from './useKeptTotals'
+
+export type Figure = 'committed' | 'spent' | 'savings' | Breakdown
+
+export interface FigureSource extends Omit<KeptTotals, 'budgets'> {
+  figure: Readonly<Ref<Figure>>
+  /** The month, scenario or supplier id, for a figure from a breakdown. */
+  key: Readonly<Ref<string>>
+  /** The budgets that have a part in the figure. */
+  shares: Readonly<Ref<{ budget: Budget; amount: Fen }[]>>
+  /** Whether one query can cover them all. If not, one budget is shown at a time. */
+  fitsOneList: Readonly<Ref<boolean>>
+  budgetId: Ref<string>
+  query: Readonly<Ref<QuerySpec | null>>
+}
+
+/** From a dashboard figure, named in the address, to the orders or receipts that add up to it. */
+export function useFigureSource(): FigureSource {
+  const scope = useBudgetScope()
+  const { budgets, ...kept } = useKeptTotals(scope)
+  const named = useQueryParam('figure', 'spent')
+  const key = useQueryParam('key', '')
+  const chosenId = useQueryParam('budget', '')
+  const figure = computed(
+    () =>
+      (['committed', 'savings', ...Object.keys(BREAKDOWNS)].includes(named.value) ? named.value : 'spent') as Figure,
+  )
+
+  function amountOn(budget: Budget): Fen | undefined {
+    if (figure.value === 'committed') return budget.committed || undefined
+    const totals = kept.totals.value.find(({ id }) => id === budget.id)
+    if (!totals) return undefined
+    if (figure.value === 'spent') return budget.spent
+    return figure.value === 'savings' ? totals.savings || undefined : keptAmounts(totals, figure.value)[key.value]
+  }
+
+  const shares = computed(() =>
+    inNameOrder(budgets.value)
+      .filter((budget) => budget.id === chosenId.value || amountOn(budget) !== undefined)
+      .map((budget) => ({ budget, amount: amountOn(budget) ?? NO_MONEY })),
+  )
+  const fitsOneList = computed(() => shares.value.length <= MAX_IN_VALUES)
+  const budgetId = computed({
+    get: () => chosenId.value || (fitsOneList.value ? '' : shares.value[0]!.budget.id),
+    set: (id) => (chosenId.value = id),
+  })
+
+  const query = computed((): QuerySpec | null => {
+    const ids = budgetId.value ? [budgetId.value] : shares.value.map(({ budget }) => budget.id)
+    if (!scope.where || ids.length === 0) return null
+    const where: Filter[] = [...scope.where, ['budgetId', 'in', ids]]
+    const largestFirst = (collection: string, field: string): QuerySpec => ({
+      collection,
+      where: [...where, [field, '!=', 0]],
+      orderBy: [[field, 'desc']],
+    })
+    if (figure.value === 'committed') return largestFirst('orders', 'openAmount')
+    if (figure.value === 'savings') return largestFirst('spendLines', 'saving')
+    const part: Filter[] = figure.value === 'spent' ? [] : [[BREAKDOWNS[figure.value].field, '==', key.value]]
+    return { collection: 'spendLines', where: [...where, ...part], orderBy: [['at', 'desc']] }
+  })
+
+  return { ...kept, figure, key, shares, fitsOneList, budgetId, query }
+}

@@ -1,0 +1,47 @@
+import { computed, type Ref } from 'vue'
+import { MAX_BUDGETS_IN_VIEW, MAX_IN_VALUES } from '@/utils/budget/limits'
+import { chunksOf } from '@/utils/data/chunks'
+import { withinEnterprise, type LoadState } from '@/utils/data/query'
+import type { Budget, BudgetTotals } from '@/utils/model/budget'
+import { useListeners } from '../data/useListeners'
+import { useLiveQuery } from '../data/useLiveQuery'
+import { useSession } from '../session/useSession'
+import type { BudgetScope } from './useBudgetScope'
+
+export interface KeptTotals {
+  budgets: Readonly<Ref<Budget[]>>
+  totals: Readonly<Ref<BudgetTotals[]>>
+  state: Readonly<Ref<LoadState>>
+  retry: () => void
+}
+
+/** Two documents for each budget in scope, however many orders they have. */
+export function useKeptTotals(scope: BudgetScope): KeptTotals {
+  const session = useSession()
+  const budgets = useLiveQuery<Budget>(
+    () => scope.budgetsQuery && { ...scope.budgetsQuery, limit: MAX_BUDGETS_IN_VIEW },
+  )
+  const totals = useListeners<BudgetTotals>(
+    () =>
+      chunksOf(
+        budgets.items.value.map(({ id }) => id),
+        MAX_IN_VALUES,
+      ).map((ids) =>
+        withinEnterprise(
+          { collection: 'budgetTotals', where: [...(scope.where ?? []), ['id', 'in', ids]] },
+          session.enterprise.id,
+        ),
+      ),
+    () => JSON.stringify(scope.budgetsQuery),
+  )
+
+  // A budget has no totals before its first receipt, so having none is no empty page.
+  const state = computed(() =>
+    budgets.state.value === 'ready' && totals.state.value !== 'empty' ? totals.state.value : budgets.state.value,
+  )
+  function retry(): void {
+    budgets.retry()
+    totals.retry()
+  }
+  return { budgets: budgets.items, totals: totals.items, state, retry }
+}

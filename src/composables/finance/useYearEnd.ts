@@ -1,0 +1,51 @@
+import { computed, watch, type Ref } from 'vue'
+import { MAX_BUDGETS_IN_VIEW } from '@/utils/budget/limits'
+import type { LoadState } from '@/utils/data/query'
+import type { Budget } from '@/utils/model/budget'
+import type { Day } from '@/utils/time/calendar'
+import { useLiveQuery } from '../data/useLiveQuery'
+import { useQueryParam } from '../navigation/useQueryParam'
+import { useConnection } from '../session/useConnection'
+import { inNameOrder, useOpenBudgets } from './lookups'
+
+export interface YearEnd {
+  endDay: Ref<Day>
+  /** The days on which open budgets end. */
+  endDays: Readonly<Ref<Day[]>>
+  /** The budgets that end on `endDay`, closed ones too. */
+  ending: Readonly<Ref<Budget[]>>
+  /** Every open budget: the successors are among them. */
+  open: Readonly<Ref<Budget[]>>
+  state: Readonly<Ref<LoadState>>
+  retry: () => void
+}
+
+export function useYearEnd(): YearEnd {
+  const open = useOpenBudgets()
+  const endDay = useQueryParam('end', '')
+  const ending = useLiveQuery<Budget>(() =>
+    endDay.value
+      ? { collection: 'budgets', where: [['periodEnd', '==', endDay.value]], limit: MAX_BUDGETS_IN_VIEW }
+      : null,
+  )
+  // Chosen once, so that closing the last budget does not jump to the next period. The cache may lack the earliest.
+  const earliest = computed(() => (open.fromCache.value ? undefined : open.items.value[0]?.periodEnd))
+  watch(earliest, (day) => (endDay.value ||= day ?? ''), { immediate: true })
+
+  const { online } = useConnection()
+  const state = computed((): LoadState => {
+    if (open.state.value === 'error' || open.state.value === 'loading') return open.state.value
+    if (endDay.value) return ending.state.value
+    if (!open.fromCache.value) return 'empty'
+    return online.value ? 'loading' : 'offline'
+  })
+  const days = computed(() => [endDay.value, ...open.items.value.map((budget) => budget.periodEnd)])
+  return {
+    endDay,
+    endDays: computed(() => [...new Set(days.value)].filter(Boolean).sort()),
+    ending: computed(() => inNameOrder(ending.items.value)),
+    open: open.items,
+    state,
+    retry: () => [open, ending].forEach((live) => live.retry()),
+  }
+}

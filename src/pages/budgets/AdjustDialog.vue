@@ -1,0 +1,40 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import AvailableChange from '@/components/finance/AvailableChange.vue'
+import AmountField from '@/components/kit/AmountField.vue'
+import SegmentedControl from '@/components/kit/SegmentedControl.vue'
+import { useText } from '@/components/useText'
+import { useForm } from '@/composables/data/useForm'
+import { financeCallables } from '@/utils/callables/finance'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import type { Budget } from '@/utils/model/budget'
+import type { Fen } from '@/utils/money/fen'
+import FormDialog from '../finance/FormDialog.vue'
+import ReasonField from '../finance/ReasonField.vue'
+
+const props = defineProps<{ budget: Budget }>()
+const { t, explain } = useText(budgetText)
+const { t: common } = useText(commonText)
+const form = useForm(financeCallables.adjustBudget.input, () => ({
+  budgetId: props.budget.id,
+  direction: 'raise',
+  amount: null as Fen | null,
+  reason: '',
+}))
+const { values, errors } = form
+const directions = computed(() => (['raise', 'lower'] as const).map((value) => ({ value, label: t(value) })))
+</script>
+
+<template>
+  <FormDialog callable="adjustBudget" :form="form" :title="t('adjustTitle')" :submit-label="t('adjust')">
+    <SegmentedControl v-model="values.direction" :options="directions" :label="t('direction')" />
+    <AmountField v-model="values.amount" :label="common('amount')" :error="explain(errors.amount)" />
+    <AvailableChange
+      class="panel"
+      :budget="budget"
+      :by="(values.amount ?? 0) * (values.direction === 'raise' ? 1 : -1)"
+    />
+    <ReasonField v-model="values.reason" :refusal="errors.reason" />
+  </FormDialog>
+</template>

@@ -1,0 +1,43 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import { RouterLink } from 'vue-router'
+import type { Column } from '@/components/kit/types'
+import { useText } from '@/components/useText'
+import type { QuerySpec } from '@/utils/data/query'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import type { AllocationChange } from '@/utils/model/finance'
+import { formatYuan } from '@/utils/money/fen'
+import PagedTable from '../finance/PagedTable.vue'
+
+defineProps<{ query: QuerySpec }>()
+const { t, formatTime } = useText(budgetText)
+const { t: common } = useText(commonText)
+const columns = computed((): Column<AllocationChange>[] => [
+  { key: 'cause', label: t('cause') },
+  {
+    key: 'change',
+    label: t('change'),
+    numeric: true,
+    value: ({ change }) => (change > 0 ? '+' : '') + formatYuan(change),
+  },
+  { key: 'after', label: t('allocatedAfter'), money: (entry) => entry.allocatedAfter },
+  { key: 'reason', label: common('reason'), value: (entry) => entry.reason },
+  { key: 'time', label: t('time') },
+])
+</script>
+
+<template>
+  <PagedTable :label="t('log')" :query="query" :columns="columns" :empty-title="t('logEmpty')" brief>
+    <template #cause="{ row }">
+      {{ t(`cause_${row.cause}`) }}
+      <div v-if="row.counterpart" class="small">
+        <RouterLink :to="`/budgets/${row.counterpart.budgetId}`">{{ row.counterpart.name }}</RouterLink>
+      </div>
+    </template>
+    <template #time="{ row }">
+      {{ formatTime(row.at) }}
+      <div class="soft small">{{ row.actorName }}</div>
+    </template>
+  </PagedTable>
+</template>

@@ -1,0 +1,61 @@
+<script setup lang="ts">
+import { computed, defineAsyncComponent, ref } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import { useText } from '@/components/useText'
+import { useLiveDocument } from '@/composables/data/useLiveDocument'
+import { useConnection } from '@/composables/session/useConnection'
+import { useSession } from '@/composables/session/useSession'
+import { fullName } from '@/utils/budget/settings'
+import type { Ordering, QuerySpec } from '@/utils/data/query'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import type { Budget } from '@/utils/model/budget'
+import ExportButton from '../finance/ExportButton.vue'
+import AllocationLog from './AllocationLog.vue'
+import BudgetSummary from './BudgetSummary.vue'
+import LedgerTable from './LedgerTable.vue'
+
+const AdjustDialog = defineAsyncComponent(() => import('./AdjustDialog.vue'))
+const TransferDialog = defineAsyncComponent(() => import('./TransferDialog.vue'))
+
+const props = defineProps<{ id: string }>()
+const { t } = useText(budgetText)
+const { t: common } = useText(commonText)
+const { online } = useConnection()
+const session = useSession()
+const { data: budget, state, retry } = useLiveDocument<Budget>(() => `budgets/${props.id}`)
+const editable = computed(() => budget.value?.closed === false && session.hasRole('budget_admin'))
+const dialog = ref<'adjust' | 'transfer' | null>(null)
+
+function rowsOf(collection: string, ordering: Ordering): QuerySpec {
+  return { collection, where: [['budgetId', '==', props.id]], orderBy: [ordering] }
+}
+</script>
+
+<template>
+  <PageFrame :title="budget?.name ?? common('budget')" back="/budgets" width="wide">
+    <LoadState v-if="!budget" :state="state" skeleton="detail" :empty-title="t('missing')" @retry="retry" />
+    <template v-else>
+      <BudgetSummary :budget="budget" />
+      <PageSection :title="t('log')"
+        ><AllocationLog :query="rowsOf('allocationLog', ['version', 'desc'])"
+      /></PageSection>
+      <PageSection :title="t('ledger')">
+        <template v-if="budget.entryCount" #action>
+          <ExportButton sheet="ledger" :query="rowsOf('budgetLedger', ['sequence', 'asc'])" :about="fullName(budget)" />
+        </template>
+        <LedgerTable :query="rowsOf('budgetLedger', ['sequence', 'desc'])" />
+      </PageSection>
+      <AdjustDialog v-if="dialog === 'adjust'" :budget="budget" @done="dialog = null" />
+      <TransferDialog v-if="dialog === 'transfer'" :budget="budget" @done="dialog = null" />
+    </template>
+    <template v-if="editable" #footer>
+      <AppButton :disabled="!online" @click="dialog = 'adjust'">{{ t('adjust') }}</AppButton>
+      <AppButton :disabled="!online" @click="dialog = 'transfer'">{{ t('transfer') }}</AppButton>
+      <AppButton variant="primary" :to="`/budgets/${id}/edit`">{{ common('edit') }}</AppButton>
+    </template>
+  </PageFrame>
+</template>

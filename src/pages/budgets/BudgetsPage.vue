@@ -1,0 +1,82 @@
+<script setup lang="ts">
+import { addOutline, cloudUploadOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import BudgetName from '@/components/finance/BudgetName.vue'
+import PeriodText from '@/components/finance/PeriodText.vue'
+import StandingTag from '@/components/finance/StandingTag.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import BudgetBar from '@/components/kit/BudgetBar.vue'
+import IconButton from '@/components/kit/IconButton.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import type { Column } from '@/components/kit/types'
+import { useText } from '@/components/useText'
+import { useBudgetScope } from '@/composables/finance/useBudgetScope'
+import { useSession } from '@/composables/session/useSession'
+import { available } from '@/utils/budget/decideCharge'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import type { Budget } from '@/utils/model/budget'
+import PagedTable from '../finance/PagedTable.vue'
+import ScopeFilter from '../finance/ScopeFilter.vue'
+import { useFundsRequestsBadge } from '@/composables/finance/badges'
+
+const { t } = useText(budgetText)
+const { t: common } = useText(commonText)
+const session = useSession()
+const scope = useBudgetScope()
+const waiting = useFundsRequestsBadge()
+const columns = computed((): Column<Budget>[] => [
+  { key: 'name', label: common('budget') },
+  { key: 'allocated', label: common('allocated'), money: (budget) => budget.allocated },
+  { key: 'committed', label: common('committed'), money: (budget) => budget.committed },
+  { key: 'spent', label: common('spent'), money: (budget) => budget.spent },
+  { key: 'available', label: common('available'), money: available },
+  { key: 'period', label: t('period') },
+  { key: 'use', label: t('use') },
+])
+</script>
+
+<template>
+  <PageFrame :title="t('title')" width="wide" :back="session.hasRole('budget_admin') ? undefined : '/finance'">
+    <template v-if="session.hasRole('budget_admin')" #actions>
+      <IconButton :icon="cloudUploadOutline" :label="t('importTitle')" to="/budgets/import" />
+      <AppButton small variant="primary" :icon="addOutline" to="/budgets/new">{{ t('new') }}</AppButton>
+    </template>
+    <template #toolbar
+      ><ScopeFilter v-model:period="scope.period" v-model:department-id="scope.departmentId" :scope="scope"
+    /></template>
+    <NoticeBar v-if="waiting && session.hasRole('budget_admin')" tone="warn">
+      {{ t('requestsWaiting', { count: waiting }) }}
+      <template #action
+        ><AppButton small to="/finance/requests">{{ t('answer') }}</AppButton></template
+      >
+    </NoticeBar>
+    <PagedTable
+      :label="t('title')"
+      :query="scope.budgetsQuery"
+      :columns="columns"
+      :to="(budget) => `/budgets/${budget.id}`"
+      :empty-title="t('emptyTitle')"
+      :empty-text="t('emptyText')"
+    >
+      <template #name="{ row }"><BudgetName :budget="row" /></template>
+      <template #period="{ row }"><PeriodText :period="row" /></template>
+      <template #use="{ row }">
+        <div class="use">
+          <BudgetBar :budget="row" />
+          <span><StandingTag :budget="row" :today="session.today" /></span>
+        </div>
+      </template>
+    </PagedTable>
+  </PageFrame>
+</template>
+
+<style scoped>
+.use {
+  display: grid;
+  gap: 4px;
+  min-width: 7rem;
+  padding-top: 6px;
+}
+</style>

@@ -1,0 +1,44 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import StatusTag from '@/components/kit/StatusTag.vue'
+import type { Column } from '@/components/kit/types'
+import { useText } from '@/components/useText'
+import type { QuerySpec } from '@/utils/data/query'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import type { BudgetLedgerEntry } from '@/utils/model/budget'
+import PagedTable from '../finance/PagedTable.vue'
+
+const TONES = { commit: 'warn', release: 'neutral', spend: 'good' } as const
+
+defineProps<{ query: QuerySpec }>()
+const { t, formatTime } = useText(budgetText)
+const { t: common } = useText(commonText)
+const columns = computed((): Column<BudgetLedgerEntry>[] => [
+  { key: 'order', label: t('order'), value: (entry) => entry.orderNumber },
+  { key: 'entry', label: t('entry') },
+  { key: 'amount', label: common('amount'), money: (entry) => entry.amount },
+  { key: 'committed', label: t('committedAfter'), money: (entry) => entry.committedAfter },
+  { key: 'spent', label: t('spentAfter'), money: (entry) => entry.spentAfter },
+  { key: 'available', label: t('availableAfter'), money: (entry) => entry.availableAfter },
+  { key: 'time', label: t('time') },
+])
+</script>
+
+<template>
+  <PagedTable
+    :label="t('ledger')"
+    :query="query"
+    :columns="columns"
+    :to="(entry) => `/orders/${entry.orderId}`"
+    :empty-title="t('ledgerEmpty')"
+  >
+    <template #entry="{ row }">
+      <StatusTag :tone="TONES[row.kind]">{{ t(row.kind) }}</StatusTag> {{ t(`cause_${row.cause}`) }}
+    </template>
+    <template #time="{ row }">
+      {{ formatTime(row.at) }}
+      <div class="soft small">{{ row.actorName }}</div>
+    </template>
+  </PagedTable>
+</template>

@@ -1,0 +1,71 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import AvailableChange from '@/components/finance/AvailableChange.vue'
+import AmountField from '@/components/kit/AmountField.vue'
+import SegmentedControl from '@/components/kit/SegmentedControl.vue'
+import { useText } from '@/components/useText'
+import { useForm } from '@/composables/data/useForm'
+import { useOpenBudgets } from '@/composables/finance/lookups'
+import { financeCallables } from '@/utils/callables/finance'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import type { Budget } from '@/utils/model/budget'
+import { formatYuan, NO_MONEY, type Fen } from '@/utils/money/fen'
+import BudgetSelect from '../finance/BudgetSelect.vue'
+import FormDialog from '../finance/FormDialog.vue'
+import ReasonField from '../finance/ReasonField.vue'
+
+const props = defineProps<{ budget: Budget }>()
+const { t, explain } = useText(budgetText)
+const { t: common } = useText(commonText)
+const { items: open } = useOpenBudgets()
+
+// The other budget is kept under both names, so that a refusal of either side finds its field.
+const form = useForm(
+  financeCallables.transferBudget.input,
+  () => ({
+    gives: true,
+    fromBudgetId: null as string | null,
+    toBudgetId: null as string | null,
+    amount: null as Fen | null,
+    reason: '',
+  }),
+  { toInput: ({ gives, ...input }) => ({ ...input, [gives ? 'fromBudgetId' : 'toBudgetId']: props.budget.id }) },
+)
+const { values, errors } = form
+const otherId = computed({
+  get: () => values.toBudgetId,
+  set: (id) => Object.assign(values, { fromBudgetId: id, toBudgetId: id }),
+})
+const others = computed(() => open.value.filter(({ id }) => id !== props.budget.id))
+const other = computed(() => others.value.find(({ id }) => id === otherId.value))
+const gained = computed(() => (values.amount ?? 0) * (values.gives ? -1 : 1))
+const directions = computed(() => [
+  { value: true, label: t('out') },
+  { value: false, label: t('in') },
+])
+</script>
+
+<template>
+  <FormDialog
+    callable="transferBudget"
+    :form="form"
+    :title="t('transferTitle')"
+    :submit-label="t('transfer')"
+    :done-message="t('transferDone', { amount: formatYuan(values.amount ?? NO_MONEY) })"
+  >
+    <SegmentedControl v-model="values.gives" :options="directions" :label="t('direction')" />
+    <BudgetSelect
+      v-model="otherId"
+      :label="t(values.gives ? 'toBudget' : 'fromBudget')"
+      :budgets="others"
+      :error="explain(errors.toBudgetId ?? errors.fromBudgetId)"
+    />
+    <AmountField v-model="values.amount" :label="common('amount')" :error="explain(errors.amount)" />
+    <div class="panel stack-tight">
+      <AvailableChange :budget="budget" :by="gained" />
+      <AvailableChange v-if="other" :budget="other" :by="-gained" />
+    </div>
+    <ReasonField v-model="values.reason" :refusal="errors.reason" />
+  </FormDialog>
+</template>

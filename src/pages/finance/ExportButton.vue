@@ -1,0 +1,39 @@
+<script setup lang="ts">
+import { downloadOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import ProgressBar from '@/components/kit/ProgressBar.vue'
+import { useText } from '@/components/useText'
+import { useExport } from '@/composables/finance/useExport'
+import { useConnection } from '@/composables/session/useConnection'
+import type { QuerySpec } from '@/utils/data/query'
+import type { SheetName } from '@/utils/exports/sheets'
+import { commonText } from '@/utils/locales/common'
+import { exportText } from '@/utils/locales/exports'
+
+defineProps<{ sheet: SheetName; query: QuerySpec | null; about?: string }>()
+const { t } = useText(exportText)
+const { t: common } = useText(commonText)
+const { online } = useConnection()
+const { progress, run, cancel } = useExport()
+const status = computed(() => {
+  const { done, total } = progress.value!
+  return total ? t('progress', { done: done.toLocaleString('en'), total: total.toLocaleString('en') }) : t('counting')
+})
+</script>
+
+<template>
+  <div v-if="progress" class="cluster">
+    <ProgressBar :label="status" :value="progress.done" :max="progress.total ?? 0" />
+    <AppButton small variant="quiet" @click="cancel">{{ common('cancel') }}</AppButton>
+  </div>
+  <AppButton
+    v-else
+    small
+    :icon="downloadOutline"
+    :disabled="!online || !query"
+    @click="query && run(sheet, query, about)"
+  >
+    {{ common('export') }}
+  </AppButton>
+</template>

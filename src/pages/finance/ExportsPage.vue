@@ -1,0 +1,44 @@
+<script setup lang="ts">
+import { computed, ref } from 'vue'
+import DateField from '@/components/kit/DateField.vue'
+import ListRow from '@/components/kit/ListRow.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import RowList from '@/components/kit/RowList.vue'
+import { useText } from '@/components/useText'
+import { useSession } from '@/composables/session/useSession'
+import { queriesBetween } from '@/utils/exports/queries'
+import { exportText } from '@/utils/locales/exports'
+import { addDays } from '@/utils/time/calendar'
+import ExportButton from './ExportButton.vue'
+
+const SHEETS = ['ledger', 'orders', 'statements', 'spend', 'invoices', 'audit'] as const
+
+const { t, explain } = useText(exportText)
+const session = useSession()
+// In January it is last year's figures that are wanted.
+const from = ref(`${addDays(session.today, -31).slice(0, 4)}-01-01`)
+const to = ref(session.today)
+const reversed = computed(() => !!to.value && from.value > to.value)
+const queries = computed(() =>
+  from.value && to.value && !reversed.value
+    ? queriesBetween(from.value, to.value, session.enterprise.timeZone, session.hasRole('auditor'))
+    : null,
+)
+</script>
+
+<template>
+  <PageFrame :title="t('title')" back="/finance">
+    <p class="soft">{{ t('intro') }}</p>
+    <div class="field-grid">
+      <DateField v-model="from" :label="t('from')" />
+      <DateField v-model="to" :label="t('to')" :error="explain(reversed ? { reason: 'period_reversed' } : null)" />
+    </div>
+    <RowList>
+      <ListRow v-for="sheet in SHEETS" :key="sheet" :title="t(sheet)" :subtitle="t(`${sheet}Hint`)">
+        <template #trailing
+          ><ExportButton :sheet="sheet" :query="queries?.[sheet] ?? null" :about="`${from}~${to}`"
+        /></template>
+      </ListRow>
+    </RowList>
+  </PageFrame>
+</template>

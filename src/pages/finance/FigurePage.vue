@@ -1,0 +1,77 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import MoneyText from '@/components/kit/MoneyText.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import SelectField from '@/components/kit/SelectField.vue'
+import type { Column } from '@/components/kit/types'
+import { useText } from '@/components/useText'
+import { useFigureSource } from '@/composables/finance/useFigureSource'
+import { fullName } from '@/utils/budget/settings'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import { dashboardText } from '@/utils/locales/dashboard'
+import type { SpendLine } from '@/utils/model/budget'
+import { wordingOf } from '@/utils/model/catalog'
+import { formatYuan, sumFen } from '@/utils/money/fen'
+import OpenOrdersTable from './OpenOrdersTable.vue'
+import PagedTable from './PagedTable.vue'
+import { useSliceLabel } from './useSliceLabel'
+
+const { t, locale, dayOf } = useText(dashboardText)
+const { t: budgetWord } = useText(budgetText)
+const { t: common } = useText(commonText)
+const { figure, key, shares, fitsOneList, budgetId, query, totals, state, retry } = useFigureSource()
+const labelOf = useSliceLabel(() => totals.value)
+
+const title = computed(() => {
+  if (figure.value === 'committed' || figure.value === 'spent') return common(figure.value)
+  return figure.value === 'savings' ? t('savings') : `${common('spent')} · ${labelOf(figure.value, key.value)}`
+})
+const options = computed(() => [
+  ...(fitsOneList.value ? [{ value: '', label: t('allBudgets') }] : []),
+  ...shares.value.map(({ budget, amount }) => ({
+    value: budget.id,
+    label: `${fullName(budget)} · ${formatYuan(amount)}`,
+  })),
+])
+const total = computed(() =>
+  sumFen(shares.value, ({ budget, amount }) => (!budgetId.value || budget.id === budgetId.value ? amount : 0)),
+)
+const columns = computed((): Column<SpendLine>[] => [
+  { key: 'order', label: budgetWord('order'), value: (line) => line.orderNumber },
+  {
+    key: 'goods',
+    label: t('goods'),
+    value: (line) => `${wordingOf(line, 'productName', locale.value)} × ${line.quantity}`,
+  },
+  { key: 'supplier', label: common('supplier'), value: (line) => line.supplierName },
+  { key: 'date', label: common('date'), value: (line) => dayOf(line.at) },
+  { key: 'amount', label: common('amount'), money: (line) => line.amount },
+  ...(figure.value === 'savings'
+    ? [{ key: 'saving', label: t('savings'), money: (line: SpendLine) => line.saving }]
+    : []),
+])
+</script>
+
+<template>
+  <PageFrame :title="title" back="/finance" width="wide">
+    <LoadState :state="state" :empty-title="t('nothingBehind')" @retry="retry">
+      <div class="spread">
+        <SelectField v-model="budgetId" :label="common('budget')" :options="options" hide-label />
+        <span
+          ><span class="soft">{{ common('total') }}</span> <MoneyText :amount="total" size="price"
+        /></span>
+      </div>
+      <OpenOrdersTable v-if="figure === 'committed'" :label="title" :query="query" :empty-title="t('nothingBehind')" />
+      <PagedTable
+        v-else
+        :label="title"
+        :query="query"
+        :columns="columns"
+        :to="(line) => `/orders/${line.orderId}`"
+        :empty-title="t('nothingBehind')"
+      />
+    </LoadState>
+  </PageFrame>
+</template>

@@ -1,0 +1,61 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import AvailableChange from '@/components/finance/AvailableChange.vue'
+import AmountField from '@/components/kit/AmountField.vue'
+import { useText } from '@/components/useText'
+import { useForm } from '@/composables/data/useForm'
+import { useOpenBudgets } from '@/composables/finance/lookups'
+import { available } from '@/utils/budget/decideCharge'
+import { financeCallables } from '@/utils/callables/finance'
+import { commonText } from '@/utils/locales/common'
+import { fundsText } from '@/utils/locales/funds'
+import type { FundsRequest } from '@/utils/model/finance'
+import type { Fen } from '@/utils/money/fen'
+import BudgetSelect from './BudgetSelect.vue'
+import FormDialog from './FormDialog.vue'
+import ReasonField from './ReasonField.vue'
+
+const props = defineProps<{ request: FundsRequest }>()
+const { t, explain } = useText(fundsText)
+const { t: common } = useText(commonText)
+const { items: open } = useOpenBudgets()
+const form = useForm(financeCallables.grantFunds.input, () => ({
+  requestId: props.request.id,
+  amount: props.request.amount as Fen | null,
+  fromBudgetId: null as string | null,
+  comment: '',
+}))
+const { values, errors } = form
+const target = computed(() => open.value.find(({ id }) => id === props.request.budgetId))
+const sources = computed(() => open.value.filter((budget) => budget !== target.value && available(budget) > 0))
+const source = computed(() => sources.value.find(({ id }) => id === values.fromBudgetId))
+</script>
+
+<template>
+  <FormDialog
+    callable="grantFunds"
+    :form="form"
+    :title="t('grantTitle', { name: request.requesterName })"
+    :submit-label="t('grant')"
+    :done-message="t('answered', { name: request.requesterName })"
+  >
+    <AmountField v-model="values.amount" :label="common('amount')" :error="explain(errors.amount)" />
+    <BudgetSelect
+      v-model="values.fromBudgetId"
+      :label="t('source')"
+      :budgets="sources"
+      :none-label="t('newMoney')"
+      :error="explain(errors.fromBudgetId)"
+    />
+    <div v-if="target" class="panel stack-tight">
+      <AvailableChange :budget="target" :by="values.amount ?? 0" />
+      <AvailableChange v-if="source" :budget="source" :by="-(values.amount ?? 0)" />
+    </div>
+    <ReasonField
+      v-model="values.comment"
+      :label="t('noteToBuyer')"
+      :hint="common('optional')"
+      :refusal="errors.comment"
+    />
+  </FormDialog>
+</template>

@@ -1,0 +1,44 @@
+<script setup lang="ts">
+import AmountField from '@/components/kit/AmountField.vue'
+import CheckField from '@/components/kit/CheckField.vue'
+import DateField from '@/components/kit/DateField.vue'
+import TextField from '@/components/kit/TextField.vue'
+import { useText } from '@/components/useText'
+import { useForm } from '@/composables/data/useForm'
+import { useSession } from '@/composables/session/useSession'
+import { payable } from '@/utils/budget/invoiceMatch'
+import { financeCallables } from '@/utils/callables/finance'
+import { statementText } from '@/utils/locales/statements'
+import type { Statement } from '@/utils/model/budget'
+import { fen, formatYuan, type Fen } from '@/utils/money/fen'
+import FormDialog from './FormDialog.vue'
+
+const props = defineProps<{ statement: Statement }>()
+const { t, explain } = useText(statementText)
+const session = useSession()
+// The gross amount is not filled in: a match means something only if it is typed from the paper.
+const form = useForm(financeCallables.recordInvoice.input, () => ({
+  statementId: props.statement.id,
+  number: '',
+  issuedOn: session.today,
+  gross: null as Fen | null,
+  tax: null as Fen | null,
+  creditNote: false,
+}))
+const { values, errors } = form
+</script>
+
+<template>
+  <FormDialog callable="recordInvoice" :form="form" :title="t('record')">
+    <p class="soft small">
+      {{ t('recordHint', { amount: formatYuan(fen(payable(statement) - statement.invoiced)) }) }}
+    </p>
+    <div class="field-grid">
+      <TextField v-model="values.number" :label="t('number')" autocomplete="off" :error="explain(errors.number)" />
+      <DateField v-model="values.issuedOn" :label="t('issuedOn')" :error="explain(errors.issuedOn)" />
+      <AmountField v-model="values.gross" :label="t('gross')" :hint="t('grossHint')" :error="explain(errors.gross)" />
+      <AmountField v-model="values.tax" :label="t('tax')" :error="explain(errors.tax)" />
+    </div>
+    <CheckField v-model="values.creditNote" :label="t('creditNote')" :hint="t('creditNoteHint')" />
+  </FormDialog>
+</template>

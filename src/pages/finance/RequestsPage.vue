@@ -1,0 +1,90 @@
+<script setup lang="ts">
+import { handLeftOutline } from 'ionicons/icons'
+import { computed, shallowRef } from 'vue'
+import { RouterLink } from 'vue-router'
+import AppButton from '@/components/kit/AppButton.vue'
+import ListRow from '@/components/kit/ListRow.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import MoneyText from '@/components/kit/MoneyText.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import RowList from '@/components/kit/RowList.vue'
+import SegmentedControl from '@/components/kit/SegmentedControl.vue'
+import { useText } from '@/components/useText'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { fundsRequestsQuery } from '@/composables/finance/badges'
+import { useConnection } from '@/composables/session/useConnection'
+import { useSession } from '@/composables/session/useSession'
+import { commonText } from '@/utils/locales/common'
+import { fundsText } from '@/utils/locales/funds'
+import type { FundsRequest } from '@/utils/model/finance'
+import GrantDialog from './GrantDialog.vue'
+import ReasonDialog from './ReasonDialog.vue'
+import { useAnswerWords } from './useAnswerWords'
+
+const { t, formatTime } = useText(fundsText)
+const { t: common } = useText(commonText)
+const { online } = useConnection()
+const session = useSession()
+const answerOf = useAnswerWords()
+const status = shallowRef<FundsRequest['status']>('pending')
+const statuses = computed(() =>
+  (['pending', 'granted', 'declined'] as const).map((value) => ({ value, label: t(value) })),
+)
+const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<FundsRequest>(() =>
+  fundsRequestsQuery(status.value),
+)
+const granting = shallowRef<FundsRequest | null>(null)
+const declining = shallowRef<FundsRequest | null>(null)
+</script>
+
+<template>
+  <PageFrame :title="t('title')" back="/budgets">
+    <template #toolbar><SegmentedControl v-model="status" :options="statuses" :label="common('status')" /></template>
+    <LoadState
+      :state="state"
+      :empty-title="t('emptyTitle')"
+      :empty-text="t('emptyText')"
+      :empty-icon="handLeftOutline"
+      @retry="retry"
+    >
+      <RowList>
+        <ListRow
+          v-for="request in items"
+          :key="request.id"
+          :title="request.requesterName"
+          :subtitle="formatTime(request.at)"
+        >
+          <span
+            ><RouterLink :to="`/budgets/${request.budgetId}`"
+              >{{ request.departmentName }} · {{ request.budgetName }}</RouterLink
+            ></span
+          >
+          <template v-if="request.answer">
+            <span class="small">{{ answerOf(request.answer) }}</span>
+            <span class="soft small user-text">{{ request.answer.comment }}</span>
+          </template>
+          <template #trailing><MoneyText :amount="request.amount" size="price" /></template>
+          <template v-if="!request.answer && session.hasRole('budget_admin')" #actions>
+            <AppButton small :disabled="!online" @click="declining = request">{{ t('decline') }}</AppButton>
+            <AppButton small variant="primary" :disabled="!online" @click="granting = request">{{
+              t('grant')
+            }}</AppButton>
+          </template>
+        </ListRow>
+      </RowList>
+      <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+    </LoadState>
+    <GrantDialog v-if="granting" :request="granting" @done="granting = null" />
+    <ReasonDialog
+      v-if="declining"
+      callable="declineFunds"
+      :target="{ requestId: declining.id }"
+      :title="t('declineTitle', { name: declining.requesterName })"
+      :submit-label="t('decline')"
+      :done-message="t('answered', { name: declining.requesterName })"
+      danger
+      @done="declining = null"
+    />
+  </PageFrame>
+</template>

@@ -1,0 +1,84 @@
+<script setup lang="ts">
+import { computed, defineAsyncComponent, ref } from 'vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import DataTable from '@/components/kit/DataTable.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import type { Column } from '@/components/kit/types'
+import ThreeWayMatch from '@/components/finance/ThreeWayMatch.vue'
+import { useText } from '@/components/useText'
+import { useLiveDocument } from '@/composables/data/useLiveDocument'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { useConnection } from '@/composables/session/useConnection'
+import { useSession } from '@/composables/session/useSession'
+import { orderedValue } from '@/utils/budget/invoiceMatch'
+import type { QuerySpec } from '@/utils/data/query'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import { statementText } from '@/utils/locales/statements'
+import type { SpendLine, Statement } from '@/utils/model/budget'
+import { wordingOf } from '@/utils/model/catalog'
+import ExportButton from './ExportButton.vue'
+import InvoiceList from './InvoiceList.vue'
+
+const InvoiceDialog = defineAsyncComponent(() => import('./InvoiceDialog.vue'))
+const LINES_PER_PAGE = 100
+
+const props = defineProps<{ id: string }>()
+const { t, locale, dayOf } = useText(statementText)
+const { t: budgetWord } = useText(budgetText)
+const { t: common } = useText(commonText)
+const { online } = useConnection()
+const session = useSession()
+const { data: statement, state, retry } = useLiveDocument<Statement>(() => `statements/${props.id}`)
+const title = computed(() =>
+  statement.value ? `${statement.value.supplierName} · ${statement.value.month}` : t('title'),
+)
+const query = computed(
+  (): QuerySpec | null =>
+    statement.value && {
+      collection: 'spendLines',
+      where: [
+        ['supplierId', '==', statement.value.supplierId],
+        ['month', '==', statement.value.month],
+      ],
+      orderBy: [['at', 'asc']],
+    },
+)
+const lines = usePagedQuery<SpendLine>(() => query.value, LINES_PER_PAGE)
+const { items, hasMore, loadingMore } = lines
+const recording = ref(false)
+
+const columns = computed((): Column<SpendLine>[] => [
+  { key: 'goods', label: t('goods'), value: (line) => wordingOf(line, 'productName', locale.value) },
+  { key: 'order', label: budgetWord('order'), value: (line) => line.orderNumber },
+  { key: 'date', label: common('date'), value: (line) => `${dayOf(line.at)} ${t(line.kind)}` },
+  { key: 'ordered', label: t('orderedQuantity'), numeric: true, value: (line) => line.orderedQuantity },
+  { key: 'quantity', label: common('quantity'), numeric: true, value: (line) => line.quantity },
+  { key: 'price', label: common('unitPrice'), money: (line) => line.unitPrice },
+  { key: 'amount', label: common('amount'), money: (line) => line.amount },
+])
+</script>
+
+<template>
+  <PageFrame :title="title" back="/finance/statements" width="wide">
+    <LoadState v-if="!statement" :state="state" skeleton="detail" :empty-title="t('missing')" @retry="retry" />
+    <template v-else>
+      <ThreeWayMatch :statement="statement" :ordered="orderedValue(statement, items)" />
+      <PageSection :title="t('invoices')"><InvoiceList :statement-id="id" /></PageSection>
+      <PageSection :title="t('lines')">
+        <template #action><ExportButton sheet="spend" :query="query" :about="title" /></template>
+        <LoadState :state="lines.state.value" @retry="lines.retry">
+          <DataTable :label="t('lines')" :rows="items" :columns="columns" :to="(line) => `/orders/${line.orderId}`" />
+          <LoadMore :has-more="hasMore" :loading="loadingMore" @more="lines.loadMore" />
+        </LoadState>
+      </PageSection>
+      <InvoiceDialog v-if="recording" :statement="statement" @done="recording = false" />
+    </template>
+    <template v-if="statement && session.hasRole('budget_admin')" #footer>
+      <AppButton variant="primary" :disabled="!online" @click="recording = true">{{ t('record') }}</AppButton>
+    </template>
+  </PageFrame>
+</template>

@@ -1,0 +1,62 @@
+<script setup lang="ts">
+import { computed } from 'vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import type { Column } from '@/components/kit/types'
+import { useText } from '@/components/useText'
+import { useSession } from '@/composables/session/useSession'
+import type { Filter, QuerySpec } from '@/utils/data/query'
+import { budgetText } from '@/utils/locales/budgets'
+import { commonText } from '@/utils/locales/common'
+import { dashboardText } from '@/utils/locales/dashboard'
+import type { SplitOrder } from '@/utils/model/finance'
+import { LIVE_STATUSES } from '@/utils/orders/transitions'
+import { addDays } from '@/utils/time/calendar'
+import { startOfDay } from '@/utils/time/startOfDay'
+import OpenOrdersTable from './OpenOrdersTable.vue'
+import PagedTable from './PagedTable.vue'
+
+const OLD_AFTER_DAYS = 30
+
+const props = defineProps<{ where: readonly Filter[] }>()
+const { t, dayOf } = useText(dashboardText)
+const { t: budgetWord } = useText(budgetText)
+const { t: common } = useText(commonText)
+const session = useSession()
+
+const oldOrders = computed((): QuerySpec => {
+  const before = startOfDay(addDays(session.today, -OLD_AFTER_DAYS), session.enterprise.timeZone)
+  return {
+    collection: 'orders',
+    where: [...props.where, ['status', 'in', LIVE_STATUSES], ['createdAt', '<', before]],
+    orderBy: [['createdAt', 'asc']],
+  }
+})
+const splitOrders = computed((): QuerySpec => ({
+  collection: 'splitOrders',
+  where: props.where,
+  orderBy: [['createdAt', 'desc']],
+}))
+const splitColumns = computed((): Column<SplitOrder>[] => [
+  { key: 'number', label: budgetWord('order'), value: (order) => order.number },
+  { key: 'buyer', label: t('buyer'), value: (order) => `${order.buyerName} · ${order.departmentName}` },
+  { key: 'date', label: common('date'), value: (order) => dayOf(order.createdAt) },
+  { key: 'with', label: t('splitWith'), value: (order) => order.splitWith.join(', ') },
+  { key: 'total', label: common('total'), money: (order) => order.total },
+])
+</script>
+
+<template>
+  <PageSection :title="t('old')" :hint="t('oldHint', { days: OLD_AFTER_DAYS })">
+    <OpenOrdersTable :label="t('old')" :query="oldOrders" :empty-title="t('noOld')" brief />
+  </PageSection>
+  <PageSection :title="t('split')" :hint="t('splitHint')">
+    <PagedTable
+      :label="t('split')"
+      :query="splitOrders"
+      :columns="splitColumns"
+      :to="(order) => `/orders/${order.id}`"
+      :empty-title="t('noSplit')"
+      brief
+    />
+  </PageSection>
+</template>

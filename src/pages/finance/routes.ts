@@ -1,0 +1,87 @@
+import {
+  calendarOutline,
+  checkmarkDoneOutline,
+  documentTextOutline,
+  downloadOutline,
+  handLeftOutline,
+  statsChartOutline,
+} from 'ionicons/icons'
+import type { RouteRecordRaw } from 'vue-router'
+import type { Role } from '@/utils/model/people'
+
+const MONEY_READERS: Role[] = ['budget_admin', 'auditor']
+const WORKBENCH = { place: 'workbench', group: 'finance' } as const
+
+export const routes: RouteRecordRaw[] = [
+  {
+    path: '/finance',
+    component: () => import('./DashboardPage.vue'),
+    meta: {
+      title: { en: 'Dashboard', zh: '预算看板' },
+      roles: [...MONEY_READERS, 'approver'],
+      nav: { icon: statsChartOutline, place: 'main', group: 'finance', order: 68 },
+    },
+  },
+  {
+    path: '/finance/orders',
+    component: () => import('./FigurePage.vue'),
+    meta: { title: { en: 'Behind the figure', zh: '数据明细' }, roles: [...MONEY_READERS, 'approver'] },
+  },
+  {
+    path: '/finance/requests',
+    component: () => import('./RequestsPage.vue'),
+    meta: {
+      title: { en: 'Funds requests', zh: '追加申请' },
+      roles: MONEY_READERS,
+      nav: {
+        ...WORKBENCH,
+        icon: handLeftOutline,
+        order: 71,
+        roles: ['budget_admin'],
+        badge: () => import('@/composables/finance/badges').then((badges) => badges.useFundsRequestsBadge),
+      },
+    },
+  },
+  {
+    path: '/finance/statements',
+    component: () => import('./StatementsPage.vue'),
+    meta: {
+      title: { en: 'Statements', zh: '供应商对账' },
+      roles: MONEY_READERS,
+      nav: { ...WORKBENCH, icon: documentTextOutline, order: 72 },
+    },
+  },
+  {
+    path: '/finance/statements/:id',
+    component: () => import('./StatementPage.vue'),
+    props: true,
+    meta: { title: { en: 'Statement', zh: '对账单' }, roles: MONEY_READERS, hideTabs: true },
+  },
+  {
+    path: '/finance/year-end',
+    component: () => import('./yearEnd/YearEndPage.vue'),
+    meta: {
+      title: { en: 'Year-end', zh: '年终结转' },
+      roles: ['budget_admin'],
+      nav: { ...WORKBENCH, icon: calendarOutline, order: 73 },
+    },
+  },
+  {
+    path: '/finance/reconciliation',
+    component: () => import('./ReconciliationPage.vue'),
+    meta: {
+      title: { en: 'Reconciliation', zh: '账实核对' },
+      roles: MONEY_READERS,
+      nav: { ...WORKBENCH, icon: checkmarkDoneOutline, order: 74 },
+    },
+  },
+  {
+    path: '/finance/exports',
+    component: () => import('./ExportsPage.vue'),
+    meta: {
+      title: { en: 'Exports', zh: '数据导出' },
+      roles: MONEY_READERS,
+      nav: { ...WORKBENCH, icon: downloadOutline, order: 75 },
+    },
+  },
+]

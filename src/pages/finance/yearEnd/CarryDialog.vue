@@ -1,0 +1,67 @@
+<script setup lang="ts">
+import { computed, reactive } from 'vue'
+import CheckField from '@/components/kit/CheckField.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import ActionDialog from '@/components/orders/ActionDialog.vue'
+import { useText } from '@/components/useText'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { ORDERS_PER_CARRY } from '@/utils/budget/limits'
+import type { InputOf } from '@/utils/callables'
+import { chunksOf } from '@/utils/data/chunks'
+import { orderStatusText } from '@/utils/locales/orderStatus'
+import { yearEndText } from '@/utils/locales/yearEnd'
+import type { Budget } from '@/utils/model/budget'
+import type { Order } from '@/utils/model/orders'
+import { formatYuan } from '@/utils/money/fen'
+import { LIVE_STATUSES } from '@/utils/orders/transitions'
+
+const props = defineProps<{ budget: Budget; toBudgetId: string }>()
+const emit = defineEmits<{ carry: [pairs: InputOf<'carryOrders'>[]]; done: [] }>()
+const { t, dayOf } = useText(yearEndText)
+const { t: status } = useText(orderStatusText)
+const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Order>(() => ({
+  collection: 'orders',
+  where: [
+    ['budgetId', '==', props.budget.id],
+    ['status', 'in', LIVE_STATUSES],
+  ],
+  orderBy: [['createdAt', 'asc']],
+}))
+const ticked = reactive<Record<string, boolean>>({})
+const chosenIds = computed(() => items.value.map(({ id }) => id).filter((id) => ticked[id]))
+
+function submit(): void {
+  const pair = { fromBudgetId: props.budget.id, toBudgetId: props.toBudgetId }
+  emit(
+    'carry',
+    chunksOf(chosenIds.value, ORDERS_PER_CARRY).map((orderIds) => ({ ...pair, orderIds })),
+  )
+  emit('done')
+}
+</script>
+
+<template>
+  <ActionDialog
+    :title="budget.name"
+    :submit-label="t('carryChosen', { count: chosenIds.length })"
+    :dirty="false"
+    :busy="false"
+    :enabled="chosenIds.length > 0"
+    @submit="submit"
+    @dismiss="emit('done')"
+  >
+    <p class="soft small">{{ t('carryWarning') }}</p>
+    <LoadState :state="state" :empty-title="t('carryDone')" @retry="retry">
+      <CheckField
+        v-for="order in items"
+        :key="order.id"
+        :model-value="!!ticked[order.id]"
+        :label="`${order.number} · ${formatYuan(order.openAmount)}`"
+        :hint="`${status(order.status)} · ${order.buyerName} · ${dayOf(order.createdAt)}`"
+        @update:model-value="ticked[order.id] = $event"
+      />
+      <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+    </LoadState>
+  </ActionDialog>
+</template>

@@ -1,0 +1,101 @@
+<script setup lang="ts">
+import { computed, reactive } from 'vue'
+import PeriodText from '@/components/finance/PeriodText.vue'
+import AmountField from '@/components/kit/AmountField.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import AppForm from '@/components/kit/AppForm.vue'
+import DataTable from '@/components/kit/DataTable.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import TextField from '@/components/kit/TextField.vue'
+import type { Column } from '@/components/kit/types'
+import { useText } from '@/components/useText'
+import { nextPeriod } from '@/utils/budget/periods'
+import { fullName } from '@/utils/budget/settings'
+import { used } from '@/utils/budget/standing'
+import { nextName, successorOf } from '@/utils/budget/succession'
+import { commonText } from '@/utils/locales/common'
+import { yearEndText } from '@/utils/locales/yearEnd'
+import type { Budget } from '@/utils/model/budget'
+import { formatYuan, sumFen, type Fen } from '@/utils/money/fen'
+import BudgetTick from './BudgetTick.vue'
+import { useSkipping } from './useSkipping'
+
+interface Copy {
+  budgetId: string
+  name: string
+  allocated: Fen
+}
+
+const props = defineProps<{ budgets: readonly Budget[]; open: readonly Budget[]; enabled: boolean }>()
+const emit = defineEmits<{ copy: [copies: Copy[]] }>()
+const { t, explain } = useText(yearEndText)
+const { t: common } = useText(commonText)
+
+const uncopied = computed(() => props.budgets.filter((budget) => !successorOf(budget, props.open)))
+const { skipped, chosen } = useSkipping(() => uncopied.value)
+const names = reactive<Record<string, string>>({})
+const amounts = reactive<Record<string, Fen | null>>({})
+const nameOf = (budget: Budget): string => names[budget.id] ?? nextName(budget)
+const amountOf = ({ id, allocated }: Budget): Fen | null => (amounts[id] === undefined ? allocated : amounts[id])
+const missing = (budget: Budget, isMissing: boolean): string =>
+  explain(isMissing && !skipped[budget.id] ? { reason: 'required' } : null)
+
+const columns = computed((): Column<Budget>[] => [
+  { key: 'budget', label: common('budget') },
+  { key: 'used', label: t('lastUsed'), money: used },
+  { key: 'period', label: t('nextPeriod') },
+  { key: 'name', label: t('nextName') },
+  { key: 'allocated', label: t('nextAllocated') },
+])
+const totals = computed(() => ({
+  used: formatYuan(sumFen(chosen.value, used)),
+  allocated: formatYuan(sumFen(chosen.value, (budget) => amountOf(budget) ?? 0)),
+}))
+
+function submit(): void {
+  const copies = chosen.value.map((budget) => ({
+    budgetId: budget.id,
+    name: nameOf(budget).trim(),
+    allocated: amountOf(budget),
+  }))
+  if (copies.every((copy): copy is Copy => copy.name !== '' && copy.allocated !== null)) emit('copy', copies)
+}
+</script>
+
+<template>
+  <PageSection :title="t('copyTitle')" :hint="uncopied.length ? t('copyHint') : undefined">
+    <NoticeBar v-if="uncopied.length === 0" tone="good">{{ t('copyDone') }}</NoticeBar>
+    <AppForm v-else @submit="submit">
+      <DataTable :label="t('copyTitle')" :rows="uncopied" :columns="columns" :totals="totals">
+        <template #budget="{ row }"><BudgetTick v-model:skipped="skipped[row.id]" :budget="row" /></template>
+        <template #period="{ row }"><PeriodText :period="nextPeriod(row)" /></template>
+        <template #name="{ row }">
+          <TextField
+            :model-value="nameOf(row)"
+            :label="t('fieldOf', { field: t('nextName'), budget: fullName(row) })"
+            :error="missing(row, !nameOf(row).trim())"
+            hide-label
+            @keydown.enter.prevent
+            @update:model-value="names[row.id] = $event"
+          />
+        </template>
+        <template #allocated="{ row }">
+          <AmountField
+            :model-value="amountOf(row)"
+            :label="t('fieldOf', { field: t('nextAllocated'), budget: fullName(row) })"
+            :error="missing(row, amountOf(row) === null)"
+            hide-label
+            @keydown.enter.prevent
+            @update:model-value="amounts[row.id] = $event"
+          />
+        </template>
+      </DataTable>
+      <div>
+        <AppButton variant="primary" type="submit" :disabled="!enabled || !chosen.length">{{
+          t('copy', { count: chosen.length })
+        }}</AppButton>
+      </div>
+    </AppForm>
+  </PageSection>
+</template>

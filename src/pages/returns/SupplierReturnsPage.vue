@@ -1,0 +1,96 @@
+<script setup lang="ts">
+import { returnDownBackOutline } from 'ionicons/icons'
+import { computed, ref } from 'vue'
+import ReturnRow from '@/components/finance/ReturnRow.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import NoticeBar from '@/components/kit/NoticeBar.vue'
+import { askToConfirm } from '@/components/kit/overlays'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import RowList from '@/components/kit/RowList.vue'
+import SegmentedControl from '@/components/kit/SegmentedControl.vue'
+import { useText } from '@/components/useText'
+import { useAction } from '@/composables/data/useAction'
+import { usePagedQuery } from '@/composables/data/usePagedQuery'
+import { sellerReturnsQuery } from '@/composables/finance/badges'
+import { useSession } from '@/composables/session/useSession'
+import { mayBecome, OPEN_RETURN_STATUSES } from '@/utils/budget/returnRules'
+import { commonText } from '@/utils/locales/common'
+import { returnText } from '@/utils/locales/returns'
+import type { GoodsReturn } from '@/utils/model/finance'
+import { formatYuan } from '@/utils/money/fen'
+import ReasonDialog from '../finance/ReasonDialog.vue'
+
+const { t } = useText(returnText)
+const { t: common } = useText(commonText)
+const session = useSession()
+const showEnded = ref(false)
+const views = computed(() => [
+  { value: false, label: t('open') },
+  { value: true, label: t('ended') },
+])
+const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<GoodsReturn>(() =>
+  sellerReturnsQuery(showEnded.value ? ['completed', 'refused', 'withdrawn'] : OPEN_RETURN_STATUSES),
+)
+const { run, enabled } = useAction('completeReturn')
+const accepting = ref('')
+const refusing = ref('')
+
+async function complete({ id, amount }: GoodsReturn): Promise<void> {
+  const title = t('completeTitle', { amount: formatYuan(amount) })
+  if (await askToConfirm({ title, message: t('completeText'), confirmLabel: t('completeConfirm') }))
+    await run({ returnId: id })
+}
+</script>
+
+<template>
+  <PageFrame :title="t('title')" back="/supplier">
+    <template #toolbar><SegmentedControl v-model="showEnded" :options="views" :label="common('status')" /></template>
+    <LoadState
+      :state="state"
+      :empty-title="t('emptyTitle')"
+      :empty-text="t('emptyText')"
+      :empty-icon="returnDownBackOutline"
+      @retry="retry"
+    >
+      <NoticeBar v-if="!session.user.supplierId && !showEnded">{{ t('onBehalf') }}</NoticeBar>
+      <RowList>
+        <ReturnRow v-for="one in items" :key="one.id" :goods-return="one">
+          <template v-if="mayBecome(one, 'refused')" #actions>
+            <AppButton small :disabled="!enabled" @click="refusing = one.id">{{ t('refuse') }}</AppButton>
+            <AppButton
+              v-if="mayBecome(one, 'accepted')"
+              small
+              variant="primary"
+              :disabled="!enabled"
+              @click="accepting = one.id"
+              >{{ t('accept') }}</AppButton
+            >
+            <AppButton v-else small variant="primary" :disabled="!enabled" @click="complete(one)">{{
+              t('complete')
+            }}</AppButton>
+          </template>
+        </ReturnRow>
+      </RowList>
+      <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+    </LoadState>
+    <ReasonDialog
+      v-if="accepting"
+      callable="acceptReturn"
+      :target="{ returnId: accepting }"
+      :title="t('accept')"
+      :label="t('instructions')"
+      :hint="t('instructionsHint')"
+      @done="accepting = ''"
+    />
+    <ReasonDialog
+      v-if="refusing"
+      callable="refuseReturn"
+      :target="{ returnId: refusing }"
+      :title="t('refuse')"
+      danger
+      @done="refusing = ''"
+    />
+  </PageFrame>
+</template>

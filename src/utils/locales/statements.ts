@@ -1,0 +1,62 @@
+import { defineText } from './text'
+
+export const statementText = defineText('statements', {
+  title: { en: 'Statements', zh: '供应商对账' },
+  month: { en: 'Month', zh: '月份' },
+  allMonths: { en: 'All months', zh: '全部月份' },
+  emptyTitle: { en: 'No statements here', zh: '暂无对账单' },
+  emptyText: {
+    en: "A supplier's statement for a month begins with the first receipt in it.",
+    zh: '供应商当月有第一笔收货后，会自动生成对账单。',
+  },
+  missing: { en: 'This statement does not exist', zh: '该对账单不存在' },
+  ordered: { en: 'Ordered', zh: '订购金额' },
+  received: { en: 'Received', zh: '收货金额' },
+  returned: { en: 'Returned', zh: '退货金额' },
+  payable: { en: 'Payable', zh: '应付金额' },
+  lessReturns: { en: 'After {amount} returned', zh: '已扣除退货 {amount}' },
+  invoiced: { en: 'Invoiced', zh: '已开票' },
+  match: { en: 'Invoice match', zh: '发票核对' },
+  matched: { en: 'Matched', zh: '核对一致' },
+  awaiting: { en: 'No invoice yet', zh: '待开票' },
+  under: { en: '{difference} short', zh: '少开 {difference}' },
+  over: { en: '{difference} over', zh: '多开 {difference}' },
+
+  orderToReceipt: { en: 'Order against receipt', zh: '订单与收货' },
+  receiptToInvoice: { en: 'Receipt against invoice', zh: '收货与发票' },
+  shortOfOrder: { en: '{difference} short', zh: '少收 {difference}' },
+  shortOfOrderHint: {
+    en: 'The rest is still to come, was closed, or is on another month’s statement.',
+    zh: '差额部分尚未到货、已关闭，或计入了其他月份。',
+  },
+  needsAllLines: { en: 'Load the remaining lines to compare', zh: '加载其余明细后核对' },
+
+  lines: { en: 'Receipts and returns', zh: '收货与退货明细' },
+  goods: { en: 'Goods', zh: '商品' },
+  orderedQuantity: { en: 'Ordered', zh: '订购数量' },
+  receipt: { en: 'Receipt', zh: '收货' },
+  return: { en: 'Return', zh: '退货' },
+
+  invoices: { en: 'Invoices', zh: '发票' },
+  noInvoices: { en: 'No invoice has been recorded', zh: '尚未登记发票' },
+  record: { en: 'Record invoice', zh: '登记发票' },
+  recordHint: {
+    en: 'Not yet invoiced: {amount}. An invoice never changes a budget.',
+    zh: '尚未开票 {amount}。登记发票不会影响预算。',
+  },
+  number: { en: 'Invoice number', zh: '发票号码' },
+  issuedOn: { en: 'Issued on', zh: '开票日期' },
+  gross: { en: 'Gross', zh: '价税合计' },
+  grossHint: { en: 'As printed, including the tax', zh: '按票面含税金额填写' },
+  tax: { en: 'Tax', zh: '税额' },
+  net: { en: 'Net', zh: '不含税金额' },
+  creditNote: { en: 'Credit note', zh: '红字发票' },
+  creditNoteHint: {
+    en: 'Counts against the invoices. Enter it without a minus.',
+    zh: '冲减已开票金额，填写时不带负号。',
+  },
+  recorded: { en: 'Recorded', zh: '已登记' },
+  void: { en: 'Void', zh: '作废' },
+  voidTitle: { en: 'Void invoice {number}', zh: '作废发票 {number}' },
+  voided: { en: 'Voided', zh: '已作废' },
+})
