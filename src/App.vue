@@ -10,6 +10,7 @@ import { useLanguage } from '@/composables/session/useLanguage'
 import { presentFeedbackWith } from '@/composables/useFeedback'
 import { useNativeShell } from '@/composables/shell/useNativeShell'
 import AppShell from '@/pages/shell/AppShell.vue'
+import { shellText } from '@/utils/locales/shell'
 
 const SignInPage = defineAsyncComponent({
   loader: () => import('@/pages/account/SignInPage.vue'),
@@ -19,7 +20,7 @@ const SignInPage = defineAsyncComponent({
 
 const account = useAccount()
 const language = useLanguage()
-const { explain } = useText()
+const { t, explain } = useText(shellText)
 
 useNativeShell()
 watchEffect(() => setTextSettings({ locale: language.locale, timeZone: account.profile?.enterprise.timeZone }))
@@ -28,7 +29,7 @@ presentFeedbackWith({
   confirm: askToConfirm,
   toast(message, options) {
     if (typeof message === 'string') return showToast(message, options)
-    void loadRefusalText().then(() => showToast(explain(message), { tone: 'danger', ...options }))
+    void loadRefusalText().then(() => showToast(explain(message) || t('offline'), { tone: 'danger', ...options }))
   },
 })
 </script>

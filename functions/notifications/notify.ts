@@ -58,7 +58,9 @@ export async function notifyOfOrderEvent(event: OrderEvent): Promise<void> {
   const told = ORDER_AUDIENCES[event.kind]
   if (Object.keys(told).length === 0) return
   const read = readerFor(event.enterpriseId)
-  const order = await read.get<Order>('orders', event.orderId)
+  const order = await read.find<Order>('orders', event.orderId)
+  // The trigger is retried for as long as it throws, so what can never succeed must not.
+  if (!order) return
   await putInInboxes(orderNotices(event, order, told.sellers ? await sellersOf(read, event, order) : []))
 }
 

@@ -55,7 +55,7 @@ const refusals = shallowRef<TextArea>()
 
 /** Kept out of the first load. The shell calls this when idle, so the words are there before the network goes. */
 export async function loadRefusalText(): Promise<void> {
-  refusals.value = (await import('@/utils/locales/refusals')).refusalText
+  refusals.value = (await import('@/utils/locales/refusals').catch(() => null))?.refusalText
 }
 
 function explain(refusal: Refusal | null | undefined): string {

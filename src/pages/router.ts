@@ -6,8 +6,14 @@ import { useFeedback } from '@/composables/useFeedback'
 
 const subjects = import.meta.glob<RouteRecordRaw[]>('./*/routes.ts', { eager: true, import: 'routes' })
 
-export const router = createRouter({ history: createWebHistory(), routes: Object.values(subjects).flat() })
+export const router = createRouter({
+  history: createWebHistory(),
+  routes: Object.values(subjects).flat(),
+  sensitive: true,
+})
 
+// A page is known by its path, so each has only one spelling.
+router.beforeEach(({ path, query, hash }) => (/.\/$/.test(path) ? { path: path.slice(0, -1), query, hash } : undefined))
 router.beforeEach((to) => detourFrom(to, router))
 
 // A page's code could not be fetched: either there is no network, or a new release has replaced the file.

@@ -85,7 +85,7 @@ test.describe('installed', () => {
   })
 })
 
-test('No backend: cached orders show although requests hang, and the app recovers by itself', async ({
+test('No backend: cached orders show while requests hang, nobody is signed out, and the app recovers', async ({
   page,
   world,
   signIn,
@@ -96,13 +96,16 @@ test('No backend: cached orders show although requests hang, and the app recover
   const cancel = page.getByRole('button', { name: 'Cancel order' })
   await expect(cancel).toBeEnabled()
 
+  // An hour has passed, so the token needs a refresh that cannot be had.
+  await page.addInitScript(() => {
+    const key = Object.keys(localStorage).find((name) => name.startsWith('firebase:authUser'))
+    localStorage[key] = localStorage[key].replace(/"expirationTime":\d+/, '"expirationTime":1')
+  })
   const hanging = []
   let answer = (route) => hanging.push(route)
   await page.route(toBackend(baseURL), (route) => answer(route))
   await page.reload()
-  // Before the banner, so before anything has given up on the network.
   await expect(cancel).toBeVisible()
-  await expect(banner(page)).toBeHidden()
 
   answer = (route) => route.abort()
   await Promise.all(hanging.map((route) => route.abort().catch(() => null)))

@@ -24,7 +24,9 @@ const { t, locale } = useText(shellText)
       <p class="small quiet">{{ enterpriseName }}</p>
     </div>
     <div v-for="section in inGroups(destinations)" :key="section.group" :class="section.group">
-      <p class="heading quiet">{{ section.group === 'me' ? userName : t(section.group) }}</p>
+      <p v-if="section.group !== 'buy'" class="heading quiet">
+        {{ section.group === 'me' ? userName : t(section.group) }}
+      </p>
       <a
         v-for="{ path, icon, label } in section.destinations"
         :key="path"
@@ -50,6 +52,7 @@ const { t, locale } = useText(shellText)
   width: min(15.5rem, 30vw);
   padding: calc(20px + var(--ion-safe-area-top, 0px)) 0 12px var(--ion-safe-area-left, 0px);
   overflow-y: auto;
+  border-right: 1px solid rgb(255 255 255 / 10%);
   background: var(--masthead);
   color: var(--on-masthead);
 }
@@ -59,7 +62,9 @@ const { t, locale } = useText(shellText)
   border-bottom: 2px solid var(--brass-bright);
 }
 .name {
+  margin-bottom: 4px;
   font-size: 1.125rem;
+  line-height: 1.2;
 }
 .quiet {
   color: var(--on-masthead-soft);
@@ -96,5 +101,10 @@ a[aria-current] {
 }
 a[aria-current] .icon {
   color: var(--brass-bright);
+}
+@media (pointer: fine) {
+  a {
+    min-height: 36px;
+  }
 }
 </style>

@@ -1,16 +1,20 @@
 import { computed, reactive, ref, shallowReactive, watch, type Ref } from 'vue'
 import type * as z from 'zod/mini'
-import type { CallableName, InputOf, ResultOf } from '@/utils/callables'
 import { checkInput } from '@/utils/callables/fields'
 import type { Outcome, Refusal } from '@/utils/callables/refusal'
 import { useFeedback } from '../useFeedback'
-import type { Action } from './useAction'
+import type { RunOptions } from './useAction'
 
 export interface FormOptions<Values> {
   /** Under this key, what was typed outlasts the page until a submit succeeds. */
   draft?: string
   /** Turns the fields into the schema's input, where the two differ. */
   toInput?: (values: Values) => unknown
+}
+
+/** An action, or anything that runs like one. The schema has checked its input, so its type is left open. */
+interface Runner<Result> {
+  run: (input: never, options?: RunOptions) => Promise<Outcome<Result>>
 }
 
 export interface Form<Values, Checked> {
@@ -20,7 +24,7 @@ export interface Form<Values, Checked> {
   readonly dirty: boolean
   reset: (values?: Values) => void
   validate: () => Checked | null
-  submit: <Name extends CallableName>(action: Action<Name>) => Promise<Outcome<ResultOf<Name>>>
+  submit: <Result>(action: Runner<Result>) => Promise<Outcome<Result>>
 }
 
 const drafts = new Map<string, string>()
@@ -86,11 +90,11 @@ export function useForm<Schema extends z.ZodMiniType, Values extends object>(
     return checked.ok ? checked.value : null
   }
 
-  async function submit<Name extends CallableName>(action: Action<Name>): Promise<Outcome<ResultOf<Name>>> {
+  async function submit<Result>(action: Runner<Result>): Promise<Outcome<Result>> {
     const checked = check()
     if (!checked.ok) return checked
     const sent = typed.value
-    const outcome = await action.run(toInput(values) as InputOf<Name>, { quiet: place })
+    const outcome = await action.run(toInput(values) as never, { quiet: place })
     if (outcome.ok) {
       pristine.value = sent
       keepDraft()

@@ -4,7 +4,7 @@ import { useRouter } from 'vue-router'
 const MAX_KEPT_PAGES = 8
 
 interface KeptPage {
-  ionPageElement?: HTMLElement
+  pathname: string
 }
 
 interface ViewStacks {
@@ -14,16 +14,16 @@ interface ViewStacks {
 
 /**
  * Ionic keeps every page that was left by going forward or to another tab, so a day's work would fill the memory.
- * This drops the oldest; going back to one builds it again.
+ * This keeps only those seen most recently; going back to another builds it again.
  */
 export function useBoundedPages(outletId: () => string | undefined): void {
   const stacks = inject<ViewStacks>('viewStacks')!
-  const stop = useRouter().afterEach(() => {
+  let recent: string[] = []
+  const stop = useRouter().afterEach((to, from, failure) => {
     const id = outletId()
-    if (!id) return
-    const pages = stacks.getViewStack(id) ?? []
-    const hidden = pages.filter((page) => page.ionPageElement?.classList.contains('ion-page-hidden') ?? true)
-    for (const page of hidden.slice(0, -MAX_KEPT_PAGES)) stacks.remove(page, id)
+    if (!id || failure || to.path === from.path) return
+    recent = [...new Set([to.path, from.path, ...recent])].slice(0, MAX_KEPT_PAGES)
+    for (const page of stacks.getViewStack(id) ?? []) if (!recent.includes(page.pathname)) stacks.remove(page, id)
   })
   onScopeDispose(stop)
 }

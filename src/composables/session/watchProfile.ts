@@ -26,7 +26,15 @@ export function watchProfile(uid: string, { onProfile, onProblem }: ProfileEvent
   let probeTimer: ReturnType<typeof setTimeout> | undefined
 
   // This read shares the listener's target, and rejects exactly when Firestore gives up on the connection.
-  const probe = (): Promise<unknown> => getDocument(path, { fromServer: true }).catch(() => reportBackend(answered))
+  async function probe(): Promise<void> {
+    const reached = await getDocument(path, { fromServer: true }).then(
+      () => true,
+      () => false,
+    )
+    if (reached || answered) return
+    reportBackend(false)
+    if (!enterprise && user?.active !== false) onProblem('failed')
+  }
 
   const publish = (): void => {
     if (user?.active && enterprise) onProfile({ user, enterprise })
@@ -55,7 +63,7 @@ export function watchProfile(uid: string, { onProfile, onProblem }: ProfileEvent
       else probeTimer = setTimeout(probe, PROBE_AFTER_MS)
 
       user = rows[0]
-      if (!user) return onProblem(fromCache ? 'failed' : 'no_profile')
+      if (!user) return fromCache ? undefined : onProblem('no_profile')
       if (!user.active) return onProblem('deactivated')
       stopEnterprise ??= followEnterprise(user.enterpriseId)
       publish()

@@ -7,12 +7,14 @@ import TextField from '@/components/kit/TextField.vue'
 import { useText } from '@/components/useText'
 import { useCompanyChoice } from '@/composables/account/useCompanyChoice'
 import { useSignIn } from '@/composables/account/useSignIn'
+import { commonText } from '@/utils/locales/common'
 import { signInText } from '@/utils/locales/signIn'
 
 const DemoProvider =
   import.meta.env.MODE === 'emulator' ? defineAsyncComponent(() => import('./demo/DemoProvider.vue')) : null
 
 const { t } = useText(signInText)
+const common = useText(commonText)
 const signIn = useSignIn()
 const { company, state, hasOthers, choose, forget, retry } = useCompanyChoice()
 const code = ref('')
@@ -30,7 +32,11 @@ function start(providerId: string): void {
 </script>
 
 <template>
-  <LoadState :state="state" :empty-title="t('noCompany')" :empty-text="t('noCompanyText')" @retry="retry">
+  <div v-if="state === 'loading'" class="stack">
+    <h2 class="serif">{{ t('signIn') }}</h2>
+    <AppButton variant="primary" block busy>{{ common.t('loading') }}</AppButton>
+  </div>
+  <LoadState v-else :state="state" :empty-title="t('noCompany')" :empty-text="t('noCompanyText')" @retry="retry">
     <div v-if="company" class="stack">
       <div class="spread">
         <h2 class="serif">{{ company.name }}</h2>

@@ -22,7 +22,7 @@ const ionRouter = useIonRouter()
 const session = useSession()
 const navigation = useNavigation()
 const { status: strip, update } = useStatusStrip()
-const main = useTemplateRef('main')
+const pages = useTemplateRef('pages')
 const outlet = useTemplateRef<{ id: string }>('outlet')
 
 // The address was settled before anyone was known, and roles can change under an open page.
@@ -49,7 +49,7 @@ useBackgroundWork(loadRefusalText)
 <template>
   <div class="shell">
     <template v-if="navigation.atDesk">
-      <button class="skip" type="button" @click="main?.focus()">{{ t('skip') }}</button>
+      <button class="skip" type="button" @click="pages?.focus()">{{ t('skip') }}</button>
       <SideMenu
         :destinations="navigation.destinations"
         :current-path="navigation.current?.path"
@@ -61,9 +61,9 @@ useBackgroundWork(loadRefusalText)
     </template>
     <div class="column">
       <StatusStrip :status="strip" @update="update" />
-      <main ref="main" tabindex="-1" :class="{ 'under-strip': strip, 'over-tabs': showTabs }">
+      <div ref="pages" class="pages" tabindex="-1" :class="{ 'under-strip': strip, 'over-tabs': showTabs }">
         <IonRouterOutlet v-if="admitted" ref="outlet" :animated="!navigation.atDesk" />
-      </main>
+      </div>
       <TabBar
         v-if="showTabs"
         :tabs="navigation.tabs"
@@ -87,13 +87,13 @@ useBackgroundWork(loadRefusalText)
   flex-direction: column;
   min-width: 0;
 }
-main {
+.pages {
   position: relative;
   flex: 1;
 }
 /* These take the focus after a navigation so that reading starts there, but they are not controls. */
-main,
-main :deep(h1) {
+.pages,
+.pages :deep(h1) {
   outline: none;
 }
 .under-strip {

@@ -26,9 +26,11 @@ const DEAD_TOKEN_ERRORS = /user-token-expired|user-disabled|invalid-user-token|i
 
 /** Signs out if the server says that the token is dead, and for no other failure. */
 export async function verifyIdentity(): Promise<void> {
-  await auth.currentUser
-    ?.reload()
-    .catch((error: { code?: string }) => DEAD_TOKEN_ERRORS.test(error.code ?? '') && signOut(auth))
+  try {
+    await auth.currentUser?.reload()
+  } catch (error) {
+    if (DEAD_TOKEN_ERRORS.test((error as { code?: string }).code ?? '')) await signOut(auth)
+  }
 }
 
 export async function redirectToProvider(providerId: string): Promise<void> {

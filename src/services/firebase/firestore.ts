@@ -1,6 +1,6 @@
 import * as sdk from 'firebase/firestore'
 import type { QuerySpec } from '@/utils/data/query'
-import { Increment, type Write } from '@/utils/plans/plan'
+import type { Write } from '@/utils/plans/plan'
 import { app } from './app'
 
 export interface Snapshot<Row> {
@@ -13,8 +13,19 @@ export interface Snapshot<Row> {
 /** A document's path, or a query. */
 export type Source = string | QuerySpec
 
+/** The SDK does without IndexedDB by itself, but stops dead where even looking at web storage is refused. */
+function mayUseStorage(): boolean {
+  try {
+    return Boolean(localStorage)
+  } catch {
+    return false
+  }
+}
+
 const db = sdk.initializeFirestore(app, {
-  localCache: sdk.persistentLocalCache({ tabManager: sdk.persistentMultipleTabManager() }),
+  localCache: mayUseStorage()
+    ? sdk.persistentLocalCache({ tabManager: sdk.persistentMultipleTabManager() })
+    : sdk.memoryLocalCache(),
 })
 
 if (import.meta.env.MODE === 'emulator') {
@@ -79,21 +90,13 @@ export async function getDocuments<Row>(spec: QuerySpec, fromServer: boolean): P
   return snapshot.docs.map((doc) => doc.data() as Row)
 }
 
-function withIncrements(data: object): sdk.DocumentData {
-  const entries = Object.entries(data).map(([field, value]) => [
-    field,
-    value instanceof Increment ? sdk.increment(value.by) : value,
-  ])
-  return Object.fromEntries(entries)
-}
-
 export function commit(writes: readonly Write[]): Promise<void> {
   const batch = sdk.writeBatch(db)
   for (const write of writes) {
     const target = sdk.doc(db, write.path)
     if (write.op === 'delete') batch.delete(target)
-    else if (write.op === 'update') batch.update(target, withIncrements(write.data))
-    else batch.set(target, withIncrements(write.data), { merge: write.op === 'merge' })
+    else if (write.op === 'update') batch.update(target, write.data)
+    else batch.set(target, write.data, { merge: write.op === 'merge' })
   }
   return batch.commit()
 }

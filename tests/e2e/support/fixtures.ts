@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test'
+import { test as base, expect, type Page, type WebError } from '@playwright/test'
 import { createWorld } from '../../support/world'
 import { signInOn } from './signIn'
 
@@ -21,6 +21,8 @@ interface Fixtures {
 
 const TAP = 'test: tap'
 
+const describe = (event: WebError) => event.error().stack || String(event.error())
+
 export const test = base.extend<Fixtures>({
   // Installing it downloads the whole app, which only the offline tests need.
   serviceWorkers: 'block',
@@ -30,7 +32,7 @@ export const test = base.extend<Fixtures>({
   pageErrors: [
     async ({ context }, use) => {
       const errors: string[] = []
-      context.on('weberror', (event) => errors.push(String(event.error().stack)))
+      context.on('weberror', (event) => errors.push(describe(event)))
       await use(errors)
       expect(errors, 'uncaught errors in the page').toEqual([])
     },
@@ -44,7 +46,7 @@ export const test = base.extend<Fixtures>({
     await use(async (user, path) => {
       const context = await browser.newContext()
       opened.push(context)
-      context.on('weberror', (event) => pageErrors.push(String(event.error().stack)))
+      context.on('weberror', (event) => pageErrors.push(describe(event)))
       const page = await context.newPage()
       await signInOn(page, user, path)
       return page

@@ -31,5 +31,5 @@ export async function signInOn(page, user, path = '/') {
     [`firebase:authUser:${API_KEY}:[DEFAULT]`, JSON.stringify(stored)],
   )
   await page.goto(path)
-  await expect(page.locator('main:not([aria-busy])')).toBeVisible()
+  await expect(page.locator(':is(main, [role=main]):not([aria-busy])').first()).toBeVisible()
 }
