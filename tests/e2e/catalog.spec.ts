@@ -69,8 +69,12 @@ test('Price list: unknown headings are mapped by hand, and a lost connection los
 
 test('Price rise: it waits until a catalogue administrator accepts it', async ({ page, world, signIn, openAs }) => {
   const { offer } = await world.addProduct({ name: 'Desk lamp', prices: [10, 12] })
+  await world.addProduct({ name: 'Floor fan' })
   await signIn(world.supplier, '/my-offers')
-  await button(page, 'Edit Desk lamp').click()
+  await expect(button(page, 'Floor fan')).toBeVisible()
+  await page.getByRole('searchbox').fill('LAMP')
+  await expect(button(page, 'Floor fan')).toBeHidden()
+  await button(page, 'Desk lamp').click()
   await page.getByRole('dialog').getByLabel('Unit price').fill('11')
   await button(page, 'Save').click()
   await expect(page.getByText('¥11 awaits approval')).toBeVisible()
@@ -79,7 +83,7 @@ test('Price rise: it waits until a catalogue administrator accepts it', async ({
   const desk = await openAs(world.catalogAdmin, '/catalog?view=rises')
   await expect(desk.getByRole('row', { name: /Desk lamp/ })).toContainText(/¥10.*¥11.*¥12/)
   await button(desk, 'Accept').click()
-  const row = page.getByRole('row', { name: /Desk lamp/ })
+  const row = page.getByRole('list', { name: 'Offers' })
   await expect(row).not.toContainText('awaits approval')
   await expect(row).toContainText('¥11')
 })
@@ -90,6 +94,7 @@ test('Catalogue: a product is made by hand, joined to its twin and separated aga
   signIn,
 }) => {
   await world.addProduct({ name: 'Desk lamp, white', prices: [12] })
+  await page.setViewportSize({ width: 1280, height: 800 })
   await signIn(world.catalogAdmin, '/catalog')
   const dialog = page.getByRole('dialog')
   await button(page, 'Add product').click()

@@ -3,18 +3,22 @@ import { computed } from 'vue'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import type { ManagedOffer } from '@/utils/model/listings'
-import { formatYuan } from '@/utils/money/fen'
 import AppButton from '../kit/AppButton.vue'
 import DataTable from '../kit/DataTable.vue'
-import StatusTag from '../kit/StatusTag.vue'
+import ListRow from '../kit/ListRow.vue'
+import MoneyText from '../kit/MoneyText.vue'
+import RowList from '../kit/RowList.vue'
 import type { Column } from '../kit/types'
 import { useText } from '../useText'
+import OfferNotes from './OfferNotes.vue'
+import { useAtDesk } from './useAtDesk'
 
 /** `by` is what tells these offers apart: their suppliers on a product's page, their products on a supplier's. */
 const props = defineProps<{ offers: readonly ManagedOffer[]; by: 'supplierName' | 'productName' }>()
 defineEmits<{ edit: [offer: ManagedOffer] }>()
 const { t } = useText(catalogText)
 const { t: common } = useText(commonText)
+const atDesk = useAtDesk()
 
 const columns = computed((): Column<ManagedOffer>[] => [
   { key: 'title', label: props.by === 'supplierName' ? common('supplier') : t('product') },
@@ -24,36 +28,34 @@ const columns = computed((): Column<ManagedOffer>[] => [
   { key: 'days', label: t('deliveryDays'), numeric: true, value: (offer) => offer.deliveryDays },
   { key: 'edit', label: common('edit'), numeric: true },
 ])
-
-function detailOf({ listing, productName }: ManagedOffer): string {
-  const ownName = listing && listing.name !== productName ? t('listedAs', { name: listing.name }) : ''
-  return [ownName, listing?.spec, listing?.model, listing?.sku].filter(Boolean).join(' · ')
-}
 </script>
 
 <template>
-  <DataTable :label="t('offers')" :rows="offers" :columns="columns">
+  <DataTable v-if="atDesk" :label="t('offers')" :rows="offers" :columns="columns">
     <template #title="{ row }">
       <span class="clamp strong">{{ row[by] }}</span>
-      <span v-if="detailOf(row)" class="detail clamp soft small">{{ detailOf(row) }}</span>
-      <span class="cluster">
-        <StatusTag v-if="!row.active">{{ t('archived') }}</StatusTag>
-        <StatusTag v-else-if="row.stock < row.minQty" tone="danger">{{ t('outOfStock') }}</StatusTag>
-        <StatusTag v-if="row.proposedPrice" tone="warn">{{
-          t('riseWaiting', { price: formatYuan(row.proposedPrice) })
-        }}</StatusTag>
-      </span>
+      <OfferNotes :offer="row" />
     </template>
     <template #edit="{ row }">
-      <AppButton variant="quiet" small :aria-label="`${common('edit')} ${row[by]}`" @click="$emit('edit', row)">{{
-        common('edit')
-      }}</AppButton>
+      <AppButton variant="quiet" small :aria-label="`${common('edit')} ${row[by]}`" @click="$emit('edit', row)">
+        {{ common('edit') }}
+      </AppButton>
     </template>
   </DataTable>
+  <RowList v-else :label="t('offers')">
+    <ListRow
+      v-for="offer in offers"
+      :key="offer.id"
+      :title="offer[by]"
+      :subtitle="t('terms', { minQty: offer.minQty, count: offer.deliveryDays })"
+      button
+      @click="$emit('edit', offer)"
+    >
+      <OfferNotes :offer="offer" />
+      <template #trailing>
+        <MoneyText :amount="offer.unitPrice" size="price" />
+        <span class="soft small">{{ t('stock') }} {{ offer.stock.toLocaleString('en') }}</span>
+      </template>
+    </ListRow>
+  </RowList>
 </template>
-
-<style scoped>
-.detail {
-  font-weight: 400;
-}
-</style>

@@ -4,14 +4,24 @@ import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import { wordingOf, type Product } from '@/utils/model/catalog'
 import DataTable from '../kit/DataTable.vue'
+import ListRow from '../kit/ListRow.vue'
+import MoneyText from '../kit/MoneyText.vue'
+import ProductPlate from '../kit/ProductPlate.vue'
+import RowList from '../kit/RowList.vue'
 import StatusTag from '../kit/StatusTag.vue'
 import type { Column } from '../kit/types'
 import { useText } from '../useText'
-import ProductCell from './ProductCell.vue'
+import { useAtDesk } from './useAtDesk'
 
 defineProps<{ products: readonly Product[] }>()
 const { t, locale } = useText(catalogText)
 const { t: common } = useText(commonText)
+
+const atDesk = useAtDesk()
+
+const pathOf = ({ id }: Product): string => `/catalog/products/${id}`
+const detailOf = (product: Product): string =>
+  [product.code, wordingOf(product, 'spec', locale.value) || product.model].filter(Boolean).join(' · ')
 
 const columns = computed((): Column<Product>[] => [
   { key: 'product', label: t('product') },
@@ -23,11 +33,45 @@ const columns = computed((): Column<Product>[] => [
 </script>
 
 <template>
-  <DataTable :label="t('products')" :rows="products" :columns="columns" :to="({ id }) => `/catalog/products/${id}`">
-    <template #product="{ row }"><ProductCell :product="row" /></template>
+  <DataTable v-if="atDesk" :label="t('products')" :rows="products" :columns="columns" :to="pathOf">
+    <template #product="{ row }">
+      <span class="product">
+        <ProductPlate :src="row.imageUrls[0]" size="small" />
+        <span class="grow">
+          <span class="clamp">{{ wordingOf(row, 'name', locale) }}</span>
+          <span class="detail clamp soft small">{{ detailOf(row) }}</span>
+        </span>
+      </span>
+    </template>
     <template #offers="{ row }">
       <template v-if="row.offerCount > 0 || !row.active">{{ row.offerCount }}</template>
       <StatusTag v-else tone="warn">{{ t(row.quotes.length > 0 ? 'outOfStock' : 'noOffers') }}</StatusTag>
     </template>
   </DataTable>
+  <RowList v-else :label="t('products')">
+    <ListRow
+      v-for="product in products"
+      :key="product.id"
+      :title="wordingOf(product, 'name', locale)"
+      :subtitle="detailOf(product)"
+      :to="pathOf(product)"
+    >
+      <template #leading><ProductPlate :src="product.imageUrls[0]" size="small" /></template>
+      <template #trailing>
+        <MoneyText v-if="product.lowestPrice !== null" :amount="product.lowestPrice" />
+        <span class="soft small">{{ t('offerCount', { count: product.offerCount }) }}</span>
+      </template>
+    </ListRow>
+  </RowList>
 </template>
+
+<style scoped>
+.product {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+}
+.detail {
+  font-weight: 400;
+}
+</style>

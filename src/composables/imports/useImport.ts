@@ -10,7 +10,7 @@ import type { Mapping } from '@/utils/tables/types'
 import { useRowSender, type RowSender } from './useRowSender'
 
 export type ImportStage =
-  'choosing' | 'reading' | 'mapping' | 'checking' | 'preview' | 'importing' | 'stopped' | 'finished'
+  'choosing' | 'reading' | 'mapping' | 'comparing' | 'checking' | 'preview' | 'importing' | 'stopped' | 'finished'
 
 export interface Import extends Pick<RowSender, 'refusal' | 'done' | 'total' | 'stop'> {
   stage: Ref<ImportStage>
@@ -60,11 +60,19 @@ export function useImport(kind: ImportKind): Import {
     if (overview.value && missingColumns(kind.columns, mapping.value).length === 0) await check()
   }
 
+  function showComparing(done: number, total: number): void {
+    // Progress and the result travel separately, so the last report may come late.
+    if (stage.value !== 'reading' && stage.value !== 'comparing') return
+    stage.value = 'comparing'
+    progress.done.value = done
+    progress.total.value = total
+  }
+
   async function check(): Promise<void> {
     stage.value = 'reading'
     progress.refusal.value = null
     try {
-      read = await chosen!.reader.read(mapping.value, ask)
+      read = await chosen!.reader.read(mapping.value, ask, showComparing)
     } catch {
       progress.refusal.value ??= { reason: 'retry' }
       stage.value = 'mapping'

@@ -13,8 +13,8 @@ export interface RowSender {
   ask: Ask
   /** Why the last call failed, or null. */
   refusal: Ref<Refusal | null>
-  done: Readonly<Ref<number>>
-  total: Readonly<Ref<number>>
+  done: Ref<number>
+  total: Ref<number>
   start: (rows: readonly Numbered<object>[], dryRun: boolean) => Promise<RowOutcome[] | null>
   /** Every row's outcome, or null if it was stopped or a chunk failed. */
   resume: () => Promise<RowOutcome[] | null>

@@ -1,7 +1,7 @@
 <script setup lang="ts">
-import { computed } from 'vue'
 import OfferFields from '@/components/catalog/OfferFields.vue'
 import AppButton from '@/components/kit/AppButton.vue'
+import FactItem from '@/components/kit/FactItem.vue'
 import FactList from '@/components/kit/FactList.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
 import PageSection from '@/components/kit/PageSection.vue'
@@ -18,18 +18,13 @@ import FormDialog from './FormDialog.vue'
 
 const props = defineProps<{ offer: Offer }>()
 const emit = defineEmits<{ close: [] }>()
-const { t, formatTime } = useText(catalogText)
+const { t, dayOf } = useText(catalogText)
 const { t: common } = useText(commonText)
 const { toast } = useFeedback()
 
 const asSupplier = !useSession().hasRole('catalog_admin')
 const { form, action, submit } = useOfferForm(props.offer, asSupplier)
 const setActive = useAction('setOfferActive')
-const history = computed(() =>
-  props.offer.priceHistory
-    .map(({ at, unitPrice }) => ({ label: formatTime(at), value: formatYuan(unitPrice) }))
-    .reverse(),
-)
 
 async function save(): Promise<void> {
   const outcome = await submit()
@@ -59,7 +54,13 @@ async function toggle(): Promise<void> {
     <NoticeBar v-if="asSupplier && (form.values.unitPrice ?? 0) > offer.unitPrice" tone="warn">
       {{ t('riseWillWait', { price: formatYuan(offer.unitPrice) }) }}
     </NoticeBar>
-    <PageSection :title="t('priceHistory')"><FactList :facts="history" /></PageSection>
+    <PageSection :title="t('priceHistory')">
+      <FactList>
+        <FactItem v-for="{ at, unitPrice } in [...offer.priceHistory].reverse()" :key="at" :label="dayOf(at)">{{
+          formatYuan(unitPrice)
+        }}</FactItem>
+      </FactList>
+    </PageSection>
     <template v-if="!asSupplier" #other-action>
       <AppButton :busy="setActive.busy.value" :disabled="form.dirty || !action.enabled.value" @click="toggle">
         {{ t(offer.active ? 'archive' : 'restore') }}

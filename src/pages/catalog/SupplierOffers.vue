@@ -1,14 +1,14 @@
 <script setup lang="ts">
 import { refDebounced } from '@vueuse/core'
 import { pricetagsOutline } from 'ionicons/icons'
-import { ref, shallowRef } from 'vue'
+import { computed, ref, shallowRef } from 'vue'
 import OfferTable from '@/components/catalog/OfferTable.vue'
 import LoadMore from '@/components/kit/LoadMore.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import SearchBox from '@/components/kit/SearchBox.vue'
 import { useText } from '@/components/useText'
 import { usePagedQuery } from '@/composables/data/usePagedQuery'
-import { startsWith } from '@/utils/catalog/startsWith'
+import { hasWords, keywordFilters } from '@/utils/catalog/offerKeywords'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import type { ManagedOffer } from '@/utils/model/listings'
 import OfferDialog from './OfferDialog.vue'
@@ -24,22 +24,23 @@ const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Ma
     ? null
     : {
         collection: 'offers',
-        where: [['supplierId', '==', props.supplierId], ...startsWith('productName', text.value)],
+        where: [['supplierId', '==', props.supplierId], ...keywordFilters(text.value)],
         orderBy: [['productName', 'asc']],
       },
 )
+const found = computed(() => items.value.filter((offer) => hasWords(offer, text.value)))
 </script>
 
 <template>
-  <SearchBox v-model="typed" :label="t('nameStartsWith')" />
+  <SearchBox v-model="typed" :label="t('searchOffers')" />
   <LoadState
-    :state="state"
+    :state="state === 'ready' && found.length === 0 && !hasMore ? 'empty' : state"
     :empty-title="t(text ? 'nothingFound' : 'noOffers')"
     :empty-text="t(text ? 'tryOtherWords' : 'noOwnOffersHint')"
     :empty-icon="pricetagsOutline"
     @retry="retry"
   >
-    <OfferTable :offers="items" by="productName" @edit="editing = $event" />
+    <OfferTable :offers="found" by="productName" @edit="editing = $event" />
     <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
   </LoadState>
   <OfferDialog v-if="editing" :offer="editing" @close="editing = null" />

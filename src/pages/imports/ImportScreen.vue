@@ -47,7 +47,7 @@ const counts = computed(() => countStatuses(reports.value))
 const toImport = computed(() => counts.value.new + counts.value.changed)
 const progress = computed(() => ({ done: done.value.toLocaleString('en'), total: total.value.toLocaleString('en') }))
 const sending = computed(() => stage.value === 'checking' || stage.value === 'importing')
-const busy = computed(() => sending.value || stage.value === 'reading')
+const busy = computed(() => sending.value || stage.value === 'reading' || stage.value === 'comparing')
 const noteOf = (report: RowReport): string => explain(report.refusal) || (report.note?.[locale.value] ?? '')
 
 async function saveTemplate(): Promise<void> {
@@ -88,7 +88,7 @@ async function saveReport(): Promise<void> {
     </div>
 
     <p v-if="stage === 'reading'" role="status" class="soft">{{ t('reading') }}</p>
-    <div v-if="stage === 'checking' || stage === 'importing'" class="stack-tight">
+    <div v-if="stage === 'comparing' || stage === 'checking' || stage === 'importing'" class="stack-tight">
       <p class="figure" role="status">{{ t(stage, progress) }}</p>
       <ProgressBar :label="title" :value="done" :max="total" />
     </div>
@@ -126,7 +126,7 @@ async function saveReport(): Promise<void> {
       <RowReports :reports="reports" :line-of="lineOf" :note-of="noteOf" />
     </PageSection>
 
-    <template v-if="stage !== 'choosing' && stage !== 'reading'" #footer>
+    <template v-if="stage !== 'choosing' && (sending || !busy)" #footer>
       <AppButton v-if="sending" @click="stop">{{ t('stop') }}</AppButton>
       <AppButton
         v-else-if="stage === 'mapping'"

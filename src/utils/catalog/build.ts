@@ -3,6 +3,7 @@ import { scenarioIdOf, type Product, type Supplier } from '../model/catalog'
 import type { ManagedOffer, ManagedProduct, ManagedSupplier, OfferTerms, ProductDetails } from '../model/listings'
 import type { Stored } from '../model/stored'
 import type { Instant } from '../time/calendar'
+import { offerKeywords } from './offerKeywords'
 import { summarizeQuotes } from './quotes'
 
 const SORT_NAME_CHARACTERS = 40
@@ -72,6 +73,7 @@ export function buildOffer(
     priceHistory: [{ unitPrice, at: now }],
     updatedAt: now,
     listing: null,
+    keywords: offerKeywords({ productName: product.name, listing: null }),
     archivedWithSupplier: false,
   }
 }

@@ -4,7 +4,7 @@ import { Unreadable } from '../tables/problem'
 import { readRecords } from '../tables/readRecords'
 import { checkFileSize, findTable, readSheets, type Table } from '../tables/table'
 import type { Mapping, Numbered, Reading, Sheet } from '../tables/types'
-import type { Ask, ImportKind } from './kind'
+import type { Ask, ImportKind, OnProgress } from './kind'
 
 const SAMPLED_ROWS = 20
 const SHOWN_CHARACTERS = 160
@@ -50,7 +50,7 @@ export class ImportFileReader {
     return { ok: true, overview: { ...table, headings, samples, sheetNames: this.#sheets.map(({ name }) => name) } }
   }
 
-  async read(mapping: Mapping, ask: Ask): Promise<ReadFile> {
+  async read(mapping: Mapping, ask: Ask, onProgress: OnProgress): Promise<ReadFile> {
     const kind = this.#kind
     const reading = readRecords(this.#table, kind, mapping)
     const asTyped = (cells: string[]): string =>
@@ -60,7 +60,7 @@ export class ImportFileReader {
         .slice(0, SHOWN_CHARACTERS)
     const lines = new Map(this.#table.body.map(({ row, cells }) => [row, asTyped(cells)]))
     for (const row of reading.rows) lines.set(row.row, kind.describe(row))
-    const rows: Numbered<object>[] = (await kind.prepare?.(reading.rows, ask)) ?? reading.rows
+    const rows: Numbered<object>[] = (await kind.prepare?.(reading.rows, ask, onProgress)) ?? reading.rows
     return { ...reading, rows, lines }
   }
 }

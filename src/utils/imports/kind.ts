@@ -16,6 +16,8 @@ export type RowOutcome = Numbered<{
 /** Calls the server, and throws if it refuses. */
 export type Ask = <Name extends CallableName>(name: Name, input: InputOf<Name>) => Promise<ResultOf<Name>>
 
+export type OnProgress = (done: number, total: number) => void
+
 /** Everything that the import screen and the import command need to know about one kind of file. */
 export interface ImportKind<Key extends string = string, Row extends object = object> extends RecordFormat<Key, Row> {
   name: 'catalog' | 'budgets' | 'people'
@@ -30,5 +32,5 @@ export interface ImportKind<Key extends string = string, Row extends object = ob
   /** A row in one line, for the preview. */
   describe(row: Row): string
   /** Adds to the rows what can only be worked out from the whole file. It runs once, before any is sent. */
-  prepare?(rows: Numbered<Row>[], ask: Ask): Promise<Numbered<object>[]>
+  prepare?(rows: Numbered<Row>[], ask: Ask, onProgress?: OnProgress): Promise<Numbered<object>[]>
 }

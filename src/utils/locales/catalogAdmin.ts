@@ -75,6 +75,12 @@ export const catalogText = defineText('catalogAdmin', {
   stock: { en: 'Stock', zh: '库存' },
   minQty: { en: 'Minimum order', zh: '起订量' },
   deliveryDays: { en: 'Delivery days', zh: '交货天数' },
+  terms: {
+    en: 'Minimum {minQty} · {count} day | Minimum {minQty} · {count} days',
+    zh: '{minQty} 起订 · {count} 天交货',
+  },
+  offerCount: { en: '{count} offer | {count} offers', zh: '{count} 条报价' },
+  searchOffers: { en: 'Search by whole words or item number', zh: '按名称中的词语或货号查找' },
   priceHint: { en: 'With tax and delivery', zh: '含税含运费' },
   outOfStock: { en: 'Out of stock', zh: '缺货' },
   riseWaiting: { en: '{price} awaits approval', zh: '{price} 待审核' },

@@ -28,6 +28,10 @@ export const importText = defineText('imports', {
   check: { en: 'Preview', zh: '预览' },
 
   reading: { en: 'Reading the file…', zh: '正在读取文件…' },
+  comparing: {
+    en: 'Looking for the same goods: {done} of {total} rows…',
+    zh: '正在查找同款商品：{done} / {total} 行…',
+  },
   checking: { en: 'Checking {done} of {total} rows…', zh: '正在检查 {done} / {total} 行…' },
   importing: { en: 'Imported {done} of {total} rows…', zh: '已导入 {done} / {total} 行…' },
   stop: { en: 'Stop', zh: '停止' },

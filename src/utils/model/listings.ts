@@ -51,6 +51,8 @@ export interface ManagedProduct extends Product {
 export interface ManagedOffer extends Offer {
   /** Null until a price list names this offer. */
   listing: SupplierListing | null
+  /** See `offerKeywords`. */
+  keywords: string[]
   /** It comes back when its supplier is restored. */
   archivedWithSupplier: boolean
 }

@@ -3,6 +3,7 @@ import { MAX_OFFERS_PER_PRODUCT } from '../../limits'
 import type { Product } from '../../model/catalog'
 import type { ManagedOffer, ManagedProduct, ProductCodes } from '../../model/listings'
 import { create, set, type PlanContext, type Write } from '../../plans/plan'
+import { offerKeywords } from '../offerKeywords'
 import { summarizeQuotes, withOffers } from '../quotes'
 import type { Shelf } from '../scenarios'
 import { searchEntryWrites } from '../search/shards'
@@ -99,7 +100,8 @@ export class CatalogDraft {
       this.changeProduct(formerId, summarizeQuotes(staying))
     }
     this.changeProduct(product.id, summary)
-    this.#offers.changed.set(offer.id, { ...offer, productName: product.name, updatedAt: this.context.now })
+    const named = { ...offer, productName: product.name }
+    this.#offers.changed.set(offer.id, { ...named, keywords: offerKeywords(named), updatedAt: this.context.now })
   }
 
   nextProductCode(): string {

@@ -1,8 +1,9 @@
 import type { ResultOf } from '../../callables'
 import type { SentPriceListRow } from '../../callables/catalog'
+import type { OnProgress } from '../../imports/kind'
 import type { ProcurementType, Product } from '../../model/catalog'
 import type { Numbered } from '../../tables/types'
-import { MAX_CANDIDATES_PER_ROW } from '../limits'
+import { IMPORT_CHUNK_ROWS, MAX_CANDIDATES_PER_ROW } from '../limits'
 import { ListingIndex } from '../matching'
 import type { Listing } from '../matching/types'
 import { importedId, importedSupplierId, nameKey } from './identity'
@@ -29,7 +30,11 @@ function groupInto<Item>(groups: Map<string, Item[]>, key: string, item: Item): 
  * Names, for each row, the few products that it may be, among those in the catalogue and those that earlier rows
  * will make. It runs where the whole file is, so that the server's work for a chunk does not grow with the catalogue.
  */
-export function findCandidates(rows: readonly Numbered<PriceListRow>[], known: KnownGoods): SentPriceListRow[] {
+export function findCandidates(
+  rows: readonly Numbered<PriceListRow>[],
+  known: KnownGoods,
+  onProgress?: OnProgress,
+): SentPriceListRow[] {
   const suppliers = new Map(known.suppliers.map((supplier) => [nameKey(supplier.name), supplier]))
   const knownIds = new Set(known.products.map(({ id }) => id))
   const sellingIds = new Set(known.products.flatMap(({ supplierIds }) => supplierIds))
@@ -44,7 +49,8 @@ export function findCandidates(rows: readonly Numbered<PriceListRow>[], known: K
   const rowsByName = new Map<string, number[]>()
   for (const row of rows) groupInto(rowsByName, nameOf(row), row.row)
 
-  return rows.map((row) => {
+  return rows.map((row, position) => {
+    if (position % IMPORT_CHUNK_ROWS === 0) onProgress?.(position, rows.length)
     const supplierKey = nameKey(row.supplierName)
     const supplier = suppliers.get(supplierKey) ?? {
       id: importedSupplierId(known.enterpriseId, row.supplierName),

@@ -18,7 +18,7 @@ export default {
   describe: ({ name, spec, supplierName, unitPrice }) =>
     [name, spec, supplierName, formatYuan(unitPrice)].filter(Boolean).join(' · '),
 
-  async prepare(rows, ask) {
+  async prepare(rows, ask, onProgress) {
     const known = await ask('listKnownGoods', { after: null })
     while (known.next !== null) {
       const page = await ask('listKnownGoods', { after: known.next })
@@ -27,6 +27,6 @@ export default {
     }
     // Loaded here, so that only the worker ever loads the matcher.
     const { findCandidates } = await import('../../catalog/priceList/findCandidates')
-    return findCandidates(rows, known)
+    return findCandidates(rows, known, onProgress)
   },
 } satisfies ImportKind<PriceListColumn, PriceListRow>

@@ -1,0 +1,35 @@
+import { spawnSync } from 'node:child_process'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { afterAll, describe, expect, it } from 'vitest'
+
+const folder = mkdtempSync(join(tmpdir(), 'import-'))
+afterAll(() => rmSync(folder, { recursive: true }))
+
+function dryRun(csv, ...options) {
+  writeFileSync(join(folder, 'list.csv'), csv)
+  const command = ['--import', 'tsx', 'scripts/import.ts', 'catalog', 'list.csv', '--dry-run', '--out', 'out.json']
+  const { status, stderr } = spawnSync(process.execPath, [...command, ...options], {
+    env: { ...process.env, INIT_CWD: folder },
+    encoding: 'utf8',
+  })
+  return status === 0 ? JSON.parse(readFileSync(join(folder, 'out.json'), 'utf8')) : stderr
+}
+
+describe('npm run import', { timeout: 60_000 }, () => {
+  it('lists each row as read, skipped or refused', () => {
+    expect(dryRun('店铺名称,商品名称,售价\n晨光,笔,28.36\n晨光,笔,28.36\n晨光,纸,面议')).toMatchObject({
+      rows: [{ row: 2, name: '笔', supplierName: '晨光', unitPrice: 2836 }],
+      skipped: [{ row: 3, reason: 'Repeats row 2.' }],
+      errors: [{ row: 4, reason: expect.stringContaining('面议') }],
+    })
+  })
+
+  it('says how to name a missing column, and takes the answer', () => {
+    const csv = 'Name,Due\nPen,2'
+    expect(dryRun(csv)).toContain('--set supplierName=VALUE')
+    const { rows } = dryRun(csv, '--set', 'supplierName=Alder', '--map', 'unitPrice=Due')
+    expect(rows).toMatchObject([{ supplierName: 'Alder', unitPrice: 200 }])
+  })
+})

@@ -1,0 +1,18 @@
+import type { Filter } from '../data/query'
+import type { ManagedOffer } from '../model/listings'
+import { auditKeywords } from '../plans/audit'
+
+/** A supplier may not read the search index, which holds rivals' prices, so its offers carry their own words. */
+export function offerKeywords({ productName, listing }: Pick<ManagedOffer, 'productName' | 'listing'>): string[] {
+  return auditKeywords([listing?.sku, listing?.model, productName, listing?.name].join(' '))
+}
+
+/** Firestore can ask for one word. The longest is likely to be the rarest; `hasWords` checks the rest. */
+export function keywordFilters(text: string): Filter[] {
+  const [longest] = auditKeywords(text).sort((a, b) => b.length - a.length)
+  return longest ? [['keywords', 'array-contains', longest]] : []
+}
+
+export function hasWords({ keywords }: ManagedOffer, text: string): boolean {
+  return auditKeywords(text).every((word) => keywords.includes(word))
+}
