@@ -16,6 +16,7 @@ import { buyingOperations } from './operations/buying'
 import { chattingOperations } from './operations/chatting'
 import { deliveringOperations } from './operations/delivering'
 import { copyAhead, financingOperations, openBudgets } from './operations/financing'
+import { organisingOperations } from './operations/organising'
 import { stockingOperations } from './operations/stocking'
 import type { Scene } from './scene'
 import { tapTransactions } from './tap'
@@ -26,6 +27,7 @@ const OPERATIONS = [
   deliveringOperations,
   financingOperations,
   stockingOperations,
+  organisingOperations,
   chattingOperations,
 ].flat()
 const LOTTERY = OPERATIONS.flatMap((operation) => Array<typeof operation>(operation.weight).fill(operation))

@@ -23,6 +23,7 @@ import type { Fulfilment } from '@/utils/model/orders'
 import BuyerActions from './BuyerActions.vue'
 
 const DecisionPanel = defineAsyncComponent(() => import('../approvals/DecisionPanel.vue'))
+const OrderReturns = defineAsyncComponent(() => import('../returns/OrderReturns.vue'))
 const CloseDialog = defineAsyncComponent(() => import('./CloseDialog.vue'))
 
 const props = defineProps<{ id: string }>()
@@ -31,6 +32,7 @@ const { online } = useConnection()
 const { order, state, lines, linesState, parts, events, isMine, can, canClose, retry } = useOrder(() => props.id)
 const print = useOrderSheet()
 const items = computed(() => new Map(parts.value.flatMap((part) => part.items).map((item) => [item.lineId, item])))
+const hasReceived = computed(() => [...items.value.values()].some((item) => item.received > 0))
 const closing = shallowRef<Fulfilment | null>(null)
 </script>
 
@@ -75,6 +77,7 @@ const closing = shallowRef<Fulfilment | null>(null)
           </ListRow>
         </RowList>
       </PageSection>
+      <OrderReturns v-if="hasReceived" :order="order" :parts="parts" />
       <PageSection v-if="events.length" :title="t('timeline')"><OrderTimeline :events="events" /></PageSection>
       <CloseDialog v-if="closing" :part="closing" @done="closing = null" />
     </template>
