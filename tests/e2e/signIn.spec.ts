@@ -59,7 +59,7 @@ test("Sign-in: a supplier's staff come in by an emailed link", async ({ page, wo
   await page.getByRole('button', { name: /open the link/ }).click()
 
   await tabsOf(page).last().click()
-  await expect(page.getByRole('heading', { name: 'Sam Supplier' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Sam Supplier', exact: true })).toBeVisible()
 })
 
 test('Sign-in: a dead token leads back to it, at the same address', async ({ page, world, signIn }) => {
