@@ -69,3 +69,8 @@ export async function reconcileStep(context: ServerContext, reportId: string | n
   const financeIds = finished ? await readFinanceIds(read) : []
   return context.transact([], async () => planFindings(context, report, { checked, finished, financeIds }))
 }
+
+export async function reconcileAll(context: ServerContext): Promise<void> {
+  let report = await reconcileStep(context, null)
+  while (!report.finished) report = await reconcileStep(context, report.id)
+}

@@ -60,7 +60,9 @@ function importRow(book: BudgetBook, department: Department, row: BudgetRow, tod
   const budgets = book.ofDepartment(department.id)
   const existing = findExisting(budgets, row, today)
   const given = Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null))
-  const settings = settingsOf({ ...(existing ?? defaultsFor(budgets, row, department.name, today)), ...given })
+  // Another spelling of the name finds a budget, and does not rename it.
+  const start = existing ?? defaultsFor(budgets, row, row.name ?? department.name, today)
+  const settings = settingsOf({ ...start, ...given, name: start.name })
   const terms: BudgetTerms = { ...settings, departmentId: department.id, departmentName: department.name }
   if (terms.periodEnd < terms.periodStart) refuse('period_reversed')
 
