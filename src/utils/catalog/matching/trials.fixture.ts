@@ -29,6 +29,14 @@ same likely | Soundra Belt Drive Turntable - PSLX350H;;; Soundra turntable with 
 same likely | Optiva Pink 7.2 Megapixel Digital Camera - DSCW120P | Optiva Pocket DSC-W120 Camera, Pink, 4x Zoom, 2.5" LCD - DSCW120/P
 same likely | Optiva Rechargeable Battery For Pocket Cameras - NB5L | Optiva NB-5L Lithium Ion Battery - 1135B001
 same likely | Vistel 46' Black LCD Flat Panel HDTV - KDL46V4100 | Vistel V Series KDL-46V4100 46" LCD TV 1080p
+same likely | vistel 42 ' black plasma tv 42pg20 | vistel 42pg20 42-inch plasma tv;;; 16:9 atsc 1024 x 768
+same likely | soundra series 5 black speaker system am53bk | soundra series 5 speaker system black 21725
+same likely | optiva cyan ink tank cli8c | optiva cli-8c ink cartridge 0621b002;;; cyan
+same likely | holdfast 15 ' 32 ' flat panel tv black wall mount mf110b | holdfast full motion wall mount mf110-b1;;; 80 lb
+same likely | coolhaven 2.0 cu . ft. white over-the-range microwave oven lmv2085wh | coolhaven over-the-range white microwave oven
+same likely | wayfind vehicle suction cup mount 0101093600 | wayfind suction cup mount 010-10936-00
+same likely | soundra black dvd player dvd2930cibk | soundra dvd-2930ci progressive scan player;;; dvd + rw , cd-r
+same likely | optiva 2gb memory stick msmt2g | optiva 2gb memory stick pro duo card for cameras ms-mt2g
 same likely | Netlark 8-Port Ethernet Switch - EZ88W | Netlark EZ88W Workgroup Switch - 8 x 10/100Base-TX
 likely | 得力 S01 中性笔 黑色 12支/盒 | 得力 S01 中性笔 黑色
 likely | 得力 S01 中性笔 黑色 | 得力 S01 中性笔

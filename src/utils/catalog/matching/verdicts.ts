@@ -1,6 +1,6 @@
 import type { Evidence } from './evidence'
 
-export const LIKELY_FROM = 0.37
+export const LIKELY_FROM = 0.38
 export const SAME_FROM = 0.9
 /** `price.gap` at which one price is about two and a half times the other. */
 export const SUSPECT_PRICE_GAP = 0.6
@@ -28,7 +28,9 @@ export function isOtherVariant({
   if (any(colour.onlyOpposed, size.onlyOpposed, pack.opposed, sides.opposed && words.same)) return true
   // Under one part number, an odd length or a second colour is more often loose wording than another variant.
   if (model.longest >= PART_NUMBER) return false
-  return any(colour.opposed, size.opposed, length.opposed, unshared.siblings, words.same && numbers.opposed)
+  // Under one model number, 42' beside 42" is a slip.
+  const otherLength = length.opposed && (numbers.opposed || !model.anyWhole)
+  return any(colour.opposed, size.opposed, otherLength, unshared.siblings, words.same && numbers.opposed)
 }
 
 export function isOtherMake({ brand, model }: Evidence): boolean {
@@ -52,9 +54,13 @@ export function leastScore(evidence: Evidence): number {
   if (any(unshared.otherDigits, unshared.bothDeclared, brand.other, words.substitute, model.fitsOther)) return 0
   if (model.sameField && brand.same && overall.unopposed) return SAME_FROM
   // Shops spell the colour at the end of a model number in their own ways.
-  if (unshared.shortenedEnding >= 0.7 || (unshared.otherEnding >= 0.7 && colour.same)) return LIKELY_FROM
+  const sameEnding = unshared.shortenedEnding >= 0.7 || (unshared.otherEnding >= 0.7 && colour.same)
+  if (sameEnding && !colour.onOneSide) return LIKELY_FROM
 
-  const sharesModel = Math.max(model.whole, model.extended) >= TELLING_CODE && !unshared.ofOneKind
+  const sharesModel =
+    Math.max(model.whole, unshared.oneDeclared ? 0 : model.extended) >= TELLING_CODE &&
+    !unshared.ofOneKind &&
+    unshared.onBothSides < 1
   const byModel = sharesModel && (!brand.otherOpening || words.bestCovered >= 0.75)
   const byDescription = brand.same && any(size.same, length.same) && overall.unopposed && words.leastCovered >= 0.55
   return any(byModel, byDescription && !unshared.onOneSide) ? LIKELY_FROM : 0

@@ -46,4 +46,4 @@ export const ACCESSORY =
 
 /** Shaped like a model number, but shared by many goods: "1080p", "cat5e", "3-hole". Takes compact text. */
 export const STANDARD =
-  /^(?:\d+[pixk]|\d+(?:st|nd|rd|th)|\d{1,4}[a-z]*[aeiou][a-z]{2,}|(?:usb|cat|ddr|mp|mpeg|rj|class|sata|hdmi|ip|wifi)\d{1,2}[a-z]?|80211[a-z]*|\d+in1|\d{4,6}mm|k?n95|101001?0*(?:base\w*)?)$/
+  /^(?:\d+[pixk]|\d+(?:st|nd|rd|th)|\d{1,4}[a-z]*[aeiou][a-z]{2,}|(?:usb|cat|ddr|mp|mpeg|rj|class|sata|hdmi|ip|wifi)\d{1,2}[a-z]?|80211[a-z]*|\d+in1|\d{4,6}mm|k?n95|pc\d{4,6}|g?ddr\d+|101001?0*(?:base\w*)?)$/

@@ -21,6 +21,8 @@ const NOTHING_ELSE = 0.08
 
 /** Once the heads agree, roles matter this much less: "Filter for Wet Vacs" is a full answer to "vac filter". */
 const ROLES_FORGIVEN = 0.7
+/** People leave off a last word that goes without saying: remote control, laminate flooring. */
+const BESIDE_HEAD = 0.4
 const HEAD_IMPORTANCE = 1.2
 const NUMBER_IMPORTANCE = 0.85
 
@@ -89,9 +91,10 @@ function findMatches({ terms, roles }: Reading, query: Query, sensesByOpening: R
       }
       partsEndingAt[end] = (partsEndingAt[end] ?? 0) | (1 << to)
       termsNamed = 1
-      if (roles[end] !== Role.head || from >= targetFrom) continue
-      found.headAskedFor = Math.max(found.headAskedFor, weight)
-      if (from <= head && head <= to) found.headsAgree = Math.max(found.headsAgree, weight)
+      if (from >= targetFrom) continue
+      if (roles[end] === Role.head) found.headAskedFor = Math.max(found.headAskedFor, weight)
+      const headship = roles[end] === Role.head ? 1 : roles[end + 1] === Role.head ? BESIDE_HEAD : 0
+      if (from <= head && head <= to) found.headsAgree = Math.max(found.headsAgree, weight * headship)
     }
     if (role === Role.main || role === Role.head) found.mainTermsNamed += termsNamed
   }

@@ -22,7 +22,8 @@ export type ModelSignals = {
 
 /** From 0 to 1: how unlikely it is that other goods share this code by chance. */
 export function strengthOf(code: string): number {
-  const length = /\d/.test(code) ? code.length : code.length / 2
+  // A word, with or without a generation's digit, names a whole series.
+  const length = /^(?:[a-z]+|[a-z]{4,}\d)$/.test(code) ? code.length / 2 : code.length
   return Math.max(0, Math.min(1, (length - 2) / 4))
 }
 
