@@ -10,7 +10,12 @@ const FAULTY_PERCENT = 12
 const FAULTS = ['lost_reply', 'sent_twice', 'late_copy', 'before_commit', 'after_commit', 'rerun'] as const
 
 // These keep no result: they only read, or finish on a repeat what the first request left undone.
-const ANSWER_AFRESH = new Set(['checkBudget', 'readApprovalBudgets', 'approveOrders'])
+const ANSWER_AFRESH = new Set(['checkBudget', 'readApprovalBudgets', 'approveOrders', 'rerouteOrders'])
+
+/** Rerouting orders follows a change of people and is meant to run again, so its counts may differ on a repeat. */
+function settledPart(outcome: Outcome<unknown>): unknown {
+  return outcome.ok && outcome.value instanceof Object ? { ...outcome.value, rerouting: null } : outcome
+}
 
 export interface Tally {
   faultsInjected: number
@@ -64,7 +69,8 @@ export class Network {
 
   private compare({ name, attemptId }: CallRequest, first: Outcome<unknown>, repeat: Outcome<unknown>): void {
     const shutOut = !repeat.ok && ['deactivated', 'not_allowed'].includes(repeat.refusal.reason)
-    if (!first.ok || shutOut || ANSWER_AFRESH.has(name) || isDeepStrictEqual(first, repeat)) return
+    if (!first.ok || shutOut || ANSWER_AFRESH.has(name) || isDeepStrictEqual(settledPart(first), settledPart(repeat)))
+      return
     this.tally.violations.push(
       `${name} ${attemptId} was answered ${JSON.stringify(first)} and then ${JSON.stringify(repeat)}`,
     )
