@@ -5,6 +5,7 @@ import { claimInvitation } from './claim'
 import {
   deactivatePerson,
   findCandidates,
+  handOverOrders,
   importPeople,
   reactivatePerson,
   savePerson,
@@ -18,6 +19,7 @@ export const handlers: Handlers<typeof organisationCallables> = {
   ...approvals,
   ...structure,
   claimInvitation,
+  handOverOrders,
   readSetup,
   savePerson,
   deactivatePerson,

@@ -22,6 +22,11 @@ export const deactivatePerson: Handler<'deactivatePerson'> = ({ userId, successo
     only(plan.setActive(directory, userId, false, successorId)),
   )
 
+export const handOverOrders: Handler<'handOverOrders'> = ({ userId, successorId }, context) =>
+  saveInDirectory(context, { userIds: [userId, successorId] }, (directory) =>
+    only(plan.handOverOrders(directory, userId, successorId)),
+  )
+
 export const reactivatePerson: Handler<'reactivatePerson'> = ({ userId }, context) =>
   saveInDirectory(context, { userIds: [userId] }, (directory) => only(plan.setActive(directory, userId, true, null)))
 

@@ -118,7 +118,8 @@ export const organisationCallables = {
       successorId: optionalId,
     }),
   ),
-  /** For someone already deactivated, this names another successor. */
+  /** Names a successor for someone who no longer buys. */
+  handOverOrders: callable<Saved>()(ADMIN, z.strictObject({ userId: idField, successorId: idField })),
   deactivatePerson: callable<Saved>()(ADMIN, z.strictObject({ userId: idField, successorId: optionalId })),
   reactivatePerson: callable<Saved>()(ADMIN, z.strictObject({ userId: idField })),
   withdrawInvitation: callable<Saved>()(ADMIN, z.strictObject({ userId: idField })),

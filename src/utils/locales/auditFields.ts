@@ -21,8 +21,8 @@ export const auditFieldText = defineText('auditFields', {
   fallbackApprover: { en: 'Fallback approver', zh: '兜底审批人' },
   remindAfterHours: { en: 'Remind after (hours)', zh: '提醒时限（小时）' },
   escalateAfterHours: { en: 'Escalate after (hours)', zh: '升级时限（小时）' },
-  financeStepAbove: { en: 'Finance step above', zh: '财务复审金额' },
-  financeStepOnOverspend: { en: 'Finance step on overspend', zh: '超支需财务复审' },
+  financeStepAbove: { en: 'Finance step above', zh: '财务复核金额' },
+  financeStepOnOverspend: { en: 'Finance step on overspend', zh: '超支需财务复核' },
 
   periodStart: { en: 'First day', zh: '开始日期' },
   periodEnd: { en: 'Last day', zh: '结束日期' },

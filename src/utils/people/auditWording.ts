@@ -27,6 +27,10 @@ const WORDS: Record<string, Localized> = { ...commonText.messages, ...auditField
 /** A code from a later version is shown as it is stored. */
 const wordFor = (key: string, locale: Locale): string => WORDS[key]?.[locale] ?? key
 
+export function isMoneyField(field: string): boolean {
+  return MONEY_FIELDS.has(field)
+}
+
 export function auditFieldLabel(field: string, locale: Locale): string {
   return wordFor(field, locale)
 }
@@ -34,7 +38,7 @@ export function auditFieldLabel(field: string, locale: Locale): string {
 export function auditValueText(field: string, value: AuditValue, locale: Locale): string {
   if (value === null || value === '') return wordFor('none', locale)
   if (typeof value === 'boolean') return wordFor(value ? 'yes' : 'no', locale)
-  if (typeof value === 'number') return MONEY_FIELDS.has(field) ? formatYuan(fen(value)) : String(value)
+  if (typeof value === 'number') return isMoneyField(field) ? formatYuan(fen(value)) : String(value)
   const prefix = CODE_PREFIXES[field]
   if (prefix === undefined) return value
   return value

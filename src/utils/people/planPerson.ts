@@ -111,6 +111,12 @@ export function setActive(directory: Directory, userId: string, active: boolean,
   return userId
 }
 
+export function handOverOrders(directory: Directory, userId: string, successorId: string): string {
+  const user = directory.user(userId)
+  putPerson(directory, user, user, successorId)
+  return userId
+}
+
 export function withdrawInvitation(directory: Directory, userId: string): string {
   const user = directory.user(userId)
   if (!user.invited) refuse('invitation_claimed')

@@ -113,7 +113,7 @@ export const organisationRefusals = {
   },
   finance_step_unstaffed: {
     en: 'No budget administrator has signed in, so nobody could take this step. Appoint one first.',
-    zh: '还没有已登录的预算管理员，无人能完成复审。请先任命一位。',
+    zh: '还没有已登录的预算管理员，无人能完成复核。请先任命一位。',
   },
   delegate_is_self: { en: 'Choose someone else to stand in.', zh: '请选择其他人代为审批。' },
   invalid_delegation_period: {

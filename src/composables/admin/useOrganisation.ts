@@ -1,0 +1,48 @@
+import { computed, type Ref } from 'vue'
+import { backendConfig } from '@/services/config'
+import type { Supplier } from '@/utils/model/catalog'
+import type { DeliverySite, Department, User } from '@/utils/model/people'
+import { inTreeOrder, type RankedDepartment } from '@/utils/people/hierarchy'
+import { MAX_DEPARTMENTS, MAX_SITES } from '@/utils/people/limits'
+import { signInLink } from '@/utils/people/signInLink'
+import { useLiveQuery, type LiveQuery } from '../data/useLiveQuery'
+import { useSession } from '../session/useSession'
+
+const MAX_SUPPLIERS_LISTED = 2000
+const MAX_APPROVERS_LISTED = 5000
+
+function useByName<Row>(collection: string, limit: number, isWanted = (): boolean => true): LiveQuery<Row> {
+  return useLiveQuery<Row>(() => (isWanted() ? { collection, orderBy: [['name', 'asc']], limit } : null))
+}
+
+export interface Departments extends LiveQuery<Department> {
+  tree: Readonly<Ref<RankedDepartment[]>>
+  byId: Readonly<Ref<Map<string, Department>>>
+}
+
+export function useDepartments(): Departments {
+  const live = useByName<Department>('departments', MAX_DEPARTMENTS)
+  return {
+    ...live,
+    tree: computed(() => inTreeOrder(live.items.value)),
+    byId: computed(() => new Map(live.items.value.map((department) => [department.id, department]))),
+  }
+}
+
+export const useSites = (): LiveQuery<DeliverySite> => useByName('deliverySites', MAX_SITES)
+
+export const useSuppliers = (isWanted: () => boolean): LiveQuery<Supplier> =>
+  useByName('suppliers', MAX_SUPPLIERS_LISTED, isWanted)
+
+export const useApprovers = (): LiveQuery<User> =>
+  useLiveQuery(() => ({
+    collection: 'users',
+    where: [['roles', 'array-contains', 'approver']],
+    limit: MAX_APPROVERS_LISTED,
+  }))
+
+/** Inside the phone app the page's own address is local, so the link names the host that serves the web app. */
+export function useSignInLink(): string {
+  const host = backendConfig?.options.authDomain
+  return signInLink(host ? `https://${host}` : location.origin, useSession().enterprise.code)
+}

@@ -1,0 +1,58 @@
+<script setup lang="ts">
+import DateField from '@/components/kit/DateField.vue'
+import { useText } from '@/components/useText'
+import { useDirectoryAction } from '@/composables/admin/useDirectoryAction'
+import { useForm } from '@/composables/data/useForm'
+import { useSession } from '@/composables/session/useSession'
+import { organisationCallables } from '@/utils/callables/organisation'
+import { auditFieldText } from '@/utils/locales/auditFields'
+import { peopleText } from '@/utils/locales/people'
+import type { Delegation } from '@/utils/model/people'
+import { addDays } from '@/utils/time/calendar'
+import FormDialog from '../catalog/FormDialog.vue'
+import PersonPicker from './PersonPicker.vue'
+
+const { userId, delegation } = defineProps<{ userId: string; delegation: Delegation | null }>()
+const emit = defineEmits<{ close: [] }>()
+const { t, explain } = useText(peopleText)
+const { t: field } = useText(auditFieldText)
+const session = useSession()
+const save = useDirectoryAction('setDelegation')
+
+const USUAL_ABSENCE_DAYS = 7
+const form = useForm(
+  organisationCallables.setDelegation.input,
+  () => ({
+    toUserId: delegation ? [{ id: delegation.toUserId, name: delegation.toName }] : [],
+    from: delegation?.from ?? session.today,
+    to: delegation?.to ?? addDays(session.today, USUAL_ABSENCE_DAYS - 1),
+  }),
+  { toInput: (values) => ({ ...values, userId, toUserId: values.toUserId[0]?.id }) },
+)
+
+async function submit(): Promise<void> {
+  if ((await form.submit(save)).ok) emit('close')
+}
+</script>
+
+<template>
+  <FormDialog :title="t('delegate')" :dirty="form.dirty" :action="save" @submit="submit" @close="$emit('close')">
+    <PersonPicker
+      v-model="form.values.toUserId"
+      role="approver"
+      :label="field('delegate')"
+      :error="explain(form.errors.toUserId)"
+      :max="1"
+      :except-ids="[userId, session.user.id]"
+    />
+    <div class="field-grid">
+      <DateField v-model="form.values.from" :label="t('firstDay')" :error="explain(form.errors.from)" />
+      <DateField
+        v-model="form.values.to"
+        :label="t('lastDay')"
+        :min="form.values.from"
+        :error="explain(form.errors.to)"
+      />
+    </div>
+  </FormDialog>
+</template>

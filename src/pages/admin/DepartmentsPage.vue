@@ -1,0 +1,105 @@
+<script setup lang="ts">
+import { addOutline, businessOutline, returnDownForwardOutline } from 'ionicons/icons'
+import { computed, ref } from 'vue'
+import { usePeopleNames } from '@/components/admin/usePeopleNames'
+import AppButton from '@/components/kit/AppButton.vue'
+import AppIcon from '@/components/kit/AppIcon.vue'
+import EmptyState from '@/components/kit/EmptyState.vue'
+import ListRow from '@/components/kit/ListRow.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import RowList from '@/components/kit/RowList.vue'
+import SearchBox from '@/components/kit/SearchBox.vue'
+import StatusTag from '@/components/kit/StatusTag.vue'
+import { useText } from '@/components/useText'
+import { useApprovers, useDepartments } from '@/composables/admin/useOrganisation'
+import { useSession } from '@/composables/session/useSession'
+import { nameKey } from '@/utils/budget/settings'
+import { adminText } from '@/utils/locales/admin'
+import type { Department, User } from '@/utils/model/people'
+import { chainOf } from '@/utils/people/hierarchy'
+import DepartmentDialog from './DepartmentDialog.vue'
+
+const { t } = useText(adminText)
+const session = useSession()
+const namesOf = usePeopleNames()
+const { tree, byId, state, retry } = useDepartments()
+const approvers = useApprovers()
+const text = ref('')
+/** Null adds a department, and undefined shows no dialog. */
+const editing = ref<Department | null>()
+
+const SEARCHABLE_FROM = 12
+const approversById = computed(() => new Map(approvers.items.value.map((user) => [user.id, user])))
+const approversOf = ({ approverUserIds }: Department): User[] =>
+  approverUserIds.flatMap((id) => approversById.value.get(id) ?? [])
+
+/** Who decides this department's orders, or nothing when nobody would. */
+function routeOf(department: Department): string {
+  const own = approversOf(department)
+  if (own.length > 0) return t('approvedBy', { names: namesOf(own) })
+  const above = chainOf(byId.value, department.parentId).find((one) => one.approverUserIds.length > 0)
+  if (above) return t('goesUp', { name: above.name })
+  return session.enterprise.approval.fallbackApproverId ? t('goesToFallback') : ''
+}
+
+const rows = computed(() =>
+  tree.value
+    .filter(({ name }) => nameKey(name).includes(nameKey(text.value)))
+    .map((department) => ({ department, route: routeOf(department) })),
+)
+// The dialog saves the approvers that it was given, so it must not open before they have loaded.
+const shownState = computed(() =>
+  ['ready', 'empty'].includes(approvers.state.value) ? state.value : approvers.state.value,
+)
+</script>
+
+<template>
+  <PageFrame :title="t('departments')" back="/admin">
+    <template v-if="tree.length >= SEARCHABLE_FROM" #toolbar
+      ><SearchBox v-model="text" :label="t('searchDepartments')"
+    /></template>
+    <LoadState
+      :state="shownState"
+      :empty-title="t('noDepartments')"
+      :empty-text="t('departmentsToDo')"
+      :empty-icon="businessOutline"
+      @retry="(retry(), approvers.retry())"
+    >
+      <EmptyState v-if="rows.length === 0" :title="t('noMatch')" :text="t('noMatchHint')" />
+      <RowList v-else :label="t('departments')">
+        <ListRow
+          v-for="{ department, route } in rows"
+          :key="department.id"
+          :title="department.name"
+          :subtitle="route"
+          button
+          @click="editing = department"
+        >
+          <template v-if="department.depth > 0 && !text" #leading>
+            <AppIcon class="soft branch" :style="{ '--depth': department.depth }" :icon="returnDownForwardOutline" />
+          </template>
+          <template v-if="!route" #trailing
+            ><StatusTag tone="warn">{{ t('noApprover') }}</StatusTag></template
+          >
+        </ListRow>
+      </RowList>
+    </LoadState>
+    <DepartmentDialog
+      v-if="editing !== undefined"
+      :department="editing"
+      :approvers="editing ? approversOf(editing) : []"
+      :tree="tree"
+      @close="editing = undefined"
+    />
+    <template #footer>
+      <AppButton variant="primary" :icon="addOutline" @click="editing = null">{{ t('addDepartment') }}</AppButton>
+    </template>
+  </PageFrame>
+</template>
+
+<style scoped>
+.branch {
+  margin-inline-start: calc((min(var(--depth), 5) - 1) * 1.25rem);
+}
+</style>

@@ -1,0 +1,53 @@
+<script setup lang="ts">
+import type { Named } from '@/components/admin/options'
+import ActionDialog from '@/components/orders/ActionDialog.vue'
+import { useText } from '@/components/useText'
+import { useDirectoryAction } from '@/composables/admin/useDirectoryAction'
+import { useForm } from '@/composables/data/useForm'
+import { organisationCallables } from '@/utils/callables/organisation'
+import { adminText } from '@/utils/locales/admin'
+import { auditFieldText } from '@/utils/locales/auditFields'
+import { peopleText } from '@/utils/locales/people'
+import { hasRole, type User } from '@/utils/model/people'
+import PersonPicker from './PersonPicker.vue'
+
+const { person, callable } = defineProps<{ person: User; callable: 'deactivatePerson' | 'handOverOrders' }>()
+const emit = defineEmits<{ close: [] }>()
+const { t, explain } = useText(peopleText)
+const { t: admin } = useText(adminText)
+const { t: field } = useText(auditFieldText)
+const isLeaving = callable === 'deactivatePerson'
+const action = useDirectoryAction(callable)
+const form = useForm(organisationCallables[callable].input, () => ({ successorId: [] as Named[] }), {
+  toInput: ({ successorId }) => ({ userId: person.id, successorId: successorId[0]?.id ?? null }),
+})
+
+async function submit(): Promise<void> {
+  if ((await form.submit(action)).ok) emit('close')
+}
+</script>
+
+<template>
+  <ActionDialog
+    :title="isLeaving ? t('deactivateNamed', { name: person.name }) : admin('handOver')"
+    :submit-label="isLeaving ? t('deactivate') : admin('handOver')"
+    :dirty="false"
+    :busy="action.busy.value"
+    :enabled="action.enabled.value"
+    :danger="isLeaving"
+    @submit="submit"
+    @dismiss="$emit('close')"
+  >
+    <p v-if="isLeaving">{{ t('deactivateText') }}</p>
+    <PersonPicker
+      v-if="!isLeaving || hasRole(person, 'buyer')"
+      v-model="form.values.successorId"
+      role="buyer"
+      :label="field('successor')"
+      :hint="isLeaving ? t('successorHint') : undefined"
+      :error="explain(form.errors.successorId)"
+      :max="1"
+      :except-ids="[person.id]"
+    />
+  </ActionDialog>
+</template>

@@ -1,0 +1,91 @@
+<script setup lang="ts">
+import { addOutline } from 'ionicons/icons'
+import { computed } from 'vue'
+import PeopleTable from '@/components/admin/PeopleTable.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import ChipGroup from '@/components/kit/ChipGroup.vue'
+import LoadMore from '@/components/kit/LoadMore.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import SearchBox from '@/components/kit/SearchBox.vue'
+import SelectField from '@/components/kit/SelectField.vue'
+import { useText } from '@/components/useText'
+import { useDepartments } from '@/composables/admin/useOrganisation'
+import { useAffiliations, usePeopleSearch } from '@/composables/admin/usePeople'
+import { useNavigation } from '@/composables/navigation/useNavigation'
+import { useQueryParam } from '@/composables/navigation/useQueryParam'
+import { adminText } from '@/utils/locales/admin'
+import { auditFieldText } from '@/utils/locales/auditFields'
+import { commonText } from '@/utils/locales/common'
+import { peopleText } from '@/utils/locales/people'
+import { ROLES } from '@/utils/model/people'
+import PersonDialog from './PersonDialog.vue'
+
+const { t } = useText(peopleText)
+const { t: admin } = useText(adminText)
+const { t: common } = useText(commonText)
+const { t: field } = useText(auditFieldText)
+const navigation = useNavigation()
+const departments = useDepartments()
+const { items, state, retry, hasMore, loadingMore, loadMore, text, standing, departmentId, role, searching } =
+  usePeopleSearch()
+const affiliationOf = useAffiliations(() => items.value, departments)
+// In the address, so that the checklist can open the form with a role chosen.
+const invite = useQueryParam('invite', '')
+const invitedRole = computed(() => ROLES.find((one) => one === invite.value))
+
+const standings = computed(() => [
+  { value: 'all' as const, label: common('all') },
+  ...(['active', 'invited', 'deactivated'] as const).map((value) => ({ value, label: field(`standing_${value}`) })),
+])
+const departmentChoices = computed(() => [
+  { value: '', label: t('everyDepartment') },
+  ...departmentOptions(departments.tree.value),
+])
+const roles = computed(() => [
+  { value: '', label: t('everyRole') },
+  ...ROLES.map((value) => ({ value, label: common(`role_${value}`) })),
+])
+</script>
+
+<template>
+  <PageFrame :title="admin('people')" width="wide" back="/admin">
+    <template #toolbar><SearchBox v-model="text" :label="t('search')" /></template>
+    <div v-if="!searching" class="spread">
+      <ChipGroup v-model="standing" :label="field('standing')" :options="standings" />
+      <div class="filters">
+        <SelectField v-model="departmentId" :label="common('department')" :options="departmentChoices" hide-label />
+        <SelectField v-model="role" :label="t('role')" :options="roles" hide-label />
+      </div>
+    </div>
+    <LoadState :state="state" :empty-title="admin('noMatch')" :empty-text="admin('noMatchHint')" @retry="retry">
+      <PeopleTable
+        :label="admin('people')"
+        :people="items"
+        :affiliation-of="affiliationOf"
+        :as-table="navigation.atDesk"
+      />
+      <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
+    </LoadState>
+    <PersonDialog
+      v-if="invitedRole"
+      :person="null"
+      :first-role="invitedRole"
+      :tree="departments.tree.value"
+      @close="invite = ''"
+    />
+    <template #footer>
+      <AppButton to="/admin/import">{{ common('import') }}</AppButton>
+      <AppButton variant="primary" :icon="addOutline" @click="invite = 'buyer'">{{ t('invite') }}</AppButton>
+    </template>
+  </PageFrame>
+</template>
+
+<style scoped>
+.filters {
+  display: grid;
+  flex: 0 1 28rem;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 0.5rem;
+}
+</style>

@@ -1,0 +1,118 @@
+<script setup lang="ts">
+import { useIonRouter } from '@ionic/vue'
+import { ref } from 'vue'
+import AuditEntries from '@/components/admin/AuditEntries.vue'
+import StandingTag from '@/components/admin/StandingTag.vue'
+import AppButton from '@/components/kit/AppButton.vue'
+import FactItem from '@/components/kit/FactItem.vue'
+import FactList from '@/components/kit/FactList.vue'
+import LoadState from '@/components/kit/LoadState.vue'
+import { askToConfirm } from '@/components/kit/overlays'
+import PageFrame from '@/components/kit/PageFrame.vue'
+import PageSection from '@/components/kit/PageSection.vue'
+import { useText } from '@/components/useText'
+import { useDirectoryAction } from '@/composables/admin/useDirectoryAction'
+import { useDepartments } from '@/composables/admin/useOrganisation'
+import { useAffiliations } from '@/composables/admin/usePeople'
+import { useLiveDocument } from '@/composables/data/useLiveDocument'
+import { useLiveQuery } from '@/composables/data/useLiveQuery'
+import { adminText } from '@/utils/locales/admin'
+import { auditFieldText } from '@/utils/locales/auditFields'
+import { commonText } from '@/utils/locales/common'
+import { peopleText } from '@/utils/locales/people'
+import type { User } from '@/utils/model/people'
+import type { AuditEntry } from '@/utils/model/records'
+import { auditValueText } from '@/utils/people/auditWording'
+import { actsAs } from '@/utils/people/roles'
+import DelegationSection from './DelegationSection.vue'
+import LeaverDialog from './LeaverDialog.vue'
+import PersonDialog from './PersonDialog.vue'
+
+const props = defineProps<{ id: string }>()
+const { t, locale, dayOf } = useText(peopleText)
+const { t: admin } = useText(adminText)
+const { t: common } = useText(commonText)
+const { t: field } = useText(auditFieldText)
+const ionRouter = useIonRouter()
+const { data: person, state, retry } = useLiveDocument<User>(() => `users/${props.id}`)
+const departments = useDepartments()
+const affiliationOf = useAffiliations(() => (person.value ? [person.value] : []), departments)
+const reactivate = useDirectoryAction('reactivatePerson')
+const withdraw = useDirectoryAction('withdrawInvitation')
+const dialog = ref<'edit' | 'deactivatePerson' | 'handOverOrders' | null>(null)
+
+const CHANGES_SHOWN = 10
+const history = useLiveQuery<AuditEntry>(() => ({
+  collection: 'auditTrail',
+  where: [
+    ['subject', '==', 'person'],
+    ['targetId', '==', props.id],
+  ],
+  orderBy: [['at', 'desc']],
+  limit: CHANGES_SHOWN,
+}))
+
+function factsOf(user: User): { label: string; value: string }[] {
+  const posts = user.approvesFor.map((id) => departments.byId.value.get(id)?.name)
+  return [
+    { label: field('email'), value: user.email },
+    { label: common(user.supplierId ? 'supplier' : 'department'), value: affiliationOf(user) },
+    { label: field('roles'), value: auditValueText('roles', user.roles.join(), locale.value) },
+    { label: field('approvesFor'), value: posts.join(' · ') },
+    { label: t('invitedOn'), value: user.invitedAt ? dayOf(user.invitedAt) : '' },
+  ]
+}
+
+async function askToWithdraw({ id, name, email }: User): Promise<void> {
+  const question = { title: t('withdrawTitle', { name }), message: t('withdrawText', { email }) }
+  if (!(await askToConfirm({ ...question, confirmLabel: t('withdraw'), danger: true }))) return
+  if (!(await withdraw.run({ userId: id })).ok) return
+  if (ionRouter.canGoBack()) ionRouter.back()
+  else ionRouter.replace('/admin/people')
+}
+</script>
+
+<template>
+  <PageFrame :title="person?.name ?? t('person')" back="/admin/people">
+    <LoadState
+      v-if="!person"
+      :state="state"
+      skeleton="detail"
+      :empty-title="t('missing')"
+      :empty-text="t('missingHint')"
+      @retry="retry"
+    />
+    <template v-else>
+      <FactList :facts="factsOf(person)">
+        <FactItem :label="field('standing')"><StandingTag :person="person" /></FactItem>
+      </FactList>
+      <div v-if="person.handingOver">
+        <AppButton small @click="dialog = 'handOverOrders'">{{ admin('handOver') }}</AppButton>
+      </div>
+      <DelegationSection v-if="actsAs(person, 'approver')" :approver="person" />
+      <PageSection v-if="history.items.value.length > 0" :title="t('history')">
+        <AuditEntries :label="t('history')" :entries="history.items.value" />
+      </PageSection>
+      <PersonDialog v-if="dialog === 'edit'" :person="person" :tree="departments.tree.value" @close="dialog = null" />
+      <LeaverDialog v-else-if="dialog" :callable="dialog" :person="person" @close="dialog = null" />
+    </template>
+    <template v-if="person" #footer>
+      <AppButton
+        v-if="person.invited"
+        :busy="withdraw.busy.value"
+        :disabled="!withdraw.enabled.value"
+        @click="askToWithdraw(person)"
+        >{{ t('withdraw') }}</AppButton
+      >
+      <AppButton v-else-if="person.active" @click="dialog = 'deactivatePerson'">{{ t('deactivate') }}</AppButton>
+      <AppButton
+        v-else
+        :busy="reactivate.busy.value"
+        :disabled="!reactivate.enabled.value"
+        @click="reactivate.run({ userId: id })"
+        >{{ t('reactivate') }}</AppButton
+      >
+      <AppButton variant="primary" @click="dialog = 'edit'">{{ common('edit') }}</AppButton>
+    </template>
+  </PageFrame>
+</template>
