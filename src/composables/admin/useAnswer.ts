@@ -16,7 +16,7 @@ export interface Answer<Result> {
 export function useAnswer<Name extends CallableName>(name: Name, input: () => InputOf<Name>): Answer<ResultOf<Name>> {
   const { online } = useConnection()
   const visible = usePageVisible()
-  const data = shallowRef<ResultOf<Name> | null>(null)
+  const data: Ref<ResultOf<Name> | null> = shallowRef(null)
   const failed = ref(false)
   const round = ref(0)
 

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { computed } from 'vue'
-import type { Named } from '@/components/admin/options'
+import { departmentOptions, type Named } from '@/components/admin/options'
 import AppButton from '@/components/kit/AppButton.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
 import { askToConfirm } from '@/components/kit/overlays'

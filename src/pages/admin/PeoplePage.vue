@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import { addOutline } from 'ionicons/icons'
 import { computed } from 'vue'
+import { departmentOptions } from '@/components/admin/options'
 import PeopleTable from '@/components/admin/PeopleTable.vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import ChipGroup from '@/components/kit/ChipGroup.vue'

@@ -1,5 +1,7 @@
 <script setup lang="ts">
 import { computed } from 'vue'
+import DepartmentChoices from '@/components/admin/DepartmentChoices.vue'
+import { departmentOptions } from '@/components/admin/options'
 import RoleChoices from '@/components/admin/RoleChoices.vue'
 import SegmentedControl from '@/components/kit/SegmentedControl.vue'
 import SelectField from '@/components/kit/SelectField.vue'
