@@ -43,7 +43,7 @@ function queryOf(spec: QuerySpec): sdk.Query {
   if (startAfter) constraints.push(sdk.startAfter(...startAfter))
   if (endAt) constraints.push(sdk.endAt(...endAt))
   if (limit) constraints.push(sdk.limit(limit))
-  return sdk.query((spec.group ? sdk.collectionGroup : sdk.collection)(db, spec.collection), ...constraints)
+  return sdk.query(sdk.collection(db, spec.collection), ...constraints)
 }
 
 const WITH_METADATA = { includeMetadataChanges: true }

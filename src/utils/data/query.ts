@@ -8,8 +8,6 @@ export type Cursor = readonly unknown[]
 /** A Firestore query as plain data, so that only services need the SDK. */
 export interface QuerySpec {
   collection: string
-  /** Reads every collection of this name, at any depth. */
-  group?: boolean
   where?: readonly Filter[]
   orderBy?: readonly Ordering[]
   limit?: number
