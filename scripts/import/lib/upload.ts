@@ -1,10 +1,11 @@
 import { Refused } from '@/utils/callables/refusal'
 import type { Ask, ImportKind, RowOutcome } from '@/utils/imports/kind'
 import { sendRows } from '@/utils/imports/sendRows'
-import type { Role, User } from '@/utils/model/people'
+import { hasRole, type Role, type User } from '@/utils/model/people'
 import type { Numbered } from '@/utils/tables/types'
 import { database } from '../../../functions/core/database'
 import { callAs } from '../../../functions/dispatch'
+import { DEMO_ENTERPRISE_ID } from '../../demo/ids'
 import { connectToBackend } from '../../lib/backend'
 import { explain } from './output'
 
@@ -14,31 +15,24 @@ interface Destination {
   firebase?: boolean
 }
 
-/** Without `--as`, only a demo enterprise is ever chosen: real changes are never put down to someone by a guess. */
-async function findActor(role: Role, email: string | undefined): Promise<User> {
-  const users = database().collection('users')
-  const query = email
-    ? users.where('email', '==', email.trim().toLowerCase())
-    : users.where('roles', 'array-contains', role)
-  const holders = (await query.get()).docs
-    .map((user) => user.data() as User)
-    .filter((user) => user.active && user.roles.includes(role))
-  const [actor] = holders
-  if (!actor)
-    throw new Error(
-      email
-        ? `No active ${role} has the address ${email}.`
-        : `Nobody is a ${role} yet. Run npm start once, or create an enterprise.`,
-    )
-  if (holders.length === 1 && email) return actor
+async function holdersOf(role: Role, field: 'email' | 'enterpriseId', value: string): Promise<User[]> {
+  const { docs } = await database().collection('users').where(field, '==', value).get()
+  return docs.map((user) => user.data() as User).filter((user) => user.active && hasRole(user, role))
+}
 
-  const isOneEnterprise = holders.every(({ enterpriseId }) => enterpriseId === actor.enterpriseId)
-  if (isOneEnterprise && (await database().doc(`enterprises/${actor.enterpriseId}`).get()).get('isDemo')) return actor
-  throw new Error(
-    email
-      ? `${email} is a ${role} in several enterprises.`
-      : `Say who is importing: --as EMAIL, the address of a ${role}.`,
-  )
+/** `--as` may be left out only while the demo is all there is: real changes are never put down to someone by a guess. */
+async function findActor(role: Role, email: string | undefined): Promise<User> {
+  if (email) {
+    const [actor, another] = await holdersOf(role, 'email', email.trim().toLowerCase())
+    if (!actor) throw new Error(`No active ${role} has the address ${email}.`)
+    if (another) throw new Error(`${email} is a ${role} in several enterprises. Import on screen instead.`)
+    return actor
+  }
+  const real = await database().collection('enterprises').where('isDemo', '==', false).limit(1).get()
+  if (!real.empty) throw new Error(`Say who is importing: --as EMAIL, the address of a ${role}.`)
+  const [actor] = await holdersOf(role, 'enterpriseId', DEMO_ENTERPRISE_ID)
+  if (!actor) throw new Error('There is no enterprise to import into. Run npm start once, or create one.')
+  return actor
 }
 
 /** Imports through the same handlers, with the same checks, as the screen. */

@@ -25,7 +25,7 @@ const form = useForm(
 )
 
 async function submit(): Promise<void> {
-  if ((await form.submit<'saveSupplier'>(save)).ok) emit('close')
+  if ((await form.submit(save)).ok) emit('close')
 }
 </script>
 

@@ -21,8 +21,9 @@ export type PriceListRow = Omit<SentPriceListRow, 'row' | 'supplierId' | 'candid
 
 const COLOUR_CHARACTERS = 100
 const YUAN: Choice[] = [{ value: 'CNY', label: { en: 'CNY', zh: '人民币' }, aliases: ['rmb', '元', 'yuan', '¥', '￥'] }]
-const SOLD_OUT = /^(?:无|暂无|无货|缺货|售罄|已售罄|none|out of stock|sold out)$/i
-const UNCOUNTED = /^(?:有货?|现货|充足|大量|不限|in stock|available|yes|unlimited)$/i
+// Stock systems count oversold goods below zero.
+const SOLD_OUT = /^(?:暂?无货?|暂?时?缺货|已?售[罄完]|none|out of stock|sold out|-\d+)$/i
+const UNCOUNTED = /^(?:有货?|现货|(?:库存)?(?:充足|紧张)|[大少]量|不限|(?:in|low) stock|available|yes|unlimited)$/i
 const AT_ONCE = /^(?:现货|当[天日]|in stock|same day)$/i
 
 function stockOf(cells: Cells<PriceListColumn>): number | null {
