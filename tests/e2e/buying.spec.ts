@@ -24,6 +24,9 @@ test('AC1: goods worth ¥1,200 against ¥1,000 cannot be submitted', async ({ pa
   await expect(submit(page)).toBeDisabled()
   await expect(shown(page, 'Exceeds available budget by ¥200')).toBeVisible()
   expect(await world.list('orders')).toEqual([])
+
+  await page.getByRole('button', { name: /Ask finance/ }).click()
+  await expect.poll(() => world.list('fundsRequests')).toMatchObject([{ amount: yuan(200) }])
 })
 
 test('AC2: a ¥300 order is approved at once and leaves ¥700', async ({ page, world, signIn }) => {
@@ -73,6 +76,11 @@ test('AC5: ¥10 is marked lowest, with +20% and +50% on the others', async ({ pa
   await expect(shown(page, 'Recommended: Cedar Supply')).toBeVisible()
   await button(page, 'Choose').click()
   await button(page, 'Buy now').click()
+  // Submit appears where Buy now was, and the second half of a double tap must not press it.
+  await expect(submit(page)).toBeEnabled()
+  await submit(page).hover()
+  await page.mouse.down({ clickCount: 2 })
+  await page.mouse.up({ clickCount: 2 })
   await page.getByRole('radio', { name: 'Stock', exact: true }).check()
   await submit(page).click()
   await onOrderPage(page)

@@ -8,7 +8,14 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0 4px;
   margin: -12px -8px 0;
+}
+@media (max-width: 359.98px) {
+  .filters {
+    margin-inline: -4px;
+  }
+  .filters > :deep(:is(.menu, .button)) {
+    padding-inline: 4px;
+  }
 }
 </style>

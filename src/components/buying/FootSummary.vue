@@ -24,16 +24,18 @@ const words = computed(() => props.verdict && wordsOf(props.verdict))
     </p>
     <p class="verdict small strong" role="status" :data-tone="words?.tone">
       <span v-if="words">{{ words.headline }}</span>
-      <span v-if="words?.route">{{ words.route }}</span>
-      <span v-if="words?.warning" class="text-warn">{{ words.warning }}</span>
       <span v-if="note" class="soft">{{ note }}</span>
+      <template v-else-if="words">
+        <span v-if="words.route">{{ words.route }}</span>
+        <span v-if="words.warning" class="text-warn">{{ words.warning }}</span>
+      </template>
     </p>
   </div>
 </template>
 
 <style scoped>
 .summary {
-  flex: 4 1 10rem;
+  flex: 4 1 9rem;
   min-width: 0;
 }
 .summary .total {

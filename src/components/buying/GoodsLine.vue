@@ -31,9 +31,9 @@ const perUnit = computed(
     <ProductPlate class="picture" :src="line.product?.imageUrls[0]" />
     <div class="words">
       <RouterLink class="name clamp" :to="`/products/${line.productId}`">{{ name }}</RouterLink>
-      <p class="soft small figure">
-        {{ line.offer?.supplierName }}
-        <span v-if="!gone && line.offer" class="price">· {{ formatYuan(line.priceNow) }} {{ perUnit }}</span>
+      <p class="terms soft small figure">
+        <span>{{ line.offer?.supplierName }}</span>
+        <span v-if="!gone && line.offer">{{ formatYuan(line.priceNow) }} {{ perUnit }}</span>
       </p>
       <StatusTag v-if="hasNewPrice(line)" tone="warn">{{ t('was', { price: formatYuan(line.unitPrice) }) }}</StatusTag>
     </div>
@@ -85,8 +85,10 @@ const perUnit = computed(
   line-height: 1.35;
   text-decoration: none;
 }
-.price {
-  display: inline-block;
+.terms {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 10px;
 }
 .remove {
   grid-area: 1 / 3;
@@ -110,6 +112,11 @@ const perUnit = computed(
 }
 :is(.note, .controls):empty {
   display: none;
+}
+@media (max-width: 359.98px) {
+  .line .picture {
+    width: 48px;
+  }
 }
 @media (min-width: 1200px) {
   .line {

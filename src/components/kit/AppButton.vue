@@ -24,7 +24,8 @@ const attributes = computed(() =>
 )
 
 function press(event: MouseEvent): void {
-  if (props.busy) event.preventDefault()
+  // The second half of a double tap may land on a button that the first half has only just put there, such as Submit.
+  if (props.busy || event.detail > 1) event.preventDefault()
   else emit('click', event)
 }
 </script>

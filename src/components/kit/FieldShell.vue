@@ -68,7 +68,10 @@ function controlAttributes(): Record<string, unknown> {
 .box:has(.control:focus) {
   box-shadow: inset 0 0 0 2px var(--pine);
 }
-.box.invalid {
+.field .box.invalid {
+  box-shadow: inset 0 0 0 1px var(--danger);
+}
+.field .box.invalid:has(.control:focus) {
   box-shadow: inset 0 0 0 2px var(--danger);
 }
 .box :deep(.control) {

@@ -106,6 +106,9 @@ h2 {
   overflow-y: auto;
   overscroll-behavior: contain;
 }
+.body:empty {
+  padding: 0;
+}
 .body > :deep(*) {
   flex-shrink: 0;
 }

@@ -98,6 +98,7 @@ defineExpose({
 h1 {
   flex: 1 1 6rem;
   min-width: 0;
+  max-width: max-content;
   font-size: min(1.375rem, 32px);
   line-height: 1.25;
 }

@@ -14,6 +14,11 @@ const { t } = useText(commonText)
 const input = useTemplateRef<HTMLInputElement>('input')
 const focus = (): void => input.value?.focus()
 
+// Not v-model, which waits for a word to be composed: that is every word on Android, and all pinyin.
+function type(event: Event): void {
+  model.value = (event.target as HTMLInputElement).value
+}
+
 function clear(): void {
   model.value = ''
   focus()
@@ -27,7 +32,7 @@ defineExpose({ focus })
     <AppIcon class="glass soft" :icon="searchOutline" />
     <input
       ref="input"
-      v-model="model"
+      :value="model"
       type="search"
       enterkeyhint="search"
       autocomplete="off"
@@ -36,6 +41,7 @@ defineExpose({ focus })
       maxlength="200"
       :aria-label="label"
       :placeholder="placeholder ?? label"
+      @input="type"
     />
     <IconButton v-if="model" class="soft" :icon="closeCircle" :label="t('clear')" @click="clear" />
   </form>

@@ -1,4 +1,5 @@
 <script setup lang="ts">
+import { defineAsyncComponent } from 'vue'
 import BudgetVerdict from '@/components/buying/BudgetVerdict.vue'
 import type { ShownVerdict } from '@/components/buying/useVerdictWords'
 import AppButton from '@/components/kit/AppButton.vue'
@@ -17,6 +18,8 @@ defineProps<{
   withoutHeadline?: boolean
 }>()
 
+const FundsRequestButton = defineAsyncComponent(() => import('../finance/FundsRequestButton.vue'))
+
 const { t } = useText(cartText)
 const { t: common } = useText(commonText)
 const budgets = useBudgetStore()
@@ -30,6 +33,11 @@ const budgets = useBudgetStore()
       :verdict="verdict"
       :approver-names="approverNames"
       :without-headline="withoutHeadline"
+    />
+    <FundsRequestButton
+      v-if="verdict.decision.outcome === 'blocked'"
+      :budget-id="budget.id"
+      :shortfall="verdict.decision.shortfall"
     />
   </template>
   <NoticeBar v-else-if="budgets.none" tone="warn" :title="t('noBudget')">{{ t('noBudgetText') }}</NoticeBar>

@@ -1,7 +1,8 @@
 <script setup lang="ts">
-import { computed } from 'vue'
+import { computed, ref, watch } from 'vue'
 import GoodsLine from '@/components/buying/GoodsLine.vue'
 import PassOverReasons from '@/components/buying/PassOverReasons.vue'
+import AppButton from '@/components/kit/AppButton.vue'
 import PageSection from '@/components/kit/PageSection.vue'
 import RowList from '@/components/kit/RowList.vue'
 import StatusTag from '@/components/kit/StatusTag.vue'
@@ -13,9 +14,22 @@ import type { PassOverReason } from '@/utils/model/orders'
 
 const checkout = defineModel<Checkout>({ required: true })
 
+/** A longer order would push the delivery and the budget far down the page. */
+const LINES_BEFORE_FOLD = 5
+
 const { t } = useText(checkoutText)
 const { t: common } = useText(commonText)
 const type = computed(() => checkout.value.lines[0]?.procurementType)
+
+const unfolded = ref(false)
+const shown = computed(() => checkout.value.lines.slice(0, unfolded.value ? undefined : LINES_BEFORE_FOLD))
+
+// A line that needs correcting must be in sight.
+watch(
+  () => checkout.value.lines.some((line) => line.problem),
+  (troubled) => (unfolded.value ||= troubled),
+  { immediate: true },
+)
 
 function giveReason(offerId: string, reason: PassOverReason | null): void {
   const { details } = checkout.value
@@ -30,7 +44,7 @@ function giveReason(offerId: string, reason: PassOverReason | null): void {
     >
     <RowList :inert="checkout.busy">
       <GoodsLine
-        v-for="line in checkout.lines"
+        v-for="line in shown"
         :key="line.offerId"
         :line="line"
         editable
@@ -45,5 +59,8 @@ function giveReason(offerId: string, reason: PassOverReason | null): void {
         />
       </GoodsLine>
     </RowList>
+    <AppButton v-if="shown.length < checkout.lines.length" variant="quiet" @click="unfolded = true">
+      {{ t('showAll', { count: checkout.lines.length }) }}
+    </AppButton>
   </PageSection>
 </template>

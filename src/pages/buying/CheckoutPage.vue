@@ -35,6 +35,10 @@ const checkout = useCheckout(({ orderId, number }) =>
 const formId = useId()
 
 const ready = computed(() => checkout.state === 'ready' && !submission.unanswered)
+// Judged once for each visit, so that sections do not change places under a thumb that is lowering a quantity.
+const budgetFirst = computed<boolean | null>((judged) =>
+  ready.value && checkout.verdict ? (judged ?? checkout.verdict.decision.outcome === 'blocked') : null,
+)
 const note = computed(() => {
   if (!online.value) return t('offline')
   if (checkout.lines.some((line) => line.problem)) return cart('fixFirst')
@@ -53,13 +57,14 @@ const note = computed(() => {
       <LeftOutNotice :items="checkout.leftOut" />
       <LoadState :state="checkout.state" :empty-title="t('empty')" :empty-text="t('emptyText')" @retry="checkout.retry">
         <div class="sections">
-          <PageSection class="delivery" :title="t('delivery')">
+          <CheckoutBudget v-if="budgetFirst" class="budget" :model-value="checkout" />
+          <CheckoutGoods class="goods" :model-value="checkout" />
+          <PageSection :title="t('delivery')">
             <AppForm :id="formId" :inert="checkout.busy" @submit="checkout.submit">
               <CheckoutFields :model-value="checkout.details" :errors="checkout.errors" />
             </AppForm>
           </PageSection>
-          <CheckoutBudget class="budget" :model-value="checkout" />
-          <CheckoutGoods :model-value="checkout" />
+          <CheckoutBudget v-if="!budgetFirst" class="budget" :model-value="checkout" />
         </div>
         <template #empty-action
           ><AppButton to="/home">{{ cart('browse') }}</AppButton></template
@@ -108,20 +113,20 @@ const note = computed(() => {
 .sections:first-child {
   margin-top: -8px;
 }
-.sections:first-child > .delivery {
+.sections:first-child > :first-child {
   border-top: 0;
 }
 @media (min-width: 992px) {
   .sections {
     grid-template: auto 1fr / minmax(0, 1fr) min(20rem, 36%);
   }
-  .sections:first-child > .budget {
+  .sections:first-child > :is(.goods, .budget) {
     border-top: 0;
   }
   .budget {
     position: sticky;
     top: 0;
-    grid-row: span 2;
+    grid-area: 1 / 2 / span 2;
   }
 }
 </style>

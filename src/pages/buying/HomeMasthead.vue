@@ -24,7 +24,7 @@ const closeKeyboard = (): void => void (navigation.atDesk || (document.activeEle
 </script>
 
 <template>
-  <div class="masthead">
+  <div class="masthead" :class="{ searchable }">
     <div class="who">
       <div class="grow">
         <p class="enterprise small">{{ session.enterprise.name }}</p>
@@ -82,8 +82,10 @@ h1 {
   margin-right: -10px;
 }
 @media (min-width: 1200px) {
-  .masthead {
+  .searchable {
     grid-template-columns: minmax(0, 1fr) min(24rem, 40%);
+  }
+  .masthead {
     align-items: end;
     padding-block: 28px;
   }

@@ -31,7 +31,7 @@ const searching = computed(() => text.value.trim() !== '')
 </script>
 
 <template>
-  <PageFrame :title="t('title')" width="wide">
+  <PageFrame :title="t('title')" :width="buys ? 'wide' : 'narrow'">
     <template #masthead><HomeMasthead v-model="text" :searchable="buys" /></template>
 
     <template v-if="buys">
@@ -47,17 +47,17 @@ const searching = computed(() => text.value.trim() !== '')
         </div>
         <template v-if="!searching">
           <div class="work">
-            <HomeWaiting />
+            <HomeWaiting always />
             <HomeRecentOrders />
           </div>
           <HomeBoughtOften />
         </template>
       </div>
     </template>
-    <div v-else class="home">
+    <template v-else>
       <HomeWaiting />
       <HomeWorkbenches />
-    </div>
+    </template>
   </PageFrame>
 </template>
 

@@ -34,4 +34,10 @@ const pasting = ref(false)
   flex: 1 1 auto;
   padding-inline: 4px;
 }
+@media (max-width: 379.98px) {
+  .shortcuts > .button {
+    flex-direction: column;
+    gap: 2px;
+  }
+}
 </style>

@@ -17,6 +17,11 @@ import { homeText } from '@/utils/locales/home'
 import type { Order } from '@/utils/model/orders'
 import { formatYuan } from '@/utils/money/fen'
 
+defineProps<{
+  /** Also when it holds nothing. Other roles have queues that it does not count, so for them that would mislead. */
+  always?: boolean
+}>()
+
 const ICONS = { toApprove: checkmarkDoneOutline, toShip: cubeOutline }
 
 const { t } = useText(homeText)
@@ -37,7 +42,7 @@ async function receive(order: Order): Promise<void> {
 </script>
 
 <template>
-  <PageSection :title="t('waiting')">
+  <PageSection v-if="always || state === 'ready'" :title="t('waiting')">
     <RowList v-if="state === 'ready'">
       <ListRow v-for="{ kind, count, path } in counts" :key="kind" :title="t(kind)" :icon="ICONS[kind]" :to="path">
         <template #trailing

@@ -5,6 +5,7 @@ export const checkoutText = defineText('checkout', {
   empty: { en: 'Nothing to check out', zh: '没有可结算的商品' },
   emptyText: { en: 'Add goods to your cart first.', zh: '请先将商品加入购物车。' },
   goods: { en: 'Goods', zh: '商品' },
+  showAll: { en: 'Show all {count} lines', zh: '展开全部 {count} 种商品' },
   delivery: { en: 'Delivery and purpose', zh: '收货与用途' },
   site: { en: 'Delivery site', zh: '收货地点' },
   chooseSite: { en: 'Choose a site', zh: '请选择收货地点' },
