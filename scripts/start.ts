@@ -1,3 +1,4 @@
+import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { jobs } from '../functions/jobs'
 import { ensureCurrentDemoBudgets, seedDemo } from './demo/seedDemo'
@@ -27,6 +28,7 @@ runCommand(async () => {
   console.log('Starting the Firebase emulators and building the app…')
   const { url, ports, crashed } = await startStack({
     ports: chosenPorts,
+    appFolder: join(dataFolder(), 'built-app'),
     importFrom,
     onWorkspace: recordWorkspace,
     onLog: showServerErrors,

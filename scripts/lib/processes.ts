@@ -2,8 +2,11 @@ import { spawn, spawnSync } from 'node:child_process'
 import { once } from 'node:events'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { atExit } from './exit.ts'
+import { atExit, isExiting } from './exit.ts'
 import { projectPath } from './paths.ts'
+import { waitUntil } from './waitUntil.ts'
+
+const DYING_LIMIT_MS = 10_000
 
 /** The script behind a package's command, to be run with this Node.js on any system. */
 export function packageBin(packageName: string, command = packageName): string {
@@ -35,6 +38,7 @@ export async function runNode(args: string[], options: RunOptions = {}): Promise
   })
   const [code] = await closed
   await stop()
+  if (isExiting()) throw new Error('Interrupted.')
   return { ok: code === 0, output }
 }
 
@@ -56,9 +60,23 @@ export function parentOf(pid: number): number | null {
   return Number(parent) || null
 }
 
-/** Kills a process only if its command line still holds `mark`, since ids are reused. */
-export function killIfMarked(pid: number, mark: string): void {
-  if (commandLineOf(pid)?.includes(mark)) process.kill(pid, 'SIGKILL')
+/** Kills a process and waits for it to end, unless its id now belongs to one that `isOurs` does not know. */
+export async function killOurs(pid: number, isOurs: (commandLine: string) => boolean): Promise<void> {
+  const commandLine = commandLineOf(pid)
+  if (commandLine !== null && !isOurs(commandLine)) return
+  try {
+    if (commandLine !== null) process.kill(pid, 'SIGKILL')
+  } catch {
+    // It ended by itself in between.
+  }
+  await waitUntil(() => hasEnded(pid), DYING_LIMIT_MS)
+}
+
+/** A dying process loses its command line first, and holds its ports until its last thread has gone. */
+function hasEnded(pid: number): boolean {
+  if (process.platform !== 'linux') return parentOf(pid) === null
+  const status = readProc(pid, 'status')
+  return status === null || (/^State:\s*Z/m.test(status) && /^Threads:\s*1$/m.test(status))
 }
 
 function readProc(pid: number, file: string): string | null {

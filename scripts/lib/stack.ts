@@ -19,12 +19,16 @@ export async function withFirestoreEmulator<T>(work: () => Promise<T>): Promise<
 interface StackOptions extends Pick<SuiteOptions, 'importFrom' | 'onWorkspace' | 'onLog'> {
   /** Free ports are taken when this is left out. */
   ports?: Record<EmulatorName | 'app', number>
+  /** Where the app is built; a temporary folder by default. */
+  appFolder?: string
   /** Runs once the emulators are up, while the app is still building. */
   prepare?: (suite: Suite) => Promise<void>
 }
 
 /** Starts the whole product until the command ends. By default it is empty, and nothing of it is kept. */
-export async function startStack({ prepare, ...options }: StackOptions = {}): Promise<Suite & { url: string }> {
+export async function startStack({ prepare, appFolder = scratchFolder(), ...options }: StackOptions = {}): Promise<
+  Suite & { url: string }
+> {
   const ports = options.ports ?? {
     app: await freePort(),
     auth: await freePort(),
@@ -37,10 +41,9 @@ export async function startStack({ prepare, ...options }: StackOptions = {}): Pr
     await warmFunctions(ports.functions)
     return suite
   }
-  const app = scratchFolder()
-  const [suite] = await Promise.all([startBackend(), buildApp(app, ports)])
+  const [suite] = await Promise.all([startBackend(), buildApp(appFolder, ports)])
   process.env.PROCUREMENT_FUNCTIONS_URL = functionsUrl(ports.functions)
-  return { ...suite, url: await serveFolder(app, ports.app) }
+  return { ...suite, url: await serveFolder(appFolder, ports.app) }
 }
 
 /** A call by someone with no profile: it is refused, but only after the server has connected to Firestore. */

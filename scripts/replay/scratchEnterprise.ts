@@ -4,7 +4,6 @@ import { buildOffer, buildProduct, buildSupplier } from '@/utils/catalog/build'
 import { withOffers } from '@/utils/catalog/quotes'
 import { MAX_QUANTITY } from '@/utils/limits'
 import type { Budget } from '@/utils/model/budget'
-import type { ProductDetails } from '@/utils/model/listings'
 import type { DeliverySite, Department } from '@/utils/model/people'
 import { foundingWrites, newEnterprise } from '@/utils/people/newEnterprise'
 import { newUser } from '@/utils/people/newUser'
@@ -12,14 +11,8 @@ import { set, type Write } from '@/utils/plans/plan'
 import { addDays, dayAt, type Day, type Instant } from '@/utils/time/calendar'
 import { newId } from '../../functions/core/database'
 import { commitWrites } from '../../functions/core/writer'
+import { PLAIN_GOODS } from '../lib/plainGoods'
 import type { BudgetRow, OrderRow } from './readFiles'
-
-const PLAIN_GOODS: Omit<ProductDetails, 'name'> = {
-  scenario: 'office',
-  procurementType: 'open_market',
-  ...{ nameEn: '', spec: '', specEn: '', unit: 'each', unitEn: '', category: '', categoryEn: '' },
-  ...{ brand: '', model: '', barcode: '', imageUrls: [] },
-}
 
 export interface ScratchEnterprise {
   siteId: string

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { createServer } from 'node:net'
 import { join } from 'node:path'
-import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest'
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest'
 import { DATA_FORMAT_VERSION } from '@/utils/model/stored'
 import { database } from '../../functions/core/database'
 import { functionsUrl, PROJECT_ID, useEmulators } from '../../scripts/lib/emulators/environment'
@@ -68,6 +68,12 @@ describe('local data', { timeout: 480_000 }, () => {
 
   // This file's Admin SDK talks to the `npm start` under test.
   beforeAll(() => useEmulators(ports))
+  // Once a step has failed, the later ones would only wait on emulators that are not there.
+  let broken = false
+  beforeEach(({ skip, onTestFailed }) => {
+    skip(broken)
+    onTestFailed(() => void (broken = true))
+  })
   afterAll(async () => {
     running?.child.kill('SIGKILL')
     await running?.ended

@@ -4,7 +4,7 @@ import { DEFAULT_REGION } from '../deployConfig'
 import { bundleFunctions } from '../functionsBundle'
 import { projectPath } from '../paths'
 import { freePort, HOST } from '../ports'
-import { killIfMarked } from '../processes'
+import { killOurs } from '../processes'
 import { removeFolder } from '../scratch'
 
 export type EmulatorName = 'auth' | 'firestore' | 'functions'
@@ -41,12 +41,10 @@ export async function prepareWorkspace(
 }
 
 /** Ends what a killed firebase-tools left running in `folder`, and removes the folder. */
-export function clearWorkspace(folder: string): void {
+export async function clearWorkspace(folder: string): Promise<void> {
   const list = join(folder, 'pids')
   const pids = existsSync(list) ? readFileSync(list, 'utf8').trim().split('\n').map(Number) : []
-  for (const pid of pids) {
-    killIfMarked(pid, folder)
-    killIfMarked(pid, 'functionsEmulatorRuntime')
-  }
+  const isOurs = (command: string): boolean => command.includes(folder) || command.includes('functionsEmulatorRuntime')
+  await Promise.all(pids.map((pid) => killOurs(pid, isOurs)))
   removeFolder(folder)
 }

@@ -72,10 +72,10 @@ function tryToOwn(): boolean {
 export async function ownLocalData(): Promise<Owner['serving']> {
   mkdirSync(dataFolder(), { recursive: true })
   let serving: Owner['serving']
-  const settled = await waitUntil(() => {
+  const settled = await waitUntil(async () => {
     const owner = readOwner()
     if (owner && isAlive(owner)) return Boolean((serving = owner.serving))
-    if (owner?.workspace) clearWorkspace(owner.workspace)
+    if (owner?.workspace) await clearWorkspace(owner.workspace)
     if (owner) rmSync(ownerFile(), { force: true })
     return tryToOwn()
   }, BUSY_LIMIT_MS)
