@@ -42,7 +42,6 @@ export async function startStack({ prepare, appFolder = scratchFolder(), ...opti
     return suite
   }
   const [suite] = await Promise.all([startBackend(), buildApp(appFolder, ports)])
-  process.env.PROCUREMENT_FUNCTIONS_URL = functionsUrl(ports.functions)
   return { ...suite, url: await serveFolder(appFolder, ports.app) }
 }
 
