@@ -6,8 +6,9 @@ import type { Vocabulary } from './vocabulary'
 const CODE_BUCKETS = 8192
 /** A query looks through about a quarter of the catalogue at most, and a small catalogue in full. */
 const POSTINGS_PER_PRODUCT = 0.25
-const LEAST_POSTINGS = 3000
-const CANDIDATES_PER_POSTING = 0.3
+const LEAST_POSTINGS = 2500
+const MOST_POSTINGS = 14_000
+const CANDIDATES_PER_POSTING = 0.22
 
 interface Filed {
   key: number
@@ -41,7 +42,7 @@ export class Retrieval {
   }
 
   candidates(query: Query, accept: (key: number) => boolean): number[] {
-    const allowance = Math.max(LEAST_POSTINGS, this.index.documentCount * POSTINGS_PER_PRODUCT)
+    const allowance = Math.min(MOST_POSTINGS, Math.max(LEAST_POSTINGS, this.index.documentCount * POSTINGS_PER_PRODUCT))
     const weights = this.termsToLookUp(query, allowance)
     return this.index
       .search([...weights.keys()].join(' '), {

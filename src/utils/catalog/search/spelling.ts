@@ -52,7 +52,7 @@ export function corrections(word: string, vocabulary: Vocabulary, maxCost: numbe
       .neighbours(word, edits)
       .map((term) => ({ term, cost: slipCost(word, term) }))
       .filter(({ cost }) => cost <= allowed)
-  const near = within(word.length < 4 ? 1 : 2)
+  const near = within(word.length < 4 || allowed < 1 ? 1 : 2)
   const lookFurther = allowed > 1.8 && near.every(({ cost }) => cost > 1.3)
   const candidates = (lookFurther ? within(word.length > 9 ? 4 : 3) : near)
     .map(({ term, cost }) => ({ term, cost, doubt: cost - 0.09 * Math.log(vocabulary.count(term)) }))

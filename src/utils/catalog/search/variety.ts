@@ -3,7 +3,7 @@ const SHORTLISTED_OF_A_KIND = 45
 /** For a twin of a hit that is already placed. */
 const LIKENESS_PENALTY = 0.08
 /** For each placed hit that falls short of the query in the same way. */
-const SHORTFALL_PENALTY = 0.04
+const SHORTFALL_PENALTY = 0.03
 
 interface Hit {
   score: number
@@ -26,7 +26,7 @@ function shortlist<Item extends Hit>(hits: readonly Item[]): Item[] {
  * (maximal marginal relevance), so that the screen is neither one product in ten colours nor ten bets on one reading.
  */
 export function firstScreen<Item extends Hit>(hits: readonly Item[], places: number): Item[] {
-  const waiting = shortlist(hits).map((hit) => ({ hit, terms: new Set(hit.terms), likeness: 0, repeats: 0 }))
+  const waiting = shortlist(hits).map((hit) => ({ hit, terms: [...new Set(hit.terms)], likeness: 0, repeats: 0 }))
   const worth = ({ hit, likeness, repeats }: (typeof waiting)[number]): number =>
     hit.score - LIKENESS_PENALTY * likeness - SHORTFALL_PENALTY * repeats
   const placed: Item[] = []
@@ -34,10 +34,11 @@ export function firstScreen<Item extends Hit>(hits: readonly Item[], places: num
     const next = waiting.reduce((best, one) => (worth(one) > worth(best) ? one : best))
     waiting.splice(waiting.indexOf(next), 1)
     placed.push(next.hit)
+    const taken = new Set(next.terms)
     for (const other of waiting) {
       let shared = 0
-      for (const term of other.terms) if (next.terms.has(term)) shared++
-      other.likeness = Math.max(other.likeness, shared / (other.terms.size + next.terms.size - shared))
+      for (const term of other.terms) if (taken.has(term)) shared++
+      other.likeness = Math.max(other.likeness, shared / (other.terms.length + taken.size - shared))
       if (other.hit.shortfall && other.hit.shortfall === next.hit.shortfall) other.repeats++
     }
   }
