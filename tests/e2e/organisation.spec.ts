@@ -57,6 +57,7 @@ test('New company: from the command to a received order, with no demo data', asy
   const admin = await firstSignIn('ida')
   const step = (name) => admin.getByRole('link', { name, exact: true }).click()
   const back = () => button(admin, 'Back').click()
+  await admin.getByRole('navigation').getByRole('link', { name: 'Organisation' }).click()
   await expect(shown(admin, '0 of 5 steps done')).toBeVisible()
   await step('Departments')
   await button(admin, 'Add department').click()

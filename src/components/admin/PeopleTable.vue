@@ -26,7 +26,7 @@ const pathOf = ({ id }: User): string => `/admin/people/${id}`
 const rolesOf = ({ roles }: User): string => auditValueText('roles', roles.join(), locale.value)
 const invitedOn = ({ invitedAt }: User): string => (invitedAt ? dayOf(invitedAt) : '')
 const columns = computed((): Column<User>[] => [
-  { key: 'name', label: t('name'), value: ({ name }) => name },
+  { key: 'name', label: field('personName'), value: ({ name }) => name },
   { key: 'email', label: field('email'), value: ({ email }) => email },
   { key: 'department', label: field('departmentName'), value: props.affiliationOf },
   { key: 'roles', label: field('roles'), value: rolesOf },

@@ -27,7 +27,7 @@ const MARKS = {
 
 function subtitleOf({ name, state, count, waitingFor }: SetupStep): string {
   if (state === 'done') return t(`${name}Done`, { count, invitations: props.invitations })
-  if (state === 'waiting') return `${t(`${name}ToDo`)} ${t('waitingFor', { names: namesOf(waitingFor) })}`
+  if (state === 'waiting') return t('waitingFor', { task: t(`${name}ToDo`), names: namesOf(waitingFor) })
   return state === 'to_do' ? t(`${name}ToDo`) : t(name === 'budgets' ? 'budgetsUnstaffed' : 'catalogUnstaffed')
 }
 </script>

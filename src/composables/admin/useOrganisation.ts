@@ -11,8 +11,16 @@ import { useSession } from '../session/useSession'
 const MAX_SUPPLIERS_LISTED = 2000
 const MAX_APPROVERS_LISTED = 5000
 
-function useByName<Row>(collection: string, limit: number, isWanted = (): boolean => true): LiveQuery<Row> {
-  return useLiveQuery<Row>(() => (isWanted() ? { collection, orderBy: [['name', 'asc']], limit } : null))
+// Firestore orders by code point, which means nothing in Chinese.
+const inPinyinOrder = new Intl.Collator('zh-CN').compare
+
+function useByName<Row extends { name: string }>(
+  collection: string,
+  limit: number,
+  isWanted = (): boolean => true,
+): LiveQuery<Row> {
+  const live = useLiveQuery<Row>(() => (isWanted() ? { collection, limit } : null))
+  return { ...live, items: computed(() => [...live.items.value].sort((a, b) => inPinyinOrder(a.name, b.name))) }
 }
 
 export interface Departments extends LiveQuery<Department> {

@@ -53,7 +53,7 @@ async function submit(): Promise<void> {
     @dismiss="$emit('close')"
   >
     <SegmentedControl v-if="!hasSignedIn" v-model="values.isSupplier" :label="t('worksFor')" :options="kinds" />
-    <TextField v-model="values.name" :label="t('name')" :error="explain(errors.name)" autocomplete="off" />
+    <TextField v-model="values.name" :label="field('personName')" :error="explain(errors.name)" autocomplete="off" />
     <TextField
       v-if="!hasSignedIn"
       v-model="values.email"

@@ -1,12 +1,10 @@
 <script setup lang="ts">
 import { refDebounced } from '@vueuse/core'
-import { addOutline } from 'ionicons/icons'
 import { computed, ref } from 'vue'
 import ChosenList from '@/components/admin/ChosenList.vue'
 import FieldGroup from '@/components/admin/FieldGroup.vue'
 import type { Named } from '@/components/admin/options'
 import { usePeopleNames } from '@/components/admin/usePeopleNames'
-import AppIcon from '@/components/kit/AppIcon.vue'
 import ListRow from '@/components/kit/ListRow.vue'
 import RowList from '@/components/kit/RowList.vue'
 import TextField from '@/components/kit/TextField.vue'
@@ -78,7 +76,9 @@ function choose({ id, name }: Named): void {
           button
           @click="choose(candidate)"
         >
-          <template #trailing><AppIcon class="text-good" :icon="addOutline" /></template>
+          <template #trailing
+            ><span class="small strong text-good" aria-hidden="true">{{ t('pick') }}</span></template
+          >
         </ListRow>
       </RowList>
     </template>

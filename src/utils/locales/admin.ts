@@ -2,7 +2,7 @@ import { defineText } from './text'
 
 export const adminText = defineText('admin', {
   title: { en: 'Organisation', zh: '组织管理' },
-  setUp: { en: 'Set up {name}', zh: '开通{name}' },
+  setUp: { en: 'Set up {name}', zh: '{name} · 初始设置' },
   setUpProgress: { en: '{done} of {all} steps done', zh: '已完成 {done} 步，共 {all} 步' },
   manage: { en: 'Company', zh: '企业设置' },
   stepDone: { en: 'Done', zh: '已完成' },
@@ -34,7 +34,7 @@ export const adminText = defineText('admin', {
     en: 'Purchasing imports the price lists. Invite a catalogue administrator.',
     zh: '报价单由采购部门导入。请邀请一位商品管理员。',
   },
-  waitingFor: { en: 'This step is for {names}.', zh: '此步由{names}完成。' },
+  waitingFor: { en: '{task} This step is for {names}.', zh: '{task}负责人：{names}' },
   notSignedIn: { en: '{name} (not signed in yet)', zh: '{name}（尚未登录）' },
   withoutApprover: {
     en: '1 order has nobody to approve it. | {count} orders have nobody to approve them.',

@@ -3,6 +3,7 @@ import { defineText } from './text'
 /** Every field that an audit entry can name, then the coded values. */
 export const auditFieldText = defineText('auditFields', {
   name: { en: 'Name', zh: '名称' },
+  personName: { en: 'Name', zh: '姓名' },
   standing: { en: 'Account', zh: '账号' },
   email: { en: 'Email', zh: '邮箱' },
   departmentName: { en: 'Department', zh: '部门' },

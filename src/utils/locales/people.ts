@@ -1,7 +1,6 @@
 import { defineText } from './text'
 
 export const peopleText = defineText('people', {
-  name: { en: 'Name', zh: '姓名' },
   search: { en: 'Search by name or email', zh: '按姓名或邮箱搜索' },
   invite: { en: 'Invite', zh: '邀请' },
   inviteSomeone: { en: 'Invite someone', zh: '邀请人员' },
@@ -21,6 +20,7 @@ export const peopleText = defineText('people', {
   employeeEmailHint: { en: 'The address of their company account.', zh: '对方企业账号的邮箱。' },
   supplierEmailHint: { en: 'They sign in by a link sent to this address.', zh: '对方通过发到此邮箱的链接登录。' },
   choose: { en: 'Choose…', zh: '请选择' },
+  pick: { en: 'Choose', zh: '选择' },
   noSuppliers: {
     en: 'Suppliers appear here once they are in the catalogue.',
     zh: '供应商加入商品目录后才会显示在这里。',

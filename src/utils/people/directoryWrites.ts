@@ -37,7 +37,7 @@ export function describePerson(directory: Directory, user: User): Audited {
     (directory.departments.get(id) ?? directory.before.departments.get(id))?.name ?? null
   return {
     standing: standingOf(user),
-    name: user.name,
+    personName: user.name,
     email: user.email,
     departmentName: user.departmentId && departmentName(user.departmentId),
     supplierName: user.supplierId && (directory.suppliers.get(user.supplierId)?.name ?? null),
