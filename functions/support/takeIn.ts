@@ -44,10 +44,14 @@ async function planTakingIn(context: ServerContext, read: Reader, sessionId: str
     context.read.find<Faq>('faqs', enterprise.id),
   ])
 
+  // Another trigger may have taken them in since they were listed.
+  const waiting = messages.filter(({ state }) => state === 'pending')
+  if (waiting.length === 0) return []
+
   const transcript = new Transcript(session, context)
   const writes: Write[] = []
   let allowance = stored ?? { id: actor.id, enterpriseId: enterprise.id, wholeAt: 0, pausedUntil: 0 }
-  for (const message of messages.filter(({ state }) => state === 'pending')) {
+  for (const message of waiting) {
     const admission = admitMessage(allowance, now)
     allowance = admission.allowance
     if (!admission.admitted) {

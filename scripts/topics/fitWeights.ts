@@ -7,7 +7,7 @@ const PASSES = 12
 const FIRST_STEP = 1.5
 /** Leaving features out at random spreads the weight over every clue, not only the handiest. */
 const DROPOUT = 0.35
-const SMALLEST_WEIGHT = 0.35
+const SMALLEST_WEIGHT = 0.5
 
 /** Multinomial logistic regression by stochastic gradient descent. */
 export function fitWeights({ examples }: TrainingSet): StoredTopicModel['weights'] {

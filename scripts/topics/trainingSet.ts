@@ -7,9 +7,8 @@ import { featuresOf, type Features } from '@/utils/support/understanding/feature
 import { isHan, STRANGE_HAN, STRANGE_WORD, tokenize } from '@/utils/support/understanding/tokens'
 import { expand, pick, readExampleFile, type Random } from './templates'
 
-const DRAWS_PER_TEMPLATE = 60
-// A plain sentence is drawn less often than a template, which has many forms to show.
-const DRAWS_PER_SENTENCE = 12
+const DRAWS_PER_MESSAGE = 12
+const FORMS_SAMPLED = 100
 
 interface Sentence {
   topic: Topic
@@ -29,10 +28,16 @@ export function seededRandom(): Random {
 }
 
 function drawSentences(language: string, random: Random): Sentence[] {
-  const { lists, templates } = readExampleFile(language)
+  const { lists, templates } = readExampleFile(`${language}-templates`)
+  templates.push(...readExampleFile(`${language}-messages`).templates)
+  // A template is drawn more often than a plain message, but far less than once for each of its forms.
+  const drawsOf = (template: string): number => {
+    const forms = new Set(Array.from({ length: FORMS_SAMPLED }, () => expand(template, lists, random)))
+    return Math.round(DRAWS_PER_MESSAGE * Math.sqrt(forms.size))
+  }
   const sometimes = (chance: number, list: string): string => (random() < chance ? `{${list}}` : '')
   return templates.flatMap(({ topic, template }) =>
-    Array.from({ length: /[({]/.test(template) ? DRAWS_PER_TEMPLATE : DRAWS_PER_SENTENCE }, () => {
+    Array.from({ length: drawsOf(template) }, () => {
       const story = isHelpTopic(topic) ? sometimes(0.15, 'story') : ''
       const parts = [sometimes(0.25, 'before'), story, template, sometimes(0.3, 'after')]
       return { topic, tokens: tokenize(expand(parts.join(' '), lists, random)) }
@@ -65,7 +70,7 @@ export function buildTrainingSet(): TrainingSet {
 
   const examples = sentences.map((sentence) => {
     // Hiding rare words teaches the model what to make of words that it has never seen.
-    const hidden = new Set(sentence.tokens.filter((token) => random() < 4 / (10 + (onTopic.get(token) ?? 0))))
+    const hidden = new Set(sentence.tokens.filter((token) => random() < 10 / (20 + (onTopic.get(token) ?? 0))))
     const features = featuresOf(roughen(sentence, random), (token) => !hidden.has(token))
     hash.update(`${sentence.topic} ${[...features].map(([name, strength]) => name + strength.toFixed(3)).join(' ')}\n`)
     return { topic: sentence.topic, features }

@@ -70,6 +70,20 @@ test.describe('in Chinese', () => {
   })
 })
 
+test('messages written offline go out in order once back online', async ({ page, context, world, signIn }) => {
+  await signIn(world.buyer, '/support')
+  await expect(page.getByText('How can we help?')).toBeVisible()
+  await context.setOffline(true)
+  const questions = ['hello', 'how do I order', 'how much budget is left', 'thanks']
+  for (const question of questions) await send(page, question)
+  await expect(page.getByText('Waiting to send')).toHaveCount(questions.length)
+
+  await context.setOffline(false)
+  await expect(transcript(page)).toContainText('All right. Ask me', { timeout: 45_000 })
+  const said = (await chatOf(world).messages()).map(({ sender, text }) => (sender === 'user' ? text : sender))
+  expect(said).toEqual(questions.flatMap((question) => [question, 'bot']))
+})
+
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' })
 

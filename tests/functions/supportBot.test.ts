@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest'
 import { cartLineIdOf } from '@/utils/model/catalog'
 import { addDays, monthOf } from '@/utils/time/calendar'
+import { formatDayIn } from '@/utils/time/formatDay'
 import { database } from '../../functions/core/database'
 import { chatOf } from '../support/chat'
 import { createWorld, yuan } from '../support/world'
@@ -37,7 +38,7 @@ describe('diagnosis', () => {
     const order = await world.advance(await world.submit(300), 'shipped')
     const reply = await chatOf(world, { order }).ask('亲 啥时候能到啊')
     expect(reply.text).toContain('SF100200')
-    expect(reply.text).toContain(`should arrive by ${addDays(world.today, 2)}`)
+    expect(reply.text).toContain(`should arrive by ${formatDayIn('en', addDays(world.today, 2))}`)
     expect(actionsOf(reply)).toEqual(['receive'])
   })
 

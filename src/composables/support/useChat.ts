@@ -1,5 +1,5 @@
 import { useTimestamp } from '@vueuse/core'
-import { computed, type Ref } from 'vue'
+import { computed, reactive, type Ref } from 'vue'
 import { newId } from '@/services/ids'
 import type { Refusal } from '@/utils/callables/refusal'
 import {
@@ -19,6 +19,8 @@ import { useOutbox } from './useOutbox'
 
 export interface Chat extends Pick<Messages, 'state' | 'retry' | 'hasEarlier' | 'showEarlier'> {
   session: Readonly<Ref<ChatSession | null>>
+  /** What is being typed. It outlasts the page. */
+  draft: Ref<string>
   messages: Readonly<Ref<ChatMessage[]>>
   /** The server has a question and the bot is yet to answer it. */
   answering: Readonly<Ref<boolean>>
@@ -29,6 +31,8 @@ export interface Chat extends Pick<Messages, 'state' | 'retry' | 'hasEarlier' | 
   resend: (message: UserMessage) => void
   discard: (message: UserMessage) => void
 }
+
+const drafts = reactive(new Map<string, string>())
 
 /** The user's own chat about an order, or with null their general one. */
 export function useChat(orderId: () => string | null): Chat {
@@ -78,6 +82,7 @@ export function useChat(orderId: () => string | null): Chat {
   return {
     ...live,
     session,
+    draft: computed({ get: () => drafts.get(sessionId.value) ?? '', set: (text) => drafts.set(sessionId.value, text) }),
     messages,
     answering: computed(() => session.value?.mode !== 'agent' && ordered.value.some(isDelivered)),
     paused: computed(() => (isPaused.value ? { reason: 'too_many_messages' } : null)),

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { cloudOfflineOutline, headsetOutline } from 'ionicons/icons'
-import { computed, ref, shallowRef, useTemplateRef, watch } from 'vue'
+import { computed, shallowRef, useTemplateRef, watch } from 'vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
@@ -28,11 +28,10 @@ const { t, locale, explain } = useText(chatText)
 const { online } = useConnection()
 const { orderId, order } = useLinkedOrder()
 const chat = useChat(() => orderId.value)
-const { session, messages, state, answering, paused, hasEarlier } = chat
+const { session, draft, messages, state, answering, paused, hasEarlier } = chat
 const { buttons, run, enabled } = useChatActions(messages)
 const requestAgent = useAction('requestAgent')
 
-const draft = ref('')
 const refusal = shallowRef<Refusal | null>(null)
 watch(draft, () => (refusal.value = null))
 

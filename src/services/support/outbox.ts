@@ -32,7 +32,9 @@ export async function post(message: UserMessage, onAnswer: () => void): Promise<
   // A second tap on Resend. The id stays the same, so the server too would take it only once.
   if (inFlight.has(message.id)) return
   inFlight.add(message.id)
-  await revise(message.sessionId, (messages) => [...messages.filter(({ id }) => id !== message.id), message])
+  const kept = revise(message.sessionId, (messages) => [...messages.filter(({ id }) => id !== message.id), message])
+  // A full disk is no reason not to send it.
+  await kept.catch(() => null)
   void setDocument(pathOf(message), message)
     .catch(() => markFailed(message))
     .finally(() => {

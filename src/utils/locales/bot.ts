@@ -61,7 +61,7 @@ export const botText = defineText('bot', {
   },
   farewell: { en: 'All right. Ask me whenever you need anything else.', zh: '好的，还有其他问题随时找我。' },
 
-  unsure: { en: 'I am not sure what you mean. Is it one of these?', zh: '抱歉，我不太确定您的意思。您想问的是不是：' },
+  unsure: { en: 'I am not sure what you mean. Is it one of these?', zh: '抱歉，我不太确定您的意思。您是想问这些吗？' },
   stillUnsure: {
     en: 'Sorry, I still have no answer for that. An agent can help.',
     zh: '抱歉，这个问题我还是答不上来，建议您转人工客服。',
@@ -109,7 +109,7 @@ export const botText = defineText('bot', {
   },
   noPriceMoved: { en: 'No price in your cart has changed.', zh: '您购物车中的商品价格没有变动。' },
 
-  queued: { en: 'You are in the queue for an agent.', zh: '已为您转接人工客服，正在排队。' },
+  queued: { en: 'The chat is queued for an agent.', zh: '已转人工客服，正在排队。' },
   joined: { en: '{name} has joined the chat.', zh: '客服 {name} 已接入。' },
   requeued: { en: '{name} has passed the chat back to the queue.', zh: '客服 {name} 已将会话转回排队。' },
   closedByAgent: { en: '{name} has closed the chat.', zh: '客服 {name} 已结束本次会话。' },

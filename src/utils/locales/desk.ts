@@ -26,7 +26,7 @@ export const deskText = defineText('desk', {
   claim: { en: 'Take chat', zh: '接入会话' },
   takeOver: { en: 'Take over', zh: '接管会话' },
   heldBy: { en: '{name} has this chat.', zh: '该会话由 {name} 接待。' },
-  release: { en: 'Back to the queue', zh: '转回排队' },
+  release: { en: 'Hand back to the queue', zh: '退回排队' },
   close: { en: 'Close chat', zh: '结束会话' },
   closeQuestion: { en: 'Close the chat with {name}?', zh: '结束与 {name} 的会话？' },
   closeText: { en: 'You will no longer see it or its order.', zh: '结束后将无法再查看该会话及其订单。' },

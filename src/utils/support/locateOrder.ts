@@ -8,7 +8,8 @@ const MAX_CHOICES = 4
 
 /** The order number in a text, however it was typed: "po2701 3" is PO2701-0003. */
 export function orderNumberIn(text: string): string | null {
-  const typed = /(?<![a-z\d])(?:po\s?(\d{4,})\s?[-–—_ ]\s?(\d{1,8})|po\s?(\d{4,})(\d{4})|(\d{4,})-(\d{4,}))(?![\d-])/i
+  const typed =
+    /(?<![a-z\d])(?:po\s?(\d{4,})\s?[-–—_ ]\s?(\d{1,8})|po\s?(\d{4,})(\d{4})|([1-9]\d{3,5})-(0\d{3}))(?![\d-])/i
   const [prefix, sequence] = typed.exec(text.normalize('NFKC'))?.slice(1).filter(Boolean) ?? []
   return prefix && sequence ? `PO${prefix}-${sequence.padStart(4, '0')}` : null
 }

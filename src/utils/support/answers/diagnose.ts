@@ -6,9 +6,12 @@ import type { Approval, ApprovalRoute, Fulfilment, Order } from '../../model/ord
 import type { Localized } from '../../model/stored'
 import { formatYuan } from '../../money/fen'
 import { dayAt, wallClock, type Day } from '../../time/calendar'
-import { listOf, sentences, speakerOf } from './answer'
+import { formatDayIn } from '../../time/formatDay'
+import { listOf, localized, sentences, speakerOf } from './answer'
 
 export const tell = speakerOf(diagnosisText)
+
+const spoken = (day: Day): Localized => localized((locale) => formatDayIn(locale, day))
 
 export interface OrderCase {
   order: Order
@@ -59,9 +62,9 @@ export function approvalLines(facts: OrderCase): Localized[] {
 
 function arrival({ promisedBy, requiredBy }: Fulfilment, today: Day): Localized[] {
   if (!promisedBy) return []
-  if (today > promisedBy) return [tell('overdue', { day: promisedBy })]
-  const due = tell('due', { day: promisedBy })
-  return promisedBy > requiredBy ? [due, tell('afterRequired', { day: requiredBy })] : [due]
+  if (today > promisedBy) return [tell('overdue', { day: spoken(promisedBy) })]
+  const due = tell('due', { day: spoken(promisedBy) })
+  return promisedBy > requiredBy ? [due, tell('afterRequired', { day: spoken(requiredBy) })] : [due]
 }
 
 /** Where one supplier's part stands, and when it should arrive. */
@@ -74,7 +77,7 @@ export function deliveryLine(part: Fulfilment, { today, timeZone }: OrderCase): 
   }
   if (!shipment) return sentences([tell('to_ship', { supplier }), ...arrival(part, today)])
   return sentences([
-    tell('shipped', { supplier, carrier: shipment.carrier, day: dayAt(shipment.at, timeZone) }),
+    tell('shipped', { supplier, carrier: shipment.carrier, day: spoken(dayAt(shipment.at, timeZone)) }),
     ...(shipment.trackingNumber ? [tell('tracking', { number: shipment.trackingNumber })] : []),
     ...(state === 'to_ship' ? [tell('moreToShip')] : []),
     ...arrival(part, today),

@@ -46,6 +46,9 @@ export function featuresOf(tokens: readonly string[], isKnown: (token: string) =
     }
   })
 
+  // One strange word may be a product or a name; several rarely are.
+  add('token', `?${Math.min(3, marked.filter((token) => token === STRANGE_WORD).length)}`)
+
   const concepts = conceptsIn(
     tokens
       .map((token) => (isHan(token) ? token : ` ${token} `))

@@ -1,12 +1,15 @@
 import { isHelpTopic, TOPICS, type HelpTopic, type Topic } from '../topics'
 import { withoutDisclaimers } from './disclaimers'
 import { featuresOf } from './features'
-import { respell, tokenize, type Vocabulary } from './tokens'
+import { isHan, respell, tokenize, type Vocabulary } from './tokens'
 import { topicChances, unpackWeights } from './topicModel'
 import trained from './trained.json' with { type: 'json' }
 
-/** Below this chance the bot would rather ask than guess. */
-const SURE_ENOUGH = 0.3
+/**
+ * Below this chance the bot would rather ask than guess. A doubtful English message is mostly off topic, while a
+ * doubtful Chinese one is mostly terse, with its chance spread over neighbouring topics.
+ */
+const SURE_ENOUGH = { en: 0.5, zh: 0.25 }
 
 const weights = unpackWeights(trained)
 const vocabulary: Vocabulary = { known: new Set(trained.known.split(' ')), spellings: trained.spellings.split(' ') }
@@ -29,7 +32,7 @@ export function matchTopic(text: string): TopicMatch {
   )
   const best = byChance[0]!
   return {
-    topic: tokens.length > 0 && best.chance >= SURE_ENOUGH ? best.topic : 'unknown',
+    topic: tokens.length > 0 && best.chance >= SURE_ENOUGH[tokens.some(isHan) ? 'zh' : 'en'] ? best.topic : 'unknown',
     confidence: best.chance,
     ranked: byChance.map(({ topic }) => topic).filter(isHelpTopic),
   }
