@@ -12,11 +12,17 @@ import { useFiles } from '../useFiles'
 /** Excel's own limit, less the heading. */
 const MAX_ROWS = 1_048_575
 
+export interface ExportOptions {
+  /** Goes into the file's name. Today by default. */
+  about?: string
+  /** For a condition that the query cannot express. */
+  keep?: (document: never) => boolean
+}
+
 export interface Export {
   /** Null while idle. `total` is null until the rows have been counted. */
   progress: Readonly<Ref<{ done: number; total: number | null } | null>>
-  /** `about` goes into the file's name. */
-  run: (name: SheetName, query: QuerySpec, about?: string) => Promise<void>
+  run: (name: SheetName, query: QuerySpec, options?: ExportOptions) => Promise<void>
   cancel: () => void
 }
 
@@ -32,7 +38,7 @@ export function useExport(): Export {
     if (count > MAX_ROWS) refuse('export_too_large', { params: { count, max: MAX_ROWS } })
   }
 
-  async function build(name: SheetName, query: QuerySpec, signal: AbortSignal): Promise<Blob> {
+  async function build(name: SheetName, query: QuerySpec, keep: NonNullable<ExportOptions['keep']>, signal: AbortSignal): Promise<Blob> {
     const [{ countRows, readPages }, { sheetOf }, { writeWorkbook }] = await Promise.all([
       import('@/services/firebase/bulkRead'),
       import('@/utils/exports/sheets'),
@@ -55,9 +61,9 @@ export function useExport(): Export {
       let [done, written] = [0, 0]
       signal.throwIfAborted()
       progress.value = { done, total }
-      for await (const documents of readPages(spec)) {
+      for await (const documents of readPages<never>(spec)) {
         signal.throwIfAborted()
-        const page = sheet.rowsOf(documents)
+        const page = sheet.rowsOf(documents.filter(keep))
         requireFitting((written += page.length))
         progress.value = { done: (done += documents.length), total: Math.max(total, done) }
         yield page
@@ -71,12 +77,12 @@ export function useExport(): Export {
     progress.value = null
   }
 
-  const run: Export['run'] = async (name, query, about = session.today) => {
+  const run: Export['run'] = async (name, query, { about = session.today, keep = () => true } = {}) => {
     if (progress.value) return
     const { signal } = (running = new AbortController())
     progress.value = { done: 0, total: null }
     try {
-      await saveFile(await build(name, query, signal), `${exportText.messages[name][session.locale]} ${about}.xlsx`)
+      await saveFile(await build(name, query, keep, signal), `${exportText.messages[name][session.locale]} ${about}.xlsx`)
     } catch (error) {
       if (!signal.aborted) toast(error instanceof Refused ? error.refusal : { reason: 'retry' })
     }

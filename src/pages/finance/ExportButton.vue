@@ -4,14 +4,14 @@ import { computed } from 'vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import ProgressBar from '@/components/kit/ProgressBar.vue'
 import { useText } from '@/components/useText'
-import { useExport } from '@/composables/finance/useExport'
+import { useExport, type ExportOptions } from '@/composables/finance/useExport'
 import { useConnection } from '@/composables/session/useConnection'
 import type { QuerySpec } from '@/utils/data/query'
 import type { SheetName } from '@/utils/exports/sheets'
 import { commonText } from '@/utils/locales/common'
 import { exportText } from '@/utils/locales/exports'
 
-defineProps<{ sheet: SheetName; query: QuerySpec | null; about?: string }>()
+defineProps<{ sheet: SheetName; query: QuerySpec | null } & ExportOptions>()
 const { t } = useText(exportText)
 const { t: common } = useText(commonText)
 const { online } = useConnection()
@@ -32,7 +32,7 @@ const status = computed(() => {
     small
     :icon="downloadOutline"
     :disabled="!online || !query"
-    @click="query && run(sheet, query, about)"
+    @click="query && run(sheet, query, { about, keep })"
   >
     {{ common('export') }}
   </AppButton>
