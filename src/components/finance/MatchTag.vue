@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { computed } from 'vue'
-import { invoiceMatch } from '@/utils/budget/invoiceMatch'
+import { invoiceMatch, payable } from '@/utils/budget/invoiceMatch'
 import { statementText } from '@/utils/locales/statements'
 import type { Statement } from '@/utils/model/budget'
 import { formatYuan } from '@/utils/money/fen'
@@ -12,8 +12,11 @@ const TONES = { matched: 'good', awaiting: 'neutral', under: 'warn', over: 'dang
 const props = defineProps<{ statement: Statement }>()
 const { t } = useText(statementText)
 const match = computed(() => invoiceMatch(props.statement))
+const wording = computed(() =>
+  match.value.status === 'awaiting' && payable(props.statement) < 0 ? 'awaitingCredit' : match.value.status,
+)
 </script>
 
 <template>
-  <StatusTag :tone="TONES[match.status]">{{ t(match.status, { difference: formatYuan(match.difference) }) }}</StatusTag>
+  <StatusTag :tone="TONES[match.status]">{{ t(wording, { difference: formatYuan(match.difference) }) }}</StatusTag>
 </template>

@@ -9,13 +9,13 @@ import { useText } from '../useText'
 import { sliceToken, type Slice } from './slices'
 
 const SpendChart = defineAsyncComponent(() => import('./SpendChart.vue'))
-const LISTED_AT_FIRST = 12
+const LISTED_AT_FIRST = { bar: 12, doughnut: 6 }
 
 const props = defineProps<{ title: string; kind: 'bar' | 'doughnut'; slices: readonly Slice[] }>()
 const { t } = useText(dashboardText)
 const router = useRouter()
 const expanded = ref(false)
-const listed = computed(() => (expanded.value ? props.slices : props.slices.slice(0, LISTED_AT_FIRST)))
+const listed = computed(() => (expanded.value ? props.slices : props.slices.slice(0, LISTED_AT_FIRST[props.kind])))
 </script>
 
 <template>

@@ -6,15 +6,18 @@ import type { Department } from '@/utils/model/people'
 import type { LiveRows } from '../data/useListeners'
 import { useLiveQuery } from '../data/useLiveQuery'
 
-const MAX_DEPARTMENTS_LISTED = 2000
+export type Named = Pick<Department, 'id' | 'name'>
+
+const MAX_CHOICES = 2000
 const byName = new Intl.Collator('zh-CN').compare
 
 export function inNameOrder(budgets: readonly Budget[]): Budget[] {
   return [...budgets].sort((a, b) => byName(fullName(a), fullName(b)))
 }
 
-export function useAllDepartments(): Readonly<Ref<Department[]>> {
-  const { items } = useLiveQuery<Department>(() => ({ collection: 'departments', limit: MAX_DEPARTMENTS_LISTED }))
+/** The choices of a filter or a field, by name. */
+export function useNamed(collection: 'departments' | 'suppliers'): Readonly<Ref<Named[]>> {
+  const { items } = useLiveQuery<Named>(() => ({ collection, limit: MAX_CHOICES }))
   return computed(() => [...items.value].sort((a, b) => byName(a.name, b.name)))
 }
 

@@ -1,4 +1,4 @@
-import { computed, shallowRef, type Ref } from 'vue'
+import { computed, shallowRef, watch, type Ref } from 'vue'
 import { DEFAULT_WARN_PERCENT } from '@/utils/budget/newBudget'
 import { calendarYear } from '@/utils/budget/periods'
 import { changedSettings, settingsOf, type BudgetSettings } from '@/utils/budget/settings'
@@ -56,6 +56,8 @@ export function useBudgetForm(budget: () => Budget | null): BudgetForm {
     loaded.value = budget()
     form.reset()
   }
+
+  watch(overtaken, (changed) => changed && !form.dirty && loadLatest())
 
   async function save(): Promise<string | null> {
     const outcome = await form.submit(action)

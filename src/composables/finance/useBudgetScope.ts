@@ -1,10 +1,9 @@
 import { computed, reactive } from 'vue'
 import { calendarYear } from '@/utils/budget/periods'
 import type { Filter, QuerySpec } from '@/utils/data/query'
-import type { Department } from '@/utils/model/people'
 import { useQueryParam } from '../navigation/useQueryParam'
 import { useSession } from '../session/useSession'
-import { useAllDepartments } from './lookups'
+import { useNamed, type Named } from './lookups'
 
 export interface BudgetScope {
   /** "current", "all" or a year. */
@@ -12,7 +11,7 @@ export interface BudgetScope {
   /** Empty for all, which only finance and auditors may choose. */
   departmentId: string
   readonly seesAll: boolean
-  readonly departments: Department[]
+  readonly departments: Named[]
   /** What a query needs to stay within the department. Null for an approver who has none. */
   readonly where: Filter[] | null
   readonly budgetsQuery: QuerySpec | null
@@ -25,7 +24,7 @@ export function useBudgetScope(): BudgetScope {
   const session = useSession()
   const period = useQueryParam('period', 'current')
   const chosenId = useQueryParam('department', '')
-  const allDepartments = useAllDepartments()
+  const allDepartments = useNamed('departments')
 
   const seesAll = computed(() => session.hasRole('budget_admin', 'auditor'))
   const maySee = (id: string): boolean => seesAll.value || session.user.approvesFor.includes(id)

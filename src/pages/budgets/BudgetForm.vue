@@ -10,7 +10,7 @@ import SelectField from '@/components/kit/SelectField.vue'
 import SwitchField from '@/components/kit/SwitchField.vue'
 import TextField from '@/components/kit/TextField.vue'
 import { useText } from '@/components/useText'
-import { useAllDepartments } from '@/composables/finance/lookups'
+import { useNamed } from '@/composables/finance/lookups'
 import { useBudgetForm } from '@/composables/finance/useBudgetForm'
 import { used } from '@/utils/budget/standing'
 import { budgetFieldText } from '@/utils/locales/budgetFields'
@@ -25,7 +25,7 @@ const { t, explain } = useText(budgetText)
 const { t: label } = useText(budgetFieldText)
 const { form, action, overtaken, loadLatest, save } = useBudgetForm(() => props.budget)
 const { values, errors } = form
-const allDepartments = useAllDepartments()
+const allDepartments = useNamed('departments')
 const departments = computed(() => allDepartments.value.map(({ id, name }) => ({ value: id, label: name })))
 
 async function submit(): Promise<void> {

@@ -1,5 +1,6 @@
 <script setup lang="ts">
 import { computed } from 'vue'
+import FilterPair from '@/components/finance/FilterPair.vue'
 import SelectField from '@/components/kit/SelectField.vue'
 import { useText } from '@/components/useText'
 import type { BudgetScope } from '@/composables/finance/useBudgetScope'
@@ -32,16 +33,8 @@ const departments = computed(() => [
 </script>
 
 <template>
-  <div class="filters">
+  <FilterPair>
     <SelectField v-model="period" :label="t('period')" :options="periods" hide-label />
     <SelectField v-model="departmentId" :label="common('department')" :options="departments" hide-label />
-  </div>
+  </FilterPair>
 </template>
-
-<style scoped>
-.filters {
-  display: grid;
-  grid-template-columns: repeat(2, minmax(0, 16rem));
-  gap: 0.5rem;
-}
-</style>

@@ -1,14 +1,13 @@
 <script setup lang="ts">
 import { computed } from 'vue'
+import FilterPair from '@/components/finance/FilterPair.vue'
 import MatchTag from '@/components/finance/MatchTag.vue'
-import AppButton from '@/components/kit/AppButton.vue'
-import DateField from '@/components/kit/DateField.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
+import SelectField from '@/components/kit/SelectField.vue'
 import type { Column } from '@/components/kit/types'
 import { useText } from '@/components/useText'
-import { useQueryParam } from '@/composables/navigation/useQueryParam'
+import { useStatementFilter } from '@/composables/finance/useStatementFilter'
 import { payable } from '@/utils/budget/invoiceMatch'
-import type { QuerySpec } from '@/utils/data/query'
 import { commonText } from '@/utils/locales/common'
 import { statementText } from '@/utils/locales/statements'
 import type { Statement } from '@/utils/model/budget'
@@ -17,20 +16,15 @@ import PagedTable from './PagedTable.vue'
 
 const { t } = useText(statementText)
 const { t: common } = useText(commonText)
-const month = useQueryParam('month', '')
-const query = computed((): QuerySpec => ({
-  collection: 'statements',
-  where: month.value
-    ? [
-        ['month', '<=', month.value],
-        ['month', '>=', month.value],
-      ]
-    : [],
-  orderBy: [
-    ['month', 'desc'],
-    ['supplierName', 'asc'],
-  ],
-}))
+const { month, months, supplierId, suppliers, query } = useStatementFilter()
+const monthOptions = computed(() => [
+  { value: '', label: t('allMonths') },
+  ...months.value.map((value) => ({ value, label: value })),
+])
+const supplierOptions = computed(() => [
+  { value: '', label: t('allSuppliers') },
+  ...suppliers.value.map(({ id, name }) => ({ value: id, label: name })),
+])
 const columns = computed((): Column<Statement>[] => [
   { key: 'supplier', label: common('supplier'), value: (statement) => statement.supplierName },
   { key: 'month', label: t('month'), value: (statement) => statement.month },
@@ -45,10 +39,16 @@ const columns = computed((): Column<Statement>[] => [
 <template>
   <PageFrame :title="t('title')" back="/finance" width="wide">
     <template #actions><ExportButton sheet="statements" :query="query" :about="month || undefined" /></template>
-    <div class="cluster filter">
-      <DateField v-model="month" type="month" max="9999-12" placeholder="2027-01" :label="t('month')" />
-      <AppButton v-if="month" variant="quiet" @click="month = ''">{{ t('allMonths') }}</AppButton>
-    </div>
+    <template #toolbar
+      ><FilterPair>
+        <SelectField v-model="month" :label="t('month')" :options="monthOptions" hide-label />
+        <SelectField
+          v-model="supplierId"
+          :label="common('supplier')"
+          :options="supplierOptions"
+          hide-label
+        /> </FilterPair
+    ></template>
     <PagedTable
       :label="t('title')"
       :query="query"
@@ -61,9 +61,3 @@ const columns = computed((): Column<Statement>[] => [
     </PagedTable>
   </PageFrame>
 </template>
-
-<style scoped>
-.filter {
-  align-items: end;
-}
-</style>

@@ -39,9 +39,15 @@ export function differencesOf(evidence: BudgetEvidence): Difference[] {
     entryCount: [budget.entryCount, commit.count + release.count + spend.count],
   }
   const about = { budgetId: budget.id, budgetName: budget.name, departmentName: budget.departmentName }
+  // A figure that was edited by hand may be missing or text, and the report must still be storable.
   return Object.entries(checks)
-    .map(([check, [stored, rebuilt]]) => ({ ...about, check: check as ReconciliationCheck, stored, rebuilt }))
-    .filter(({ stored, rebuilt }) => stored !== rebuilt)
+    .filter(([, [stored, rebuilt]]) => stored !== rebuilt)
+    .map(([check, [stored, rebuilt]]) => ({
+      ...about,
+      check: check as ReconciliationCheck,
+      stored: Number(stored),
+      rebuilt: Number(rebuilt),
+    }))
 }
 
 export function newReport(context: PlanContext): Reconciliation {

@@ -38,8 +38,10 @@ export function paceOf(budget: Budget, today: Day): Pace {
   const elapsed = Math.min(days, Math.max(0, daysBetween(periodStart, today) + 1))
   const daysCovered = unused(budget) === 0 ? 0 : Math.ceil((available(budget) * elapsed) / used(budget))
   const runsOut = !closed && coversDay(budget, today) && (daysCovered === 0 || daysCovered < days - elapsed)
+  // Away from 100, which must mean exactly used up.
+  const round = available(budget) < 0 ? Math.ceil : Math.floor
   return {
-    usedPercent: allocated === 0 ? 100 : Math.floor((used(budget) * 100) / allocated),
+    usedPercent: allocated === 0 ? 100 : round((used(budget) * 100) / allocated),
     elapsedPercent: Math.floor((elapsed * 100) / days),
     runsOutOn: runsOut ? addDays(today, daysCovered) : null,
   }

@@ -2,14 +2,18 @@ import type { Budget } from '../model/budget'
 import { nextPeriod } from './periods'
 import { isSameName } from './settings'
 
-/** "Office 2026–2027" becomes "Office 2027–2028". Numbers that are not the period's years stay. */
+/** "Office 2026/27" becomes "Office 2027/28", and "FY26" "FY27". Numbers that are not the period's years stay. */
 export function nextName(budget: Budget): string {
-  const yearOf = (day: string): number => Number(day.slice(0, 4))
-  const years = [budget.periodStart, budget.periodEnd].map(yearOf)
-  const step = yearOf(nextPeriod(budget).periodStart) - yearOf(budget.periodStart)
-  return budget.name.replace(/(?<!\d)\d{4}(?!\d)/g, (digits) =>
-    years.includes(Number(digits)) ? String(Number(digits) + step) : digits,
-  )
+  const years = [budget.periodStart, budget.periodEnd].map((day) => day.slice(0, 4))
+  const step = Number(nextPeriod(budget).periodStart.slice(0, 4)) - Number(years[0])
+  // Two digits count as a year only after "FY", or after a full year and a dash or slash.
+  return budget.name.replace(/(FY|\d{4}[/–-])(\d\d)(?!\d)|\d+/gi, (whole, lead = '', short = '') => {
+    const moved = (digits: string): string =>
+      years.some((year) => digits === year || (digits === short && year.endsWith(short)))
+        ? String(Number(digits) + step)
+        : digits
+    return short ? lead.replace(/\d+/, moved) + moved(short) : moved(whole)
+  })
 }
 
 /** The budget that follows this one: its copy, or its namesake in the next period if someone made that by hand. */
@@ -23,4 +27,12 @@ export function successorOf(budget: Budget, budgets: readonly Budget[]): Budget 
 
 export function canTakeOver(from: Budget, to: Budget): boolean {
   return !to.closed && to.departmentId === from.departmentId && to.periodEnd > from.periodEnd
+}
+
+/** The department's budgets in the next period that follow none of `ending`: a copy might double their money. */
+export function unmatchedNextBudgets(budget: Budget, ending: readonly Budget[], budgets: readonly Budget[]): Budget[] {
+  const ofDepartment = (one: Budget): boolean => one.departmentId === budget.departmentId
+  const next = budgets.filter((other) => ofDepartment(other) && other.periodStart === nextPeriod(budget).periodStart)
+  const successors = ending.filter(ofDepartment).map((one) => successorOf(one, next))
+  return next.filter((other) => !successors.includes(other))
 }

@@ -1,4 +1,5 @@
 import { payable } from '../budget/invoiceMatch'
+import { auditFieldText } from '../locales/auditFields'
 import { budgetText } from '../locales/budgets'
 import { commonText } from '../locales/common'
 import { exportText } from '../locales/exports'
@@ -11,6 +12,7 @@ import type { Order } from '../model/orders'
 import type { AuditChange, AuditEntry } from '../model/records'
 import type { Locale, Localized } from '../model/stored'
 import { fen } from '../money/fen'
+import { auditFieldLabel, auditValueText, isMoneyField } from '../people/auditWording'
 import { wallClock, type Instant } from '../time/calendar'
 import type { Cell, SheetColumn } from './workbook'
 
@@ -36,7 +38,8 @@ const [common, budgets, words, statements] = [
   exportText.messages,
   statementText.messages,
 ]
-const MONEY_FIELDS = new Set(['allocated', 'approvalAbove', 'lapsed', 'gross', 'tax', 'unitPrice', 'financeStepAbove'])
+
+const DAY_FIELDS = new Set(['periodStart', 'periodEnd', 'issuedOn', 'delegatedFrom', 'delegatedTo'])
 
 export function sheetOf(name: SheetName, { locale, timeZone, budgets: budgetsById }: SheetContext): Sheet {
   const time = (at: Instant): Cell => ({ when: wallClock(at, timeZone) })
@@ -51,8 +54,9 @@ export function sheetOf(name: SheetName, { locale, timeZone, budgets: budgetsByI
     [common.budget, 22, (row) => budgetsById.get(row.budgetId)?.name ?? row.budgetId],
   ]
   const audited = ({ field }: AuditChange, value: AuditChange['before']): Cell => {
-    if (typeof value === 'boolean') return yesOrNo(value)
-    return typeof value === 'number' && MONEY_FIELDS.has(field) ? { money: fen(value) } : value
+    if (typeof value === 'number') return isMoneyField(field) ? { money: fen(value) } : value
+    if (typeof value === 'string' && DAY_FIELDS.has(field) && value) return { when: value }
+    return value === null ? null : auditValueText(field, value, locale)
   }
   const sheet = <Row>(columns: ColumnOf<Row>[], expand = (documents: unknown[]) => documents as Row[]): Sheet => ({
     columns: columns.map(([heading, width]) => ({ heading: heading[locale], width })),
@@ -132,9 +136,9 @@ export function sheetOf(name: SheetName, { locale, timeZone, budgets: budgetsByI
         [
           [budgets.time, 18, (row) => time(row.at)],
           [budgets.by, 18, (row) => row.actorName || budgets.system[locale]],
-          [words.type, 14, (row) => row.subject],
+          [words.type, 14, (row) => auditFieldText.messages[`subject_${row.subject}`][locale]],
           [words.record, 32, (row) => row.targetName],
-          [words.field, 18, (row) => row.field],
+          [words.field, 18, (row) => auditFieldLabel(row.field, locale)],
           [words.before, 22, (row) => audited(row, row.before)],
           [words.after, 22, (row) => audited(row, row.after)],
           [common.reason, 40, (row) => row.reason],

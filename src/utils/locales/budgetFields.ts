@@ -6,7 +6,7 @@ export const budgetFieldText = defineText('budgetFields', {
   department: { en: 'Department', zh: '部门' },
   periodStart: { en: 'Period start', zh: '开始日期' },
   periodEnd: { en: 'Period end', zh: '结束日期' },
-  allocated: { en: 'Allocated', zh: '预算总额' },
+  allocated: { en: 'Allocated', zh: '预算额度' },
   approvalAbove: { en: 'Approval above', zh: '审批限额' },
   warnPercent: { en: 'Warn at', zh: '预警比例' },
   hardStop: { en: 'Hard stop', zh: '超支禁止下单' },

@@ -29,6 +29,6 @@ export const reconciliationText = defineText('reconciliation', {
   spentVsLedger: { en: 'Spent, against the ledger', zh: '已支出与流水' },
   spentVsReceipts: { en: 'Spent, against receipts and returns', zh: '已支出与收退货明细' },
   spentVsTotals: { en: "Spent, against the dashboard's totals", zh: '已支出与看板汇总' },
-  allocatedVsLog: { en: 'Allocated, against its log', zh: '预算总额与额度变更' },
+  allocatedVsLog: { en: 'Allocated, against its log', zh: '预算额度与额度变更' },
   entryCount: { en: 'Number of ledger entries', zh: '流水条数' },
 })

@@ -3,6 +3,7 @@ import { defineText } from './text'
 export const statementText = defineText('statements', {
   title: { en: 'Statements', zh: '供应商对账' },
   month: { en: 'Month', zh: '月份' },
+  allSuppliers: { en: 'All suppliers', zh: '全部供应商' },
   allMonths: { en: 'All months', zh: '全部月份' },
   emptyTitle: { en: 'No statements here', zh: '暂无对账单' },
   emptyText: {
@@ -19,6 +20,7 @@ export const statementText = defineText('statements', {
   match: { en: 'Invoice match', zh: '发票核对' },
   matched: { en: 'Matched', zh: '核对一致' },
   awaiting: { en: 'No invoice yet', zh: '待开票' },
+  awaitingCredit: { en: 'Credit note due', zh: '待开红字发票' },
   under: { en: '{difference} short', zh: '少开 {difference}' },
   over: { en: '{difference} over', zh: '多开 {difference}' },
 

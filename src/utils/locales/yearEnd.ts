@@ -20,7 +20,9 @@ export const yearEndText = defineText('yearEnd', {
   lastUsed: { en: 'Used before', zh: '上期已用' },
   nextName: { en: 'New name', zh: '新预算名称' },
   nextPeriod: { en: 'New period', zh: '新期间' },
-  nextAllocated: { en: 'New allocation', zh: '新预算总额' },
+  nextAllocated: { en: 'New allocation', zh: '新预算额度' },
+  alreadyHas: { en: 'The department already has {names}', zh: '该部门下一期已有：{names}' },
+  choose: { en: 'Choose…', zh: '请选择' },
   fieldOf: { en: '{field}: {budget}', zh: '{field}：{budget}' },
   copy: { en: 'Copy {count} budget | Copy {count} budgets', zh: '复制 {count} 个预算' },
 

@@ -72,6 +72,7 @@ async function carryAll(): Promise<void> {
             :model-value="row.toBudgetId"
             :label="t('fieldOf', { field: t('carryTo'), budget: row.name })"
             :options="row.options"
+            :placeholder="t('choose')"
             hide-label
             @update:model-value="targetIds[row.id] = $event"
           />

@@ -13,7 +13,7 @@ import { useText } from '@/components/useText'
 import { nextPeriod } from '@/utils/budget/periods'
 import { fullName } from '@/utils/budget/settings'
 import { used } from '@/utils/budget/standing'
-import { nextName, successorOf } from '@/utils/budget/succession'
+import { nextName, successorOf, unmatchedNextBudgets } from '@/utils/budget/succession'
 import { commonText } from '@/utils/locales/common'
 import { yearEndText } from '@/utils/locales/yearEnd'
 import type { Budget } from '@/utils/model/budget'
@@ -40,6 +40,11 @@ const nameOf = (budget: Budget): string => names[budget.id] ?? nextName(budget)
 const amountOf = ({ id, allocated }: Budget): Fen | null => (amounts[id] === undefined ? allocated : amounts[id])
 const missing = (budget: Budget, isMissing: boolean): string =>
   explain(isMissing && !skipped[budget.id] ? { reason: 'required' } : null)
+
+const rivalsOf = (budget: Budget): string =>
+  unmatchedNextBudgets(budget, props.budgets, props.open)
+    .map(({ name }) => name)
+    .join(', ')
 
 const columns = computed((): Column<Budget>[] => [
   { key: 'budget', label: common('budget') },
@@ -69,7 +74,10 @@ function submit(): void {
     <AppForm v-else @submit="submit">
       <DataTable :label="t('copyTitle')" :rows="uncopied" :columns="columns" :totals="totals">
         <template #budget="{ row }"><BudgetTick v-model:skipped="skipped[row.id]" :budget="row" /></template>
-        <template #period="{ row }"><PeriodText :period="nextPeriod(row)" /></template>
+        <template #period="{ row }"
+          ><PeriodText :period="nextPeriod(row)" />
+          <p v-if="rivalsOf(row)" class="small text-warn">{{ t('alreadyHas', { names: rivalsOf(row) }) }}</p></template
+        >
         <template #name="{ row }">
           <TextField
             :model-value="nameOf(row)"

@@ -54,7 +54,7 @@ const columns: Record<Key, Column> = {
       'amount',
       'budget',
       '预算金额',
-      '预算额度',
+      '预算总额',
       '年度预算',
       '额度',
       '金额',

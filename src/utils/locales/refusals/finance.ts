@@ -7,7 +7,7 @@ export const financeRefusals = {
   },
   allocated_below_used: {
     en: 'Allocated must be at least {used}, which is already committed or spent.',
-    zh: '预算总额不能低于已占用与已支出之和 {used}。',
+    zh: '预算额度不能低于已占用与已支出之和 {used}。',
   },
   still_overspent: {
     en: '{budget} is overspent by {overspent}. Add at least that much.',
