@@ -23,6 +23,7 @@ const KNOWN_FIELDS = [
   'category',
   'barcode',
   'unit',
+  'unitEn',
   'lowestPrice',
   'quotes',
 ]

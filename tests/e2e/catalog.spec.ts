@@ -1,4 +1,5 @@
 import iconv from 'iconv-lite'
+import { readSheet } from 'read-excel-file/node'
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
 
@@ -26,6 +27,12 @@ test('Price list: a Chinese Excel file goes in, and its goods are found, compare
   await choose(page, file)
   await expect(page.getByRole('list', { name: 'Refused' })).toContainText(/Row\s*6.*“面议” is not an amount/)
   expect(await world.list('offers')).toEqual([])
+  const [report] = await Promise.all([page.waitForEvent('download'), button(page, 'Download the report').click()])
+  expect((await readSheet(await report.path())).map(([row, result]) => `${row} ${result}`).slice(-3)).toEqual([
+    '5 New',
+    '6 Refused',
+    '7 Skipped',
+  ])
   await button(page, 'Import 3 rows').click()
   await expect(page.getByText('3 new, 0 changed, 1 skipped, 1 refused.')).toBeVisible()
   await choose(page, file)

@@ -36,6 +36,12 @@ describe('importing a price list', () => {
     expect((await world.submit([world.lineOf(offer)])).status).toBe('approved')
   })
 
+  it('matches a list that states units with one that does not', async () => {
+    await run([HEADINGS, toner('晨光', 300)])
+    await run([`${HEADINGS},单位`, `${toner('齐心', 280)},盒`])
+    expect(await onSale()).toMatchObject([{ offerCount: 2 }])
+  })
+
   it('writes nothing in a preview', async () => {
     const before = await everything()
     expect(await run(LIST, { dryRun: true })).toEqual(['new', 'new', 'new', 'new'])
@@ -80,7 +86,7 @@ describe('importing a price list', () => {
 
   it('updates an offer that was made by hand', async () => {
     const { offer } = await world.addProduct({ name: 'Desk lamp' })
-    const lines = ['Name,Supplier,Price', 'Desk lamp,Alder Office,95']
+    const lines = ['Name,Supplier,Price,Unit', 'Desk lamp,Alder Office,95,']
     expect([await run(lines), await run(lines)]).toEqual([['changed'], ['unchanged']])
     expect((await offerAt(95)).id).toBe(offer.id)
   })

@@ -13,9 +13,10 @@ import { useText } from '@/components/useText'
 import { useImport } from '@/composables/imports/useImport'
 import { useConnection } from '@/composables/session/useConnection'
 import { useFiles } from '@/composables/useFiles'
+import { writeWorkbook } from '@/utils/exports/workbook'
 import type { ImportKind } from '@/utils/imports/kind'
 import { countStatuses, type RowReport } from '@/utils/imports/summary'
-import { templateOf, workbookOf } from '@/utils/imports/template'
+import { templateOf } from '@/utils/imports/template'
 import { commonText } from '@/utils/locales/common'
 import { importText } from '@/utils/locales/imports'
 import { missingColumns } from '@/utils/tables/mapping'
@@ -52,19 +53,19 @@ const noteOf = (report: RowReport): string => explain(report.refusal) || (report
 
 async function saveTemplate(): Promise<void> {
   const name = t('templateName', { title: props.kind.title[locale.value] })
-  await saveFile(await workbookOf(templateOf(props.kind, locale.value)), `${name}.xlsx`)
+  await saveFile(await templateOf(props.kind, locale.value), `${name}.xlsx`)
 }
 
 async function saveReport(): Promise<void> {
-  const lines = reports.value.map((report) => [
-    String(report.row),
-    t(report.status),
-    noteOf(report),
-    lineOf(report.row),
-  ])
-  const rows = [[t('row'), t('status'), t('note'), t('content')], ...lines]
+  const lines = reports.value.map((report) => [report.row, t(report.status), noteOf(report), lineOf(report.row)])
+  const columns = [
+    { heading: t('row'), width: 8 },
+    { heading: t('status'), width: 12 },
+    { heading: t('note'), width: 70 },
+    { heading: t('content'), width: 90 },
+  ]
   const name = t('reportName', { title: props.kind.title[locale.value] })
-  await saveFile(await workbookOf([{ name: t('result'), rows, widths: [8, 12, 70, 90] }]), `${name}.xlsx`)
+  await saveFile(await writeWorkbook(t('result'), columns, [lines]), `${name}.xlsx`)
 }
 </script>
 

@@ -9,7 +9,7 @@ import { summarizeQuotes } from './quotes'
 const SORT_NAME_CHARACTERS = 40
 
 /** Lower case, with Chinese spelt in pinyin, and without the brackets that shop titles open with. */
-export function sortNameOf(name: string): string {
+function sortNameOf(name: string): string {
   const start = name
     .normalize('NFKC')
     .replace(/^[^\p{L}\p{N}]+/u, '')

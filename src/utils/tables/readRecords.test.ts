@@ -5,7 +5,7 @@ import Papa from 'papaparse'
 import { describe, expect, it } from 'vitest'
 import writeExcelFile from 'write-excel-file/universal'
 import priceList from '../imports/kinds/catalog'
-import { templateOf, workbookOf } from '../imports/template'
+import { templateOf } from '../imports/template'
 import { formatYuan, plainYuan } from '../money/fen'
 import { plainDecimal } from './decimal'
 import { MEGABYTE } from './limits'
@@ -150,7 +150,7 @@ describe('workbooks', () => {
   })
 
   it.each(['zh', 'en'])('recognises every column of its own %s template', async (locale) => {
-    const sheets = await readSheets(await bytesOf(await workbookOf(templateOf(priceList, locale))), priceList.columns)
+    const sheets = await readSheets(await bytesOf(await templateOf(priceList, locale)), priceList.columns)
     const keys = Object.keys(priceList.columns).map((key, position) => [key, position])
     expect(findTable(sheets, priceList.columns).mapping).toEqual(Object.fromEntries(keys))
   })

@@ -14,11 +14,9 @@ import { buildOffer, buildProduct } from '../build'
 import { NO_DETAILS } from '../details'
 import { compareListings } from '../matching'
 import type { Match } from '../matching/types'
+import { DEFAULTS } from './defaults'
 import { listingOfProduct } from './findCandidates'
 import { importedId } from './identity'
-
-/** Chosen so that goods from a list of bare prices can be ordered at once. */
-const DEFAULTS = { stock: 9999, minQty: 1, deliveryDays: 7, unit: '件', unitEn: 'pc', scenario: 'office' } as const
 
 export function listingOfRow(row: SentPriceListRow): SupplierListing {
   const { name, spec, brand, model, unit, barcode, sku, category, imageUrl, scenario } = row

@@ -6,6 +6,7 @@ import type { Numbered } from '../../tables/types'
 import { IMPORT_CHUNK_ROWS, MAX_CANDIDATES_PER_ROW } from '../limits'
 import { ListingIndex } from '../matching'
 import type { Listing } from '../matching/types'
+import { DEFAULTS } from './defaults'
 import { importedId, importedSupplierId, nameKey } from './identity'
 import type { PriceListRow } from './readRow'
 
@@ -18,7 +19,9 @@ export interface KnownProduct extends Listing {
 export type KnownGoods = Omit<ResultOf<'listKnownGoods'>, 'next'>
 
 export function listingOfProduct(product: Product): Listing {
-  const { name, brand, model, spec, category, barcode, unit, lowestPrice } = product
+  const { name, brand, model, spec, category, barcode, lowestPrice } = product
+  // A unit that no supplier stated is no evidence against a match.
+  const unit = product.unit === DEFAULTS.unit && product.unitEn === DEFAULTS.unitEn ? null : product.unit
   return { name, brand, model, spec, category, barcode, unit, unitPrice: lowestPrice }
 }
 

@@ -29,10 +29,10 @@ export function importedId(row: SupplierListing & { supplierId: string }): strin
   return idFrom(row.supplierId, listingKey(row))
 }
 
-/** Whether two listings say the same wherever both say anything. */
-export function listingsAgree(one: SupplierListing, other: SupplierListing): boolean {
+/** Whether a row says nothing against a stored listing. The row may leave a field empty, or add one that is new. */
+export function listingsAgree(stored: SupplierListing, row: SupplierListing): boolean {
   return IDENTIFYING_FIELDS.every((field) => {
-    const [mine, theirs] = [one[field], other[field]]
-    return mine === null || theirs === null || nameKey(mine) === nameKey(theirs)
+    const [known, said] = [stored[field], row[field]]
+    return known === null || !said || nameKey(known) === nameKey(said)
   })
 }
