@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64'
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus'
-import { LOCALES } from '@/utils/model/stored'
+import { LOCALES, type Locale } from '@/utils/model/stored'
 import { isHelpTopic, type Topic } from '@/utils/support/topics'
 import { featuresOf, type Features } from '@/utils/support/understanding/features'
 import { isHan, STRANGE_HAN, STRANGE_WORD, tokenize } from '@/utils/support/understanding/tokens'
@@ -9,6 +9,8 @@ import { expand, pick, readExampleFile, type Random } from './templates'
 
 const DRAWS_PER_MESSAGE = 12
 const FORMS_SAMPLED = 100
+// The world outside the help desk is far wider than its examples, more so in words than in characters.
+const OFF_TOPIC_WEIGHT: Record<Locale, number> = { en: 4, zh: 1 }
 
 interface Sentence {
   topic: Topic
@@ -27,7 +29,7 @@ export function seededRandom(): Random {
   return () => uniformFloat64(generator)
 }
 
-function drawSentences(language: string, random: Random): Sentence[] {
+function drawSentences(language: Locale, random: Random): Sentence[] {
   const { lists, templates } = readExampleFile(`${language}-templates`)
   templates.push(...readExampleFile(`${language}-messages`).templates)
   // A template is drawn more often than a plain message, but far less than once for each of its forms.
@@ -37,7 +39,7 @@ function drawSentences(language: string, random: Random): Sentence[] {
   }
   const sometimes = (chance: number, list: string): string => (random() < chance ? `{${list}}` : '')
   return templates.flatMap(({ topic, template }) =>
-    Array.from({ length: drawsOf(template) }, () => {
+    Array.from({ length: drawsOf(template) * (topic === 'unknown' ? OFF_TOPIC_WEIGHT[language] : 1) }, () => {
       const story = isHelpTopic(topic) ? sometimes(0.15, 'story') : ''
       const parts = [sometimes(0.25, 'before'), story, template, sometimes(0.3, 'after')]
       return { topic, tokens: tokenize(expand(parts.join(' '), lists, random)) }
