@@ -157,3 +157,16 @@ test("Dashboard: an approver's figures lead to their own department's orders", a
     .click()
   await expect(page).toHaveURL(`/orders/${order.id}`)
 })
+
+test('Funds request: a blocked buyer asks in one tap and is unblocked', async ({ page, world, signIn, openAs }) => {
+  await world.addToCart((await world.addProduct({ prices: [1200] })).offer)
+  await signIn(world.buyer, '/cart')
+  await button(page, 'Ask finance for ¥200').click()
+  await expect(page.getByText('You asked finance for ¥200')).toBeVisible()
+
+  const desk = await openAs(world.finance, '/finance/requests')
+  await button(desk, 'Grant').click()
+  await button(desk.getByRole('dialog'), 'Grant').click()
+  await expect(page.getByText('Exceeds available budget')).toBeHidden()
+  expect(await figuresOf(world)).toEqual([1200, 0, 0])
+})
