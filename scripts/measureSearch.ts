@@ -35,6 +35,12 @@ function recall(name: string, serial: number): string[] {
   return [first, ...rest.slice(from, from + 2)]
 }
 
+/** Unlike the clock, it does not count the time that other programs take. */
+function processorMs(): number {
+  const { user, system } = process.cpuUsage()
+  return (user + system) / 1000
+}
+
 function heapMegabytes(): number {
   globalThis.gc!()
   return process.memoryUsage().heapUsed / 2 ** 20
@@ -46,10 +52,10 @@ runCommand(() => {
   const lines = [...new Set(readFileSync(userPath(positionals[0]), 'utf8').trim().split(/\r?\n/))]
   const names = stretch(lines, Number(values.products ?? lines.length))
 
-  const [heapBefore, startedAt] = [heapMegabytes(), performance.now()]
+  const [heapBefore, startedAt] = [heapMegabytes(), processorMs()]
   const index = new TextIndex()
   names.forEach((name, id) => index.set(String(id), { name }))
-  const seconds = (performance.now() - startedAt) / 1000
+  const seconds = (processorMs() - startedAt) / 1000
   console.log(
     `${names.length} products indexed in ${seconds.toFixed(1)} s and ${Math.round(heapMegabytes() - heapBefore)} MB`,
   )
@@ -63,9 +69,9 @@ runCommand(() => {
       const wanted = Math.floor((serial * names.length) / QUERIES_OF_A_KIND)
       const query = mishap(recall(names[wanted]!, serial)).join(' ')
       const score = (ids: string[]): number => Number(ids.slice(0, TOP).includes(String(wanted)))
-      const askedAt = performance.now()
+      const askedAt = processorMs()
       hits.ours += score(index.search(query))
-      times.push(performance.now() - askedAt)
+      times.push(processorMs() - askedAt)
       hits['plain MiniSearch'] += score(plain.search(query).map(({ id }) => id as string))
     }
     return [kind, hits]
@@ -74,5 +80,5 @@ runCommand(() => {
   console.table(Object.fromEntries(found))
   times.sort((one, other) => one - other)
   const percentile = (share: number): string => times[Math.floor(times.length * share)]!.toFixed(1)
-  console.log(`A query takes ${percentile(0.5)} ms (median), ${percentile(0.95)} ms (p95)`)
+  console.log(`A query takes ${percentile(0.5)} ms (median), ${percentile(0.95)} ms (p95) of processor time`)
 })

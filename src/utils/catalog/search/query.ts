@@ -12,8 +12,9 @@ const MAX_QUERY_CHARACTERS = 120
 const MAX_PARTS = 30
 const MAX_CODE_COMPLETIONS = 20
 const SPELT_FRACTION = /\b(?:half|quarter)(?=[ -](?:inch|gal|hp|horse))/g
-/** A Chinese character says little away from its neighbours. So does one side of a size, or the letters of a model number. */
-const FRAGMENT_WEIGHT = 0.5
+/** A Chinese character says little away from its neighbours, and one side of a size little without the other. */
+const LONE_CHARACTER_WEIGHT = 0.35
+const LONE_SIDE_WEIGHT = 0.5
 
 /** A reading of the query's parts `from` to `to`, both included. */
 export interface Sense extends Guess {
@@ -67,14 +68,14 @@ function* singleParts(typed: Typed): Readings {
       ]
     } else if (part.kind === 'han') {
       const [before, after] = [parts[index - 1], parts[index + 1]]
-      yield [[part], [guess(before?.kind === 'han' || after?.kind === 'han' ? FRAGMENT_WEIGHT : 1, part.text)]]
+      yield [[part], [guess(before?.kind === 'han' || after?.kind === 'han' ? LONE_CHARACTER_WEIGHT : 1, part.text)]]
       if (after?.kind === 'han') yield [[part, after], [guess(1, part.text, after.text)]]
     } else {
       const position = tokens.indexOf(part)
       const sides = sidesAt(tokens, position)
       if (sides) yield [sides, sizeGuesses(sides)]
       const isSide = sides ?? sidesAt(tokens, position - 2)
-      yield [[part], scaled(isSide ? FRAGMENT_WEIGHT : 1, numberGuesses(part, unfinished, vocabulary))]
+      yield [[part], scaled(isSide ? LONE_SIDE_WEIGHT : 1, numberGuesses(part, unfinished, vocabulary))]
     }
   }
 }
@@ -156,7 +157,7 @@ export function readQuery(query: string, lexicon: Lexicon): Query {
         parts.findIndex((part) => span.includes(part)),
         parts.findLastIndex((part) => span.includes(part)),
       ]
-      const possible = guesses.filter(({ terms }) => terms.every((term) => lexicon.vocabulary.count(term) > 0))
+      const possible = guesses.filter(({ terms }) => lexicon.vocabulary.hasAll(terms))
       if (from >= 0) senses.push(...possible.map((one) => ({ ...one, from, to })))
     }
   }

@@ -11,7 +11,7 @@ export interface SearchShard extends Stored {
   entries: Record<string, string>
 }
 
-export function searchShardOf(productId: string): number {
+function searchShardOf(productId: string): number {
   return hashOf(productId) % SEARCH_SHARD_COUNT
 }
 

@@ -1,3 +1,4 @@
+import { SYNONYM_GROUPS } from '../text/synonymGroups'
 import type { SearchText } from './entries'
 import { PinyinReader } from './pinyin'
 import { readQuery } from './query'
@@ -33,6 +34,11 @@ export class TextIndex<Item extends SearchText> {
   private readonly retrieval = new Retrieval(this.vocabulary)
   private readonly byId = new Map<string, Indexed<Item>>()
   private readonly byKey: Indexed<Item>[] = []
+
+  constructor() {
+    // So that "dyz" finds 复印纸 through 打印纸, a name that no product may have.
+    for (const name of SYNONYM_GROUPS.flat()) this.pinyin.learn([...name])
+  }
 
   get(id: string): Item | undefined {
     return this.byId.get(id)?.item
@@ -72,14 +78,11 @@ export class TextIndex<Item extends SearchText> {
     const fullest = hits.reduce((most, { coverage }) => Math.max(most, coverage), 0)
     const covering = (share: number): typeof hits =>
       hits.filter(({ coverage }) => coverage >= Math.max(CHANCE_COVERAGE, share * fullest))
+    // More than full coverage means that the query is a model number, and was found.
+    const filler = fullest > 1.1 ? LEAST_COVERAGE.further : LEAST_COVERAGE.filler
     const best = equalsOnly
       ? covering(LEAST_COVERAGE.equal)
-      : [
-          ...new Set([
-            ...firstScreen(covering(LEAST_COVERAGE.filler), FIRST_SCREEN),
-            ...covering(LEAST_COVERAGE.further),
-          ]),
-        ]
+      : [...new Set([...firstScreen(covering(filler), FIRST_SCREEN), ...covering(LEAST_COVERAGE.further)])]
     return best.slice(0, MAX_HITS).map(({ id }) => id)
   }
 }

@@ -70,7 +70,7 @@ Gripwell Retractable Utility Knife | box cutter | utility knives
 Gripwell 4 ft. x 50 ft. Galvanized Poultry Netting | chicken wire
 Printa LX-4410DN Mono Laser Printer | lx4410dn | LX-4410 | lx 4410 | laser printer
 Printa TN-4410 Black Toner Cartridge for LX-4410DN Laser Printers | tn4410 | toner for lx-4410dn
-文达 A4 复印纸 70g 500张/包 | A4打印纸 | 复印纸70克 | a4纸 | fuyinzhi a4 | fu yin zhi a4 | a4fyz | Ａ４复印纸
+文达 A4 复印纸 70g 500张/包 | A4打印纸 | 复印纸70克 | a4纸 | fuyinzhi a4 | fu yin zhi a4 | a4fyz | a4 dayinzhi | Ａ４复印纸
 文达 A3 复印纸 80g 500张/包 | a3复印纸 | 80克打印纸
 文达 S01 按动中性笔 0.5mm 黑色 12支/盒 | 黑色中性笔 | 签字笔 黑 | heise zhongxingbi | s01 黑色
 文达 S01 按动中性笔 0.5mm 蓝色 12支/盒 | 中性笔蓝色 | lanse zxb

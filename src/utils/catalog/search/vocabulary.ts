@@ -35,6 +35,10 @@ export class Vocabulary {
     return this.usages.get(term)?.products ?? 0
   }
 
+  hasAll(terms: readonly string[]): boolean {
+    return terms.every((term) => this.count(term) > 0)
+  }
+
   /** The commonest terms that continue `prefix`. */
   completions(prefix: string, limit: number): string[] {
     const codes = (this.codes.get(prefix.slice(0, SHORTEST_CODE)) ?? []).filter(({ term }) => term.startsWith(prefix))

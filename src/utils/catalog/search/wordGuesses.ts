@@ -18,7 +18,7 @@ const SLIP_RARITY = 10
 const RARE_WORD_USES = 5
 
 function withSynonyms(reading: Guess): Guess[] {
-  return [reading, ...synonymsOf(reading.terms).map((terms) => guess(reading.weight * 0.75, ...terms))]
+  return [reading, ...synonymsOf(reading.terms).map((terms) => guess(reading.weight * 0.8, ...terms))]
 }
 
 function spellingGuesses(word: string, written: string, vocabulary: Vocabulary): Guess[] {
@@ -48,6 +48,8 @@ export function wordGuesses(
     ...pinyin.readSpelt(written, !known),
     ...(known && word.length > 4 ? [] : pinyin.readInitials(written, !known)),
   ]
+    .flatMap(withSynonyms)
+    .filter(({ terms }) => vocabulary.hasAll(terms))
   const isOtherWord = inPinyin.some(({ weight }) => weight > 0.9) || synonymsOf([word]).length > 0
   const unit = word.length > 1 && unitNamed(word)
   const completions = unfinished || (!known && word.length > 2) ? vocabulary.completions(written, MAX_COMPLETIONS) : []

@@ -3,9 +3,9 @@ import type { Profile } from '../profile'
 import { agree, COLOUR, SIDES, type Trait } from '../traits'
 
 /** `opposed`: each side states a value that the other lacks. `onlyOpposed`: and they share none of that dimension. */
-export type TraitSignals = Record<'same' | 'opposed' | 'onlyOpposed' | 'onOneSide', number>
+type TraitSignals = Record<'same' | 'opposed' | 'onlyOpposed' | 'onOneSide', number>
 
-export type NumberSignals = Record<'opposed' | 'missing' | 'shared', number>
+type NumberSignals = Record<'opposed' | 'missing' | 'shared', number>
 
 export type VariantSignals = Record<'colour' | 'pack' | 'length' | 'sides' | 'size', TraitSignals> & {
   numbers: NumberSignals
