@@ -2,6 +2,7 @@ import { join } from 'node:path'
 import { parseArgs } from 'node:util'
 import { jobs } from '../functions/jobs'
 import { ensureCurrentDemoBudgets, seedDemo } from './demo/seedDemo'
+import { isDatabaseEmpty } from './lib/backend'
 import { withoutTriggers } from './lib/emulators/hub'
 import { atExit } from './lib/exit'
 import { requireKnownStoredFormat } from './lib/formatGuard'
@@ -54,7 +55,7 @@ runCommand(async () => {
 
   announceServing({ url, ports })
   if (importFrom && values.empty) console.log('--empty applies to a first start only; the saved data was kept.')
-  else if (values.empty) console.log('There is no enterprise yet. Add yours with: npm run create-enterprise')
+  if (await isDatabaseEmpty()) console.log('There is no enterprise yet. Add yours with: npm run create-enterprise')
   console.log(`\nEnterprise Procurement is at ${url}\nData is kept in ${dataFolder()}. Ctrl-C saves it and stops.`)
   await crashed
 })

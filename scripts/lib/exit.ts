@@ -14,8 +14,12 @@ export function isExiting(): boolean {
 }
 
 export function printError(error: unknown): void {
-  console.error(error instanceof Error && !process.env.DEBUG ? error.message : error)
+  console.error(error instanceof Error && !process.env.DEBUG ? messageOf(error) : error)
   process.exitCode = 1
+}
+
+function messageOf({ code, syscall, path, message }: NodeJS.ErrnoException): string {
+  return code === 'ENOENT' && syscall === 'open' ? `There is no file at ${path}.` : message
 }
 
 /** Cleans up, then ends the process, which open Firestore channels would otherwise keep alive. */

@@ -103,6 +103,18 @@ describe('local data', { timeout: 480_000 }, () => {
     await expect.poll(() => world.list(`users/${world.approver.id}/inbox`), SLOW).not.toEqual([])
   })
 
+  it('hands each of many overlapping calls to the function that it names', async () => {
+    // Without a name in the request, the two answer differently. The count stays under the rate limit.
+    const expected = { checkBudget: 'signed_out', workbench: 'invalid_input' }
+    const callRepeatedly = async (endpoint) => {
+      for (let turn = 0; turn < 125; turn++) {
+        const { error } = await post(`${functionsUrl(ports.functions)}/${endpoint}`, { data: {} })
+        expect(error.message).toBe(expected[endpoint])
+      }
+    }
+    await Promise.all([...Object.keys(expected), ...Object.keys(expected)].map(callRepeatedly))
+  })
+
   it('refuses a second start on the same data', async () => {
     expect(await runScript('start', [], env)).toMatchObject({
       code: 1,

@@ -31,6 +31,8 @@ export interface Suite {
 
 const READY = /All emulators ready/
 const FAILED = /Failed to load function definition|^Error:|Fatal error/
+// firebase-tools would carry on without its database.
+const KILLED = /Firestore Emulator has exited upon receiving signal/
 
 /** Starts Firebase emulators and points the Admin SDK at them. They stop when this process ends, however it ends. */
 export async function startEmulators(options: SuiteOptions): Promise<Suite> {
@@ -69,8 +71,9 @@ export async function startEmulators(options: SuiteOptions): Promise<Suite> {
       if (process.env.DEBUG) console.error(line)
       options.onLog?.(line)
       if (READY.test(line)) resolve()
-      if (!FAILED.test(line)) return
+      if (!FAILED.test(line) && !KILLED.test(line)) return
       lastError = line
+      if (KILLED.test(line)) cli.stdin.destroy()
       reject(new Error(`The emulators did not start (DEBUG=1 shows their log): ${line}`))
     })
   }
@@ -93,7 +96,8 @@ function deferred(): { promise: Promise<void>; resolve: () => void; reject: (err
 
 async function cliArguments({ only, importFrom }: SuiteOptions): Promise<string[]> {
   return [
-    ...['--import', new URL('./lifeline.js', import.meta.url).href, packageBin('firebase-tools', 'firebase')],
+    ...['./lifeline.js', './freshConnections.js'].flatMap((file) => ['--import', new URL(file, import.meta.url).href]),
+    packageBin('firebase-tools', 'firebase'),
     ...['emulators:start', '--project', PROJECT_ID, '--only', only.join(',')],
     ...(importFrom ? ['--import', importFrom] : []),
     // This keeps all functions in one warm process. Otherwise each function, and each concurrent request, starts its own.
