@@ -1,6 +1,7 @@
 import * as plan from '@/utils/people/planApprovals'
 import type { Handler } from '../core/context'
-import { holdersOf, only, saveInDirectory } from './changeDirectory'
+import { only, saveInDirectory } from './changeDirectory'
+import { holdersOf } from './findUsers'
 
 export const saveApprovalSettings: Handler<'saveApprovalSettings'> = (settings, context) =>
   saveInDirectory(

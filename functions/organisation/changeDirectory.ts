@@ -1,16 +1,14 @@
 import type { Rerouting, Saved } from '@/utils/callables/organisation'
 import type { Supplier } from '@/utils/model/catalog'
-import type { Department, Enterprise, Role, User } from '@/utils/model/people'
+import type { Department, Enterprise, User } from '@/utils/model/people'
 import { Directory } from '@/utils/people/directory'
 import { affectsOrders, directoryWrites } from '@/utils/people/directoryWrites'
 import { set, type Plan } from '@/utils/plans/plan'
-import { chunksOf } from '@/utils/data/chunks'
 import type { ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
 import type { Planner } from '../core/transact'
+import { holdersOf, withEmails } from './findUsers'
 import { leaversOf, NO_REROUTING, rerouteOrders } from './rerouteOrders'
-
-const MAX_IN_VALUES = 30
 
 /** What a change needs besides the departments, the administrators, those who delegate or hand over, and the fallback approver. */
 interface Wanted {
@@ -19,10 +17,6 @@ interface Wanted {
   supplierIds?: readonly (string | null)[]
   approversOf?: string | null
   others?: (read: Reader) => Promise<User[]>
-}
-
-export function holdersOf(read: Reader, role: Role, limit = 1000): Promise<User[]> {
-  return read.query<User>('users', (users) => users.where('roles', 'array-contains', role).limit(limit))
 }
 
 /**
@@ -50,9 +44,7 @@ export async function readDirectory(context: ServerContext, wanted: Wanted): Pro
     read.query<User>('users', (users) => users.where('delegation.toUserId', '>', '')),
     leaversOf(read),
     wanted.others?.(read) ?? [],
-    ...chunksOf(wanted.emails ?? [], MAX_IN_VALUES).map((emails) =>
-      read.query<User>('users', (users) => users.where('email', 'in', emails)),
-    ),
+    withEmails(read, wanted.emails ?? []),
   ])
   const approverIds = departments.find(({ id }) => id === wanted.approversOf)?.approverUserIds ?? []
   const userIds = present([...(wanted.userIds ?? []), ...approverIds, enterprise.approval.fallbackApproverId])

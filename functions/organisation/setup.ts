@@ -4,7 +4,7 @@ import { standingOf, type Department, type Role, type User } from '@/utils/model
 import { chainOf } from '@/utils/people/hierarchy'
 import type { Handler, ServerContext } from '../core/context'
 import { database } from '../core/database'
-import { holdersOf } from './changeDirectory'
+import { holdersOf } from './findUsers'
 import { candidateOf } from './people'
 import { leaversOf, openOrdersOf } from './rerouteOrders'
 

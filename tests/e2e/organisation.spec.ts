@@ -110,6 +110,7 @@ test('New company: from the command to a received order, with no demo data', asy
   await supplier.getByLabel('Email').fill(addressOf('sam'))
   await button(supplier, 'Email me a sign-in link').click()
   await supplier.getByRole('button', { name: /open the link/ }).click()
+  await supplier.getByRole('link', { name: 'To accept or ship' }).click()
   await supplier.getByRole('link', { name: /^PO/ }).click()
   await button(supplier, 'Accept').click()
   await button(supplier, 'Ship').click()

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 import { callAs } from '../../functions/dispatch'
 import { addAdministrator, foundEnterprise } from '../../functions/organisation/founding'
 import { editPerson, firstSignIn, invite } from '../support/organisation'
@@ -133,12 +133,16 @@ describe('roles', () => {
     )
   })
 
-  it('keeps one of two administrators who remove each other at once', async () => {
+  it('keeps one of two administrators who remove each other at once, on two server instances', async () => {
     const world = await createWorld()
     const other = await world.addUser({ roles: ['org_admin'] })
+    // Fresh modules have a queue of their own, which leaves Firestore as the only guard.
+    vi.resetModules()
+    const second = await import('../../functions/dispatch')
+    await second.callAs(other.id, 'readSetup', {})
     await Promise.allSettled([
       world.call(world.orgAdmin, 'deactivatePerson', { userId: other.id }),
-      editPerson(world, world.orgAdmin, { roles: ['auditor'] }, other),
+      second.callAs(other.id, 'deactivatePerson', { userId: world.orgAdmin.id }),
     ])
     const users = await world.list('users', { active: true })
     expect(users.filter(({ roles }) => roles.includes('org_admin'))).toHaveLength(1)

@@ -79,8 +79,9 @@ describe('importing people', () => {
     expect(errors).toEqual([])
     const ask = (name, input) => world.call(world.orgAdmin, name, input)
     const outcomes = []
-    for await (const chunk of sendRows(peopleImport, rows, { ask, dryRun })) outcomes.push(...chunk)
-    return outcomes
+    for await (const chunk of sendRows(peopleImport, await peopleImport.prepare(rows), { ask, dryRun }))
+      outcomes.push(...chunk)
+    return outcomes.sort((a, b) => a.row - b.row)
   }
   const verdicts = (outcomes) => outcomes.map(({ status, refusal }) => refusal?.reason ?? status)
 
@@ -118,10 +119,11 @@ describe('importing people', () => {
     expect(verdicts(await importFile(world, file))).toEqual([...Array(6).fill('unchanged'), ...refused])
   })
 
-  it('takes a file of several calls', async () => {
+  it('takes a file of several calls, and later finds two of them far apart', async () => {
     const world = await createWorld()
     const rows = Array.from({ length: 450 }, (_, n) => `员工${n},p${n}@${world.enterprise.id}.example.com,IT`)
     await importFile(world, ['姓名,邮箱,部门', ...rows])
     expect((await world.call(world.orgAdmin, 'readSetup', {})).counts.invitations).toBe(450)
+    expect(verdicts(await importFile(world, ['姓名,邮箱,部门', rows[0], rows[99]]))).toEqual(['unchanged', 'unchanged'])
   })
 })

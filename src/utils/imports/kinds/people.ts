@@ -160,6 +160,8 @@ export default {
   chunkSize: PEOPLE_PER_CALL,
   columns,
   readRow,
+  // So that the server finds a chunk's people with one query.
+  prepare: async (rows) => [...rows].sort((a, b) => (a.email < b.email ? -1 : 1)),
   identityOf: (row) => row.email,
   describe: (row) => [row.name, row.email, row.department ?? row.supplier].filter(Boolean).join(' · '),
 } satisfies ImportKind<Key, Row>
