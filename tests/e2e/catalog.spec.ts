@@ -127,4 +127,8 @@ test('Catalogue: a product is made by hand, joined to its twin and separated aga
   await expect(offers).toContainText(/Birch Trading.*Alder Office/)
   await button(page, 'Undo').click()
   await expect(offers).not.toContainText('Birch Trading')
+
+  await button(page, 'Edit Alder Office').click()
+  await button(dialog, 'Archive').click()
+  await expect(offers).toContainText('Archived')
 })

@@ -40,9 +40,20 @@ async function toggle(): Promise<void> {
 
 <template>
   <FormDialog :title="t('editOffer')" :dirty="form.dirty" :action="action" @submit="save" @close="$emit('close')">
-    <div>
-      <p class="strong clamp">{{ offer.productName }}</p>
-      <p class="soft small">{{ offer.supplierName }}</p>
+    <div class="spread">
+      <div class="grow">
+        <p class="strong clamp">{{ offer.productName }}</p>
+        <p class="soft small">{{ offer.supplierName }}</p>
+      </div>
+      <AppButton
+        v-if="!asSupplier"
+        small
+        :busy="setActive.busy.value"
+        :disabled="form.dirty || !action.enabled.value"
+        @click="toggle"
+      >
+        {{ t(offer.active ? 'archive' : 'restore') }}
+      </AppButton>
     </div>
     <OfferFields
       v-model:unit-price="form.values.unitPrice"
@@ -61,10 +72,5 @@ async function toggle(): Promise<void> {
         }}</FactItem>
       </FactList>
     </PageSection>
-    <template v-if="!asSupplier" #other-action>
-      <AppButton :busy="setActive.busy.value" :disabled="form.dirty || !action.enabled.value" @click="toggle">
-        {{ t(offer.active ? 'archive' : 'restore') }}
-      </AppButton>
-    </template>
   </FormDialog>
 </template>
