@@ -32,6 +32,7 @@ test('Buy again: a five-line order is repeated from Home at today’s prices', a
   await signIn(world.buyer, '/home')
   taps.reset()
   await page.getByRole('link', { name: /^Buy again/ }).click()
+  await expect(shown(page, '¥10 last time')).toBeVisible()
   await button(page, 'Submit order').click()
   await expect(page).toHaveURL(/\/orders\/[\w-]+$/)
 

@@ -15,7 +15,7 @@ import StatusTag from '../kit/StatusTag.vue'
 import { useText } from '../useText'
 
 const { line } = defineProps<{ line: ReviewedLine; editable?: boolean; removable?: boolean }>()
-defineEmits<{ quantity: [quantity: number]; remove: [] }>()
+const emit = defineEmits<{ quantity: [quantity: number]; remove: [] }>()
 
 const { t, locale, explain } = useText(cartText)
 const { t: browsing } = useText(browsingText)
@@ -24,6 +24,11 @@ const gone = computed(() => isUnavailable(line))
 const perUnit = computed(
   () => line.product && browsing('perUnit', { unit: wordingOf(line.product, 'unit', locale.value) }),
 )
+
+function remove(event: MouseEvent): void {
+  // The next line moves up under the second half of a double tap.
+  if (event.detail < 2) emit('remove')
+}
 </script>
 
 <template>
@@ -36,6 +41,9 @@ const perUnit = computed(
         <span v-if="!gone && line.offer">{{ formatYuan(line.priceNow) }} {{ perUnit }}</span>
       </p>
       <StatusTag v-if="hasNewPrice(line)" tone="warn">{{ t('was', { price: formatYuan(line.unitPrice) }) }}</StatusTag>
+      <StatusTag v-else-if="line.earlierPrice !== undefined && line.earlierPrice !== line.priceNow" tone="warn">
+        {{ t('lastTime', { price: formatYuan(line.earlierPrice) }) }}
+      </StatusTag>
     </div>
     <div class="controls">
       <template v-if="!gone">
@@ -45,7 +53,7 @@ const perUnit = computed(
           :label="t('quantityOf', { name })"
           :min="line.offer?.minQty"
           :max="line.offer?.stock"
-          @update:model-value="$emit('quantity', $event)"
+          @update:model-value="emit('quantity', $event)"
         />
         <span v-else class="figure">× {{ line.quantity }}</span>
         <MoneyText class="total" :amount="line.total" size="price" />
@@ -56,7 +64,7 @@ const perUnit = computed(
       class="remove soft"
       :icon="trashOutline"
       :label="t('removeLine', { name })"
-      @click="$emit('remove')"
+      @click="remove"
     />
     <p v-if="line.problem" class="note small text-danger" role="alert">
       {{ gone ? t('unavailable') : explain(line.problem) }}

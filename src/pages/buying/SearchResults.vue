@@ -67,7 +67,7 @@ function clearFilters(): void {
     <LoadState
       :state="state"
       :empty-title="t('nothingFound', { text: text.trim() })"
-      :empty-text="t('nothingFoundText')"
+      :empty-text="t(online ? 'nothingFoundText' : 'searchedOffline')"
       :empty-icon="searchOutline"
       @retry="retry"
     >

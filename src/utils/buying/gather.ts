@@ -1,4 +1,5 @@
 import type { Offer, Product } from '../model/catalog'
+import type { Fen } from '../money/fen'
 import { comparedOffers, recommend } from './comparison'
 import { productLeftOut, textLeftOut, type Gathered } from './leftOut'
 import { isOnSale, wantedLine, type ReviewedLine } from './lines'
@@ -9,6 +10,7 @@ export interface EarlierLine {
   quantity: number
   productName: string
   productNameEn: string
+  unitPrice?: Fen
 }
 
 /** The same offers at today's prices. A quantity that no longer fits stays, for the buyer to correct. */
@@ -18,11 +20,11 @@ export function gatherAgain(
   products: readonly Product[],
 ): Gathered {
   const gathered: Gathered = { lines: [], leftOut: [] }
-  for (const { offerId, quantity, productName, productNameEn } of earlier) {
+  for (const { offerId, quantity, productName, productNameEn, unitPrice: earlierPrice } of earlier) {
     const offer = offers.find(({ id }) => id === offerId)
     const product = products.find(({ id }) => id === offer?.productId)
     if (!offer || !product) gathered.leftOut.push({ ...textLeftOut(productName, 'unavailable'), nameEn: productNameEn })
-    else if (isOnSale(offer, product)) gathered.lines.push(wantedLine(product, offer, quantity))
+    else if (isOnSale(offer, product)) gathered.lines.push({ ...wantedLine(product, offer, quantity), earlierPrice })
     else gathered.leftOut.push(productLeftOut(product, 'unavailable'))
   }
   return gathered

@@ -6,7 +6,13 @@ import { fen, sumFen, type Fen } from '../money/fen'
 import { quantityRefusal } from '../orders/priceLines'
 
 /** What a buyer wants, at the price that they last saw. */
-export type WantedLine = Pick<CartLine, 'productId' | 'offerId' | 'quantity' | 'unitPrice' | 'procurementType'>
+export interface WantedLine extends Pick<
+  CartLine,
+  'productId' | 'offerId' | 'quantity' | 'unitPrice' | 'procurementType'
+> {
+  /** The unit price in the order that is being repeated. */
+  earlierPrice?: Fen
+}
 
 /** A wanted line held against the catalogue as it stands. */
 export interface ReviewedLine extends WantedLine {

@@ -33,6 +33,10 @@ export const browsingText = defineText('browsing', {
     en: 'Try fewer words, a model number or the other procurement type.',
     zh: '试试更短的关键词、型号，或切换采购类型。',
   },
+  searchedOffline: {
+    en: 'Offline, only what is saved on this device is searched.',
+    zh: '离线时只能搜索本机已缓存的商品。',
+  },
   lookIn: { en: 'Look in {type}', zh: '到{type}中查找' },
   found: { en: '{count} product found | {count} products found', zh: '找到 {count} 件商品' },
   notCached: { en: '{count} more will show when you are back online.', zh: '另有 {count} 件商品需联网后显示。' },

@@ -28,6 +28,7 @@ export const cartText = defineText('cart', {
     zh: '该报价已失效，请移除或改选其他报价。',
   },
   was: { en: 'was {price}', zh: '原价 {price}' },
+  lastTime: { en: '{price} last time', zh: '上次 {price}' },
   saveBySwitching: { en: 'Save {amount} by switching', zh: '换一家可省 {amount}' },
   switchDetail: { en: '{supplier}, {price} each, {days}', zh: '{supplier}，单价 {price}，{days}' },
   switch: { en: 'Switch', zh: '更换' },
