@@ -7,8 +7,10 @@ service cloud.firestore {
     function me() {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
+    // An emailed link opens whichever account has that address, so it would take an employee round the company's sign-in.
     function active() {
-      return request.auth != null && me().active;
+      return request.auth != null && me().active
+        && (me().supplierId != null || request.auth.token.get(['firebase', 'sign_in_provider'], '') != 'password');
     }
     function member(data) {
       return active() && data.enterpriseId == me().enterpriseId;
@@ -257,7 +259,7 @@ service cloud.firestore {
     // A chat's id is "{uid}~{orderId or general}", so its owner can write to it before the server has created it.
     match /chatSessions/{sessionId} {
       function ownsChat() {
-        return request.auth != null && sessionId.split('~')[0] == request.auth.uid && me().active;
+        return isMe(sessionId.split('~')[0]);
       }
       function servesChat(session) {
         return member(session) && holds(['agent']) && session.mode == 'agent';
@@ -267,8 +269,7 @@ service cloud.firestore {
         return exists(allowance) && get(allowance).data.pausedUntil > request.time.toMillis();
       }
       function isUserMessage(message, messageId) {
-        let fields = ['id', 'enterpriseId', 'sessionId', 'sender', 'text', 'sentAt', 'state', 'topic', 'orderId'];
-        return message.keys().hasOnly(fields) && message.keys().hasAll(fields)
+        return hasExactly(message, ['id', 'enterpriseId', 'sessionId', 'sender', 'text', 'sentAt', 'state', 'topic', 'orderId'])
           && message.id == messageId && messageId.matches('[A-Za-z0-9-]{8,40}')
           && message.sessionId == sessionId && sessionId.matches('[^~]+~[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
           && message.sender == 'user' && message.state == 'pending' && message.sentAt is int
@@ -288,7 +289,7 @@ service cloud.firestore {
     }
 
     match /chatAllowances/{uid} {
-      allow get: if request.auth != null && request.auth.uid == uid && me().active;
+      allow get: if isMe(uid);
     }
 
     match /agentDuty/{enterpriseId} {

@@ -5,6 +5,7 @@ import { createAccounts } from './accounts'
 import { financialYear, openBudgets } from './budgets'
 import { askForPriceRise, catalogWrites } from './catalog'
 import { DEMO_COMPANIES } from './companies'
+import { addDemoFinance } from './finance'
 import { fillInboxes } from './inboxes'
 import { playOrders } from './orders/playOrders'
 import { organisationWrites } from './organisation'
@@ -21,6 +22,7 @@ async function seed(seededAt: Instant): Promise<void> {
   await openBudgets(seededAt, today)
   await Promise.all([createAccounts(), playOrders(seededAt)])
   await askForPriceRise(seededAt)
+  await addDemoFinance(seededAt)
   await Promise.all(DEMO_COMPANIES.map(({ id }) => fillInboxes(id, seededAt)))
 }
 

@@ -4,6 +4,7 @@ import type { Refusal } from '@/utils/callables/refusal'
 import type { TextArea, TextParams } from '@/utils/locales/text'
 import { LOCALES, type Locale } from '@/utils/model/stored'
 import { dayAt, DEFAULT_TIME_ZONE, wallClock, type Day, type Instant } from '@/utils/time/calendar'
+import { formatDayIn } from '@/utils/time/formatDay'
 
 type Translate<Key extends string> = (key: Key, params?: TextParams) => string
 
@@ -69,18 +70,10 @@ function explain(refusal: Refusal | null | undefined): string {
   return translatorOf(refusals.value)(reason, refusal.params)
 }
 
-const dayFormats: Partial<Record<Locale, Intl.DateTimeFormat>> = {}
-
-function formatDay(day: Day): string {
-  const language = locale.value === 'zh' ? 'zh-CN' : 'en-GB'
-  dayFormats[locale.value] ??= new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeZone: 'UTC' })
-  return dayFormats[locale.value]!.format(new Date(day))
-}
-
 const shared: Omit<Text<never>, 't'> = {
   locale: readonly(locale),
   explain,
-  formatDay,
+  formatDay: (day) => formatDayIn(locale.value, day),
   formatTime: (at) => wallClock(at, timeZone.value),
   dayOf: (at) => dayAt(at, timeZone.value),
 }

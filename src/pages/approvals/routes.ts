@@ -1,8 +1,10 @@
 import { checkmarkDoneOutline } from 'ionicons/icons'
-import type { RouteRecordRaw } from 'vue-router'
+import type { Ref } from 'vue'
+import type { RouteComponent, RouteRecordRaw } from 'vue-router'
 
-const badge = () => import('@/composables/orders/badges').then((badges) => badges.useApprovalsBadge)
-const component = () => import('./ApprovalsPage.vue')
+const badge = (): Promise<() => Ref<number>> =>
+  import('@/composables/orders/badges').then((badges) => badges.useApprovalsBadge)
+const component = (): Promise<RouteComponent> => import('./ApprovalsPage.vue')
 
 export const routes: RouteRecordRaw[] = [
   {

@@ -15,14 +15,22 @@ import type { RowOutcome } from '../imports/kind'
 import { MAX_NAME_CHARACTERS } from '../limits'
 import { PROCUREMENT_TYPES, SCENARIO_CODES, type Supplier } from '../model/catalog'
 import { callable } from './define'
-import { amountField, idField, quantityField, requiredTextField, textField, wholeNumberField } from './fields'
+import {
+  amountField,
+  idField,
+  MAX_UNITS_IN_NAME,
+  quantityField,
+  requiredTextField,
+  textField,
+  wholeNumberField,
+} from './fields'
 
 const ADMIN = ['catalog_admin'] as const
 
 const productName = requiredTextField(MAX_PRODUCT_NAME_CHARACTERS)
 const shortText = textField(MAX_NAME_CHARACTERS)
 const spec = textField(MAX_SPEC_CHARACTERS)
-const category = textField(MAX_CATEGORY_CHARACTERS)
+const category = textField(MAX_CATEGORY_CHARACTERS).check(z.maxLength(MAX_UNITS_IN_NAME))
 const barcode = shortText.check(z.regex(/^(?:\d{8,14})?$/, 'invalid_barcode'))
 const imageUrl = textField(MAX_URL_CHARACTERS).check(z.regex(/^(?:https:\/\/[^\s/]\S*|\/[\w-]\S*)$/, 'invalid_image'))
 const procurementType = z.enum(PROCUREMENT_TYPES, 'required')

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini'
-import { MAX_AMOUNT, MAX_QUANTITY } from '../limits'
+import { MAX_AMOUNT, MAX_NAME_CHARACTERS, MAX_QUANTITY } from '../limits'
 import type { Reason } from '../locales/refusals'
 import type { Fen } from '../money/fen'
 import type { Refusal } from './refusal'
@@ -25,11 +25,13 @@ export const quantityField = wholeNumberField(1, MAX_QUANTITY, 'invalid_quantity
 const graphemes = new Intl.Segmenter()
 // The longest emoji take 15 UTF-16 units; the cap stops a pile of combining marks from counting as one character.
 const MAX_UNITS_PER_CHARACTER = 16
+// Names serve in queries and as map keys, where Firestore takes 1,500 bytes.
+export const MAX_UNITS_IN_NAME = 450
 
 /** Counts as a person does: a family emoji is one character. */
 export function fitsCharacters(text: string, max: number): boolean {
   if (text.length <= max) return true
-  if (text.length > max * MAX_UNITS_PER_CHARACTER) return false
+  if (text.length > (max <= MAX_NAME_CHARACTERS ? MAX_UNITS_IN_NAME : max * MAX_UNITS_PER_CHARACTER)) return false
   return [...graphemes.segment(text)].length <= max
 }
 

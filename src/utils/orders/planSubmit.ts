@@ -90,14 +90,12 @@ export function planSubmit(
     splitWith: [],
     ...routedTo(autoApproved ? null : newRoute('department', deciders, now)),
     decidedByIds: [],
-    goods: lines
-      .slice(0, GOODS_IN_SUMMARY)
-      .map(({ productName, productNameEn, quantity, imageUrl }) => ({
-        productName,
-        productNameEn,
-        quantity,
-        imageUrl,
-      })),
+    goods: lines.slice(0, GOODS_IN_SUMMARY).map(({ productName, productNameEn, quantity, imageUrl }) => ({
+      productName,
+      productNameEn,
+      quantity,
+      imageUrl,
+    })),
     lineCount: lines.length,
     eventCount: 0,
     supplierIds: distinct(lines.map((line) => line.supplierId)),
