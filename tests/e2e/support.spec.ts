@@ -45,6 +45,16 @@ test('AC11: the bot cites the order’s status, and an agent takes over live', a
   await expect(transcript(page)).toContainText('Aggie Agent has closed the chat.')
 })
 
+test('the desk lets go of a chat that its user ends', async ({ page, world, signIn }) => {
+  const order = await world.submit(300)
+  const chat = chatOf(world, { order })
+  await chat.requestAgent()
+  await signIn(world.agent, `/desk/${chat.sessionId}`)
+  await expect(transcript(page)).toContainText('The chat is queued')
+  await world.call(world.buyer, 'leaveAgent', { orderId: order.id })
+  await expect(page.getByText('This chat has ended')).toBeVisible()
+})
+
 test.describe('in Chinese', () => {
   test.use({ worldOptions: { locale: 'zh' } })
 

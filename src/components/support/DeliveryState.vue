@@ -1,5 +1,4 @@
 <script setup lang="ts">
-import { refreshOutline } from 'ionicons/icons'
 import { chatText } from '@/utils/locales/chat'
 import type { ChatMessage } from '@/utils/model/support'
 import AppButton from '../kit/AppButton.vue'
@@ -14,8 +13,15 @@ const { t } = useText(chatText)
 <template>
   <div v-if="state === 'failed'" class="cluster">
     <span class="text-danger small strong" role="alert">{{ t('failed') }}</span>
+    <AppButton variant="quiet" small @click="$emit('resend')">{{ t('resend') }}</AppButton>
     <AppButton variant="quiet" small @click="$emit('discard')">{{ t('discard') }}</AppButton>
-    <AppButton small :icon="refreshOutline" @click="$emit('resend')">{{ t('resend') }}</AppButton>
   </div>
   <span v-else class="soft small">{{ t(state === 'pending' && !online ? 'waiting' : state) }}</span>
 </template>
+
+<style scoped>
+.cluster {
+  justify-content: flex-end;
+  gap: 0 4px;
+}
+</style>

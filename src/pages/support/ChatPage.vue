@@ -89,13 +89,12 @@ async function press(button: ChatButton): Promise<void> {
         <NoticeBar v-if="!online" tone="warn" :icon="cloudOfflineOutline">{{ t('offline') }}</NoticeBar>
         <NoticeBar v-else-if="paused" tone="danger">{{ explain(paused) }}</NoticeBar>
         <AgentStatus v-else-if="session?.mode === 'agent'" :session="session" :order-id="orderId" />
-        <div v-if="session?.mode !== 'agent' && !buttons.some(({ kind }) => kind === 'agent')">
+        <div v-if="online && session?.mode !== 'agent' && !buttons.some(({ kind }) => kind === 'agent')">
           <AppButton
             variant="quiet"
             small
             :icon="headsetOutline"
             :busy="requestAgent.busy.value"
-            :disabled="!online"
             @click="press({ kind: 'agent' })"
           >
             {{ t('talkToAgent') }}

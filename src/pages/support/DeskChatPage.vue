@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { checkmarkDoneOutline, receiptOutline } from 'ionicons/icons'
-import { computed, ref, useTemplateRef } from 'vue'
+import { computed, ref, useTemplateRef, watch } from 'vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import AppDialog from '@/components/kit/AppDialog.vue'
 import LoadState from '@/components/kit/LoadState.vue'
@@ -23,6 +23,8 @@ const chat = computed(() => desk.chats.find(({ id }) => id === props.sessionId))
 const { items, state, retry, hasEarlier, showEarlier } = useMessages(() => chat.value?.id ?? null)
 const messages = computed(() => shownMessages(items.value))
 useFollowEnd(useTemplateRef('frame'), () => messages.value.at(-1)?.id)
+// The transcript is refused once the user ends the chat, and that refusal can come without the queue's own update.
+watch(state, (now) => now === 'error' && desk.retry())
 
 const showsOrder = ref(false)
 </script>

@@ -41,7 +41,10 @@ async function send(): Promise<void> {
 }
 
 async function leaveBy(action: typeof release | typeof close): Promise<void> {
-  if ((await action.run({ sessionId })).ok) await router.replace('/desk')
+  if (!(await action.run({ sessionId })).ok) return
+  await router.replace('/desk')
+  // Closing ends this agent's listeners on the chat, and the queue's update can be lost with them.
+  desk.retry()
 }
 
 async function closeChat(): Promise<void> {
