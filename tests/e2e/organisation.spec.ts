@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
-import { newId } from '../../functions/core/database'
+import { database, newId } from '../../functions/core/database'
 import { editPerson } from '../support/organisation'
 import { expect, test } from './support/fixtures'
 
@@ -44,13 +44,15 @@ test('New company: from the command to a received order, with no demo data', asy
     await page.goto(link)
     return page
   }
-  const entered = (page) => expect(page.getByRole('navigation', { name: 'Main' })).toBeVisible()
   async function firstSignIn(name) {
     const page = await openSignIn()
     await button(page, 'Sign in with company account').click()
     await dialogOf(page).getByLabel('Email').fill(addressOf(name))
     await button(dialogOf(page), 'Sign in').click()
-    await entered(page)
+    await expect(page.getByRole('navigation', { name: 'Main' })).toBeVisible()
+    // The browser's language reaches the new profile a moment later, and a reload before that would lose it.
+    const profile = database().collection('users').where('email', '==', addressOf(name))
+    await expect.poll(async () => (await profile.get()).docs[0].get('locale')).toBe('en')
     return page
   }
 
