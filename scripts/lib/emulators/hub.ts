@@ -5,6 +5,8 @@ async function askHub(port: number, method: string, path: string, body: object =
     method,
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(body),
+  }).catch((cause: unknown) => {
+    throw new Error('The emulators no longer answer. The data is as it was last saved.', { cause })
   })
   if (!response.ok) throw new Error(`The emulators refused ${path}: ${await response.text()}`)
 }
