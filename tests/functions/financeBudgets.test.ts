@@ -143,6 +143,13 @@ describe('importing budgets', () => {
     ])
   })
 
+  it('reads a lone end date as another period, not as a change to the current budget', async () => {
+    const world = await createWorld()
+    expect(await send(world, rowsOf([{ periodEnd: '2090-12-31' }]))).toMatchObject([{ status: 'new' }])
+    expect(await world.list('budgets', { periodStart: '2090-01-01' })).toHaveLength(1)
+    expect(await world.readBudget()).toEqual(world.budget)
+  })
+
   it('takes 200 budgets, each with its own order prefix and one default for each department', async () => {
     const world = await createWorld()
     const departments = await Promise.all(

@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import { computed } from 'vue'
 import { RouterLink } from 'vue-router'
+import StampText from '@/components/finance/StampText.vue'
 import type { Column } from '@/components/kit/types'
 import { useText } from '@/components/useText'
 import type { QuerySpec } from '@/utils/data/query'
@@ -11,7 +12,7 @@ import { formatYuan } from '@/utils/money/fen'
 import PagedTable from '../finance/PagedTable.vue'
 
 defineProps<{ query: QuerySpec }>()
-const { t, formatTime } = useText(budgetText)
+const { t } = useText(budgetText)
 const { t: common } = useText(commonText)
 const columns = computed((): Column<AllocationChange>[] => [
   { key: 'cause', label: t('cause') },
@@ -35,9 +36,6 @@ const columns = computed((): Column<AllocationChange>[] => [
         <RouterLink :to="`/budgets/${row.counterpart.budgetId}`">{{ row.counterpart.name }}</RouterLink>
       </div>
     </template>
-    <template #time="{ row }">
-      {{ formatTime(row.at) }}
-      <div class="soft small">{{ row.actorName }}</div>
-    </template>
+    <template #time="{ row }"><StampText :stamp="row" /></template>
   </PagedTable>
 </template>

@@ -1,5 +1,6 @@
 <script setup lang="ts">
 import { computed } from 'vue'
+import StampText from '@/components/finance/StampText.vue'
 import StatusTag from '@/components/kit/StatusTag.vue'
 import type { Column } from '@/components/kit/types'
 import { useText } from '@/components/useText'
@@ -12,7 +13,7 @@ import PagedTable from '../finance/PagedTable.vue'
 const TONES = { commit: 'warn', release: 'neutral', spend: 'good' } as const
 
 defineProps<{ query: QuerySpec }>()
-const { t, formatTime } = useText(budgetText)
+const { t } = useText(budgetText)
 const { t: common } = useText(commonText)
 const columns = computed((): Column<BudgetLedgerEntry>[] => [
   { key: 'order', label: t('order'), value: (entry) => entry.orderNumber },
@@ -36,9 +37,6 @@ const columns = computed((): Column<BudgetLedgerEntry>[] => [
     <template #entry="{ row }">
       <StatusTag :tone="TONES[row.kind]">{{ t(row.kind) }}</StatusTag> {{ t(`cause_${row.cause}`) }}
     </template>
-    <template #time="{ row }">
-      {{ formatTime(row.at) }}
-      <div class="soft small">{{ row.actorName }}</div>
-    </template>
+    <template #time="{ row }"><StampText :stamp="row" /></template>
   </PagedTable>
 </template>

@@ -34,6 +34,10 @@ export function yearFrom(periodStart: Day): Period {
   return monthsFrom(periodStart, 12)
 }
 
+export function yearUntil(periodEnd: Day): Period {
+  return { periodStart: dayjs(periodEnd).add(1, 'day').subtract(1, 'year').format('YYYY-MM-DD'), periodEnd }
+}
+
 /** Starts the day after and is as long: in months if the period is whole months, otherwise in days. */
 export function nextPeriod({ periodStart, periodEnd }: Period): Period {
   const start = addDays(periodEnd, 1)

@@ -10,7 +10,7 @@ import type { Plan } from '../plans/plan'
 import type { Day } from '../time/calendar'
 import type { BudgetBook, BudgetTerms } from './budgetBook'
 import { DEFAULT_WARN_PERCENT } from './newBudget'
-import { calendarYear, coversDay, overlaps, yearFrom } from './periods'
+import { calendarYear, coversDay, overlaps, yearFrom, yearUntil, type Period } from './periods'
 import { changedSettings, isSameName, settingsOf, type BudgetSettings } from './settings'
 
 const IMPORTED = { cause: 'imported', reason: '' } as const
@@ -25,18 +25,25 @@ function departmentOf(departments: readonly Department[], { department: name }: 
   return department ?? refuse('budget_department_unknown', { params: { department: name } })
 }
 
-/** The budget that a row means: by its start, or else the current one, and by name if the row has one. */
+/** The budget that a row means: by its start, else its end, else the current one, and by name if the row has one. */
 function findExisting(budgets: readonly Budget[], row: BudgetRow, today: Day): Budget | undefined {
-  const inPeriod = (budget: Budget): boolean =>
-    row.periodStart ? budget.periodStart === row.periodStart : coversDay(budget, today)
+  const inPeriod = (budget: Budget): boolean => {
+    if (row.periodStart) return budget.periodStart === row.periodStart
+    return row.periodEnd ? budget.periodEnd === row.periodEnd : coversDay(budget, today)
+  }
   const [budget, rival] = budgets.filter((one) => inPeriod(one) && isSameName(one.name, row.name ?? one.name))
   return rival ? refuse('budget_ambiguous', { params: { department: row.department } }) : budget
 }
 
+/** Whatever the row leaves open makes the period a year. */
+function periodOf({ periodStart, periodEnd }: BudgetRow, today: Day): Period {
+  if (periodStart) return periodEnd ? { periodStart, periodEnd } : yearFrom(periodStart)
+  return periodEnd ? yearUntil(periodEnd) : calendarYear(today.slice(0, 4))
+}
+
 /** With no limit given, every order goes to approval: the safe side. */
 function defaultsFor(budgets: readonly Budget[], row: BudgetRow, name: string, today: Day): BudgetSettings {
-  const usual = row.periodStart ? yearFrom(row.periodStart) : calendarYear(today.slice(0, 4))
-  const period = { ...usual, periodEnd: row.periodEnd ?? usual.periodEnd }
+  const period = periodOf(row, today)
   const isDefault = !budgets.some((other) => other.isDefault && !other.closed && overlaps(other, period))
   const limits = { approvalAbove: NO_MONEY, warnPercent: DEFAULT_WARN_PERCENT, hardStop: true }
   return { name, allocated: row.allocated, ...period, ...limits, isDefault }

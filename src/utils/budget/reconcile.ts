@@ -24,7 +24,7 @@ function rebuiltAllocation({ budget, allocationSum, firstAllocation, firstEntry 
   return firstEntry ? firstEntry.availableAfter + firstEntry.committedAfter + firstEntry.spentAfter : budget.allocated
 }
 
-export function differencesOf(evidence: BudgetEvidence): Difference[] {
+function differencesOf(evidence: BudgetEvidence): Difference[] {
   const { budget, totals } = evidence
   const { commit, release, spend } = evidence.ledger
   const breakdowns = [totals?.spentByMonth, totals?.spentByScenario, totals?.spentBySupplier]

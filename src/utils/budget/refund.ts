@@ -20,9 +20,7 @@ export interface RefundFacts extends OrderFacts {
 export function refundWrites(context: PlanContext, facts: RefundFacts, { items }: GoodsReturn): Write[] {
   const { order, lines, spendLines } = facts
   const left = new Map(items.map((item) => [item.lineId, item.quantity]))
-  const lastReceiptOn = ({ id }: Budget): number =>
-    Math.max(...spendLines.filter((spend) => spend.budgetId === id && spend.quantity > 0).map((spend) => spend.at))
-  const latestFirst = [...facts.charged].sort((a, b) => lastReceiptOn(b) - lastReceiptOn(a))
+  const latestFirst = [...facts.charged].sort((a, b) => b.periodEnd.localeCompare(a.periodEnd))
 
   const writes = latestFirst.flatMap((budget) => {
     const shares = lines.flatMap((line): SpentQuantity[] => {

@@ -126,6 +126,10 @@ export default {
   chunkSize: BUDGETS_PER_CALL,
   columns,
   readRow,
-  identityOf: (row) => JSON.stringify([nameKey(row.department), nameKey(row.name ?? ''), row.periodStart]),
-  describe: (row) => [row.department, row.name, row.periodStart, formatYuan(row.allocated)].filter(Boolean).join(' · '),
+  identityOf: (row) =>
+    JSON.stringify([nameKey(row.department), nameKey(row.name ?? ''), row.periodStart ?? `until ${row.periodEnd}`]),
+  describe: (row) =>
+    [row.department, row.name === row.department ? null : row.name, row.periodStart, formatYuan(row.allocated)]
+      .filter(Boolean)
+      .join(' · '),
 } satisfies ImportKind<Key, Row>
