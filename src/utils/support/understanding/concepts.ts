@@ -5,7 +5,7 @@
 const CONCEPTS: Record<string, RegExp> = {
   order: /订单|单子|这单|下的单|\b(orders?|purchases?|po|requisition)\b/,
   parcel:
-    /快递|物流|包裹|快件|运单|单号|站点|驿站|顺丰|[圆中申]通|韵达|邮政|\b(package|parcel|shipment|courier|carrier)\b/,
+    /快递|物流|包裹|快件|运单|单号|站点|驿站|网点|营业部|顺丰|[圆中申]通|韵达|邮政|\b(package|parcel|shipment|courier|carrier)\b/,
   track: /跟踪|追踪|进度|状态|\b(track\w*|trac(e|ing)|eta|status)\b/,
   dispatch: /发货|发出|寄出|出库|出货|揽[收件]|[没不未已快]发|发[了没吗]|\b(ship|ships|shipped|dispatch\w*)\b/,
   arrive: /到货|送[到达货来]|配送|派[送件]|[能没不会才可以]到|到[哪了]|\b(arriv\w+|deliver\w*|expect)\b/,
@@ -31,7 +31,7 @@ const CONCEPTS: Record<string, RegExp> = {
     /地址|地点|收[货件]人|收货信息|门牌|[省市].{1,8}[区县镇路街]|[路街道]0|小区|搬|[寄送发]到.{0,3}(公司|单位|家|学校)|\b(address\w*|recipient|street|postcode|building|floor)\b/,
   phone: /电话|手机号|号码|联系方式|\b(phone|hotline)\b/,
   damage:
-    /[坏破碎烂裂瘪脏霉臭锈磕凹皱潮湿刮]|断[了的掉]|[掉褪][色漆毛]|开[线胶口]|[异怪]味|污|洞|假[货的]|二手|毛病|做工|失灵|不[亮响转灵]|没反应|[用开充]不[了上进]|损|漏[了液水油气电]|[洒撒]了|变[形质]|瑕疵|划痕|过期|故障|质量|\b(damag\w+|broken?|defect\w*|faulty|crack\w*|leak\w*|dent\w*|torn|rotten|scratch\w*)\b/,
+    /[坏破碎烂裂瘪脏霉臭锈磕凹皱潮湿刮]|断[了的掉]|[掉褪][色漆毛]|开[线胶口]|[异怪]味|污|洞|假[货的]|二手|毛病|做工|失灵|不[亮响转灵]|[花黑蓝]屏|死机|[转拉按打拧]不[动开]|没反应|[用开充]不[了上进]|损|漏[了液水油气电]|[洒撒]了|变[形质]|瑕疵|划痕|过期|故障|质量|\b(damag\w+|broken?|defect\w*|faulty|crack\w*|leak\w*|dent\w*|torn|rotten|scratch\w*)\b/,
   short:
     /[少漏][发寄给送装了]|[缺少差][了一两个件]|只[收有发到给]|[发寄送装给]错|不[全够齐符]|\b(missing|incomplete)\b/,
   refund: /退[款钱费]|返款|到账|\b(refund\w*|reimburs\w+|money back|rebates?|compensation)\b/,
@@ -53,7 +53,7 @@ const CONCEPTS: Record<string, RegExp> = {
   signIn: /密码|登[录陆不]|注册|验证码|[解绑换]绑|\b(pass(word|code)?s?|pwd|pin|log ?in|sign\w* ?(up|in)|regist\w+)\b/,
   human: /人工|真人|活人|专员|投诉|\b(agents?|human|operator|person|representative|someone|somebody)\b/,
   helpDesk: /客服|\bcustomer (service|support|care|assistance)\b/,
-  contact: /转|联系|\b(talk\w*|speak\w*|contact\w*|chat\w*|reach\w*)\b/,
+  contact: /转[接人客个一]|联系|\b(talk\w*|speak\w*|contact\w*|chat\w*|reach\w*)\b/,
   courtesy: /谢|[你您]好|好的|再见|\b(thanks?|hello|hi|bye)\b/,
 }
 
