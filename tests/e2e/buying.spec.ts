@@ -138,3 +138,16 @@ test('Race: the second of two ¥600 orders is told that it exceeds by ¥200', as
   expect(await world.list('orders')).toMatchObject([{ buyerId: colleague.id }])
   expect(await world.list('cartLines')).toHaveLength(1)
 })
+
+test('A long order is folded at checkout, and opens when a line runs out of stock', async ({ page, world, signIn }) => {
+  const goods = await Promise.all(Array.from({ length: 13 }, () => world.addProduct({ prices: [10] })))
+  for (const { offer } of goods) await world.addToCart(offer, 2)
+  await signIn(world.buyer, '/checkout')
+  await expect(button(page, 'Show all 13 lines')).toBeVisible()
+  await expect(page.locator('footer')).toContainText('¥260')
+  await expect(submit(page)).toBeEnabled()
+
+  await world.patch(`offers/${goods[12].offer.id}`, { stock: 1 })
+  await expect(shown(page, `Only 1 of ${goods[12].product.name} in stock`)).toBeVisible()
+  await expect(submit(page)).toBeDisabled()
+})

@@ -1,5 +1,6 @@
 import { gatherAgain, gatherPasted } from '@/utils/buying/gather'
 import type { Gathered } from '@/utils/buying/leftOut'
+import { queriesAmong, sourcesById } from '@/utils/buying/lookUpQueries'
 import type { PastedList } from '@/utils/buying/pastedList'
 import { activeOffersQuery } from '@/utils/buying/queries'
 import type { QuerySpec } from '@/utils/data/query'
@@ -9,33 +10,24 @@ import type { ManagedProduct } from '@/utils/model/listings'
 import type { OrderLine } from '@/utils/model/orders'
 import { readDocument, readQuery } from '../data/readOnce'
 
-const VALUES_PER_QUERY = 30
-
-async function readAll<Row>(collection: string, ids: readonly string[]): Promise<Row[]> {
-  const rows = await Promise.all([...new Set(ids)].map((id) => readDocument<Row>(`${collection}/${id}`)))
-  return rows.filter((row) => row !== null)
-}
-
-async function readAmong<Row>(values: readonly string[], queryOf: (some: string[]) => QuerySpec): Promise<Row[]> {
-  const queries = Array.from({ length: Math.ceil(values.length / VALUES_PER_QUERY) }, (_, index) =>
-    queryOf(values.slice(index * VALUES_PER_QUERY, (index + 1) * VALUES_PER_QUERY)),
+async function readAll<Row>(sources: readonly (string | QuerySpec)[]): Promise<Row[]> {
+  const rows = await Promise.all(
+    // A query goes to the server, or what is merely not cached would be called unknown.
+    sources.map(async (source) =>
+      typeof source === 'string' ? [await readDocument<Row>(source)] : readQuery<Row>(source, { fromServer: true }),
+    ),
   )
-  // From the server, or a code that is merely not cached would be called unknown.
-  return (await Promise.all(queries.map((query) => readQuery<Row>(query, { fromServer: true })))).flat()
+  return rows.flat().filter((row) => row !== null)
 }
 
 /** Rejects when the order or its goods cannot be read. */
 export async function lookUpOrder(orderId: string): Promise<Gathered> {
   const earlier = await readQuery<OrderLine>({ collection: `orders/${orderId}/lines`, limit: MAX_ORDER_LINES })
   if (earlier.length === 0) throw new Error(`The lines of order ${orderId} are not on this device`)
-  const offers = await readAll<Offer>(
-    'offers',
-    earlier.map((line) => line.offerId),
-  )
-  const products = await readAll<Product>(
-    'products',
-    offers.map((offer) => offer.productId),
-  )
+  const offerIds = earlier.map((line) => line.offerId)
+  const offers = await readAll<Offer>(sourcesById('offers', offerIds))
+  const productIds = offers.map((offer) => offer.productId)
+  const products = await readAll<Product>(sourcesById('products', productIds))
   return gatherAgain(earlier, offers, products)
 }
 
@@ -46,11 +38,12 @@ async function survivorOf(product: ManagedProduct): Promise<Product> {
 
 /** Rejects when the server cannot be reached. */
 export async function lookUpCodes(pasted: PastedList): Promise<Gathered> {
-  const found = await readAmong<ManagedProduct>(
-    pasted.entries.map((entry) => entry.code),
-    (codes) => ({ collection: 'products', where: [['code', 'in', codes]], limit: codes.length }),
+  const codes = pasted.entries.map((entry) => entry.code)
+  const found = await readAll<ManagedProduct>(
+    queriesAmong(codes, (some) => ({ collection: 'products', where: [['code', 'in', some]], limit: some.length })),
   )
   const byCode = new Map(await Promise.all(found.map(async (one) => [one.code, await survivorOf(one)] as const)))
-  const offers = await readAmong<Offer>([...new Set([...byCode.values()].map(({ id }) => id))], activeOffersQuery)
+  const productIds = [...byCode.values()].map(({ id }) => id)
+  const offers = await readAll<Offer>(queriesAmong(productIds, activeOffersQuery))
   return gatherPasted(pasted, byCode, offers)
 }

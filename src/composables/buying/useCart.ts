@@ -5,11 +5,11 @@ import { checkLocally } from '@/utils/buying/checkLocally'
 import { totalOf, wantedLine, type ReviewedLine } from '@/utils/buying/lines'
 import type { BudgetCheck } from '@/utils/callables/orders'
 import type { LoadState } from '@/utils/data/query'
-import { PROCUREMENT_TYPES, type Offer, type ProcurementType, type Product } from '@/utils/model/catalog'
+import { PROCUREMENT_TYPES, type ProcurementType, type Product } from '@/utils/model/catalog'
 import { fen, type Fen } from '@/utils/money/fen'
-import { useLiveDocuments } from '../data/useLiveDocuments'
 import { useBudgetStore } from './useBudgetStore'
 import { useCartStore } from './useCartStore'
+import { useCatalogDocuments } from './useCatalogDocuments'
 import { useReviewedLines } from './useReviewedLines'
 
 /** Each rival costs a read to learn its stock. */
@@ -43,13 +43,11 @@ export function useCart(): Cart {
   const cart = useCartStore()
   const budgets = useBudgetStore()
   const { lines, ...review } = useReviewedLines(() => cart.lines)
-  const rivals = useLiveDocuments<Offer>(() =>
-    lines.value
-      .flatMap((line) => cheaperQuotes(line).slice(0, RIVALS_PER_LINE))
-      .map((quote) => `offers/${quote.offerId}`),
+  const rivals = useCatalogDocuments('offers', () =>
+    lines.value.flatMap((line) => cheaperQuotes(line).slice(0, RIVALS_PER_LINE)).map((quote) => quote.offerId),
   )
-  const twins = useLiveDocuments<Product>(() =>
-    lines.value.flatMap(({ product }) => (product?.internalProductId ? `products/${product.internalProductId}` : [])),
+  const twins = useCatalogDocuments('products', () =>
+    lines.value.flatMap(({ product }) => product?.internalProductId ?? []),
   )
 
   const groups = computed(() =>

@@ -1,10 +1,9 @@
 import { computed, type Ref } from 'vue'
 import { reviewLines, type ReviewedLine, type WantedLine } from '@/utils/buying/lines'
 import type { LoadState } from '@/utils/data/query'
-import type { Offer, Product } from '@/utils/model/catalog'
-import { useLiveDocuments } from '../data/useLiveDocuments'
 import { useConnection } from '../session/useConnection'
 import { useSession } from '../session/useSession'
+import { useCatalogDocuments } from './useCatalogDocuments'
 
 export interface ReviewedLines {
   lines: Readonly<Ref<ReviewedLine[]>>
@@ -16,23 +15,24 @@ export interface ReviewedLines {
 export function useReviewedLines(wanted: () => readonly WantedLine[]): ReviewedLines {
   const session = useSession()
   const { online } = useConnection()
-  const offers = useLiveDocuments<Offer>(() => wanted().map((line) => `offers/${line.offerId}`))
-  const products = useLiveDocuments<Product>(() => {
+  const offers = useCatalogDocuments('offers', () => wanted().map((line) => line.offerId))
+  const products = useCatalogDocuments('products', () => {
     const productIds = new Map(offers.items.value.map((offer) => [offer.id, offer.productId]))
-    return wanted().map((line) => `products/${productIds.get(line.offerId) ?? line.productId}`)
+    return wanted().map((line) => productIds.get(line.offerId) ?? line.productId)
   })
-  const states = computed(() => [offers.state.value, products.state.value])
-  const loading = computed(() => states.value.includes('loading'))
+  const complete = computed(() => online.value && !offers.fromCache.value && !products.fromCache.value)
 
   const lines = computed(() => {
-    const catalog = { offers: offers.items.value, products: products.items.value }
-    return reviewLines(wanted(), { ...catalog, complete: online.value && !loading.value }, session.locale)
+    const catalog = { offers: offers.items.value, products: products.items.value, complete: complete.value }
+    return reviewLines(wanted(), catalog, session.locale)
   })
-  const state = computed((): LoadState => {
-    if (states.value.includes('error')) return 'error'
+  const state = computed<LoadState>((previous) => {
+    if (offers.state.value === 'error' || products.state.value === 'error') return 'error'
     if (lines.value.length === 0) return 'empty'
+    if (complete.value || !online.value) return 'ready'
+    const isKnown = (line: ReviewedLine): boolean => line.offer !== null && line.product !== null
     // Lines that are on screen stay there while a further one loads.
-    return loading.value && !lines.value.some((line) => line.offer && line.product) ? 'loading' : 'ready'
+    return (previous === 'ready' ? lines.value.some(isKnown) : lines.value.every(isKnown)) ? 'ready' : 'loading'
   })
 
   return { lines, state, retry: () => [offers, products].forEach(({ retry }) => retry()) }

@@ -72,6 +72,9 @@ const searching = computed(() => text.value.trim() !== '')
 .shop {
   gap: 12px;
 }
+.home:not(.searching) .segments {
+  max-width: none;
+}
 @media (min-width: 1200px) {
   .home:not(.searching) {
     grid-template: auto 1fr / minmax(0, 1fr) min(24rem, 40%);
