@@ -25,8 +25,8 @@ runCommand(async () => {
   report(values.out, { enterpriseId: id, name, code, providerId, timeZone, admin: admin.email, link }, () =>
     [
       details ? `Created ${name} (time zone ${timeZone}, provider ${providerId}).` : `Updated ${name}.`,
-      `${admin.email} is an organisation administrator, and signs in at ${link}`,
-      ...(values.firebase ? [] : ['on the address that npm start prints.']),
+      `${admin.email} is an organisation administrator.`,
+      values.firebase ? `Sign in at ${link}` : `To sign in, add ${link} to the address that npm start prints.`,
     ].join('\n'),
   )
 })

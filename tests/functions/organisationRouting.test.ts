@@ -65,6 +65,15 @@ describe('leavers', () => {
     expect(await reasonOf(world.admin('deactivatePerson', badSuccessor))).toBe('not_a_successor')
   })
 
+  it('hands waiting orders to a successor named later', async () => {
+    const world = await worldWithDirector()
+    const order = await world.advance(await world.submit(800), 'approved')
+    const stranger = await world.addUser({ departmentId: (await world.addDepartment({})).id })
+    expect((await world.admin('deactivatePerson', { userId: world.buyer.id })).rerouting.withoutReceiver).toBe(1)
+    await world.admin('handOverOrders', { userId: world.buyer.id, successorId: stranger.id })
+    expect((await world.reload(order)).receiverId).toBe(stranger.id)
+  })
+
   it('reports orders left with nobody, and moves them when someone arrives', async () => {
     const world = await createWorld()
     const admin = (name, input) => world.call(world.orgAdmin, name, input)

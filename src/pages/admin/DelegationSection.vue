@@ -7,14 +7,12 @@ import StatusTag from '@/components/kit/StatusTag.vue'
 import { useText } from '@/components/useText'
 import { useDirectoryAction } from '@/composables/admin/useDirectoryAction'
 import { useSession } from '@/composables/session/useSession'
-import { commonText } from '@/utils/locales/common'
 import { peopleText } from '@/utils/locales/people'
 import type { User } from '@/utils/model/people'
 import DelegationDialog from './DelegationDialog.vue'
 
 const props = defineProps<{ approver: User }>()
 const { t, formatDay } = useText(peopleText)
-const { t: common } = useText(commonText)
 const session = useSession()
 const end = useDirectoryAction('endDelegation')
 const editing = ref(false)
@@ -37,7 +35,7 @@ const delegation = computed(() => {
     </div>
     <div class="cluster">
       <AppButton :icon="delegation ? undefined : swapHorizontalOutline" @click="editing = true">{{
-        delegation ? common('edit') : t('delegate')
+        t(delegation ? 'changeDelegation' : 'delegate')
       }}</AppButton>
       <AppButton
         v-if="delegation"

@@ -53,7 +53,7 @@ const nameField = requiredTextField(MAX_NAME_CHARACTERS)
 const hoursField = z.nullable(wholeNumberField(1, MAX_WAIT_HOURS, 'invalid_hours'))
 const rolesField = z.array(z.enum(ROLES)).check(z.minLength(1, { error: 'roles_required' }), z.maxLength(ROLES.length))
 
-export const emailField = z
+const emailField = z
   .string({ error: 'required' })
   .check(z.overwrite(plainEmail), z.refine(isEmail, { error: 'invalid_email' }))
 

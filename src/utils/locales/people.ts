@@ -64,6 +64,7 @@ export const peopleText = defineText('people', {
   },
   noDelegation: { en: 'Nobody stands in', zh: '尚未委托' },
   delegate: { en: 'Delegate approvals', zh: '委托审批' },
+  changeDelegation: { en: 'Change delegation', zh: '修改委托' },
   firstDay: { en: 'First day', zh: '开始日期' },
   lastDay: { en: 'Last day', zh: '结束日期' },
   standsIn: { en: '{name} stands in', zh: '由{name}代为审批' },
