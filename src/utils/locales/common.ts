@@ -11,7 +11,6 @@ export const commonText = defineText('common', {
   delete: { en: 'Delete', zh: '删除' },
   remove: { en: 'Remove', zh: '移除' },
   edit: { en: 'Edit', zh: '编辑' },
-  add: { en: 'Add', zh: '添加' },
   done: { en: 'Done', zh: '完成' },
   search: { en: 'Search', zh: '搜索' },
   clear: { en: 'Clear', zh: '清除' },
@@ -25,7 +24,6 @@ export const commonText = defineText('common', {
   optional: { en: 'Optional', zh: '选填' },
   export: { en: 'Export', zh: '导出' },
   import: { en: 'Import', zh: '导入' },
-  download: { en: 'Download', zh: '下载' },
   offline: { en: 'Offline', zh: '离线' },
 
   name: { en: 'Name', zh: '名称' },
