@@ -7,10 +7,15 @@ service cloud.firestore {
     function me() {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
-    // An emailed link opens whichever account has that address, so it would take an employee round the company's sign-in.
+    // An account can gain further ways in, by an emailed link or another company's provider, which would go round its
+    // own company's sign-in. Only the server makes 'custom' sessions; 'password' is how Firebase reports an emailed link.
+    function accepts(provider) {
+      return provider == 'password' ? me().supplierId != null : (provider == 'custom'
+        || provider == get(/databases/$(database)/documents/enterprises/$(me().enterpriseId)).data.providerId);
+    }
     function active() {
       return request.auth != null && me().active
-        && (me().supplierId != null || request.auth.token.get(['firebase', 'sign_in_provider'], '') != 'password');
+        && accepts(request.auth.token.get('nativeProvider', request.auth.token.firebase.sign_in_provider));
     }
     function member(data) {
       return active() && data.enterpriseId == me().enterpriseId;
@@ -71,7 +76,7 @@ service cloud.firestore {
 
     match /signInOptions/{code} {
       allow get;
-      // Two are enough to learn whether there is only one, without handing out the list of companies.
+      // Two are enough to learn whether there is only one. Companies' names and codes are not secret.
       allow list: if request.query.limit <= 2;
     }
     // Only the demo seed writes these, and only to the emulator.

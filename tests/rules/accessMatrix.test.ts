@@ -205,9 +205,18 @@ it('shows an order to an agent only through a chat, and a shared list only to it
   ])
 })
 
-it('takes an emailed link from a supplier, but not from an employee', async () => {
-  const byLink = (user) =>
-    environment.authenticatedContext(user.id, { firebase: { sign_in_provider: 'password' } }).firestore()
-  const reads = (user) => allows(byLink(user).doc(`offers/${world.offer.id}`).get({ source: 'server' }))
-  expect([await reads(world.supplier), await reads(world.buyer)]).toEqual([true, false])
+it('takes only the company’s own sign-in, and an emailed link from a supplier', async () => {
+  const reads = (user, provider, claims) => {
+    const session = environment.authenticatedContext(user.id, { firebase: { sign_in_provider: provider }, ...claims })
+    return allows(session.firestore().doc(`offers/${world.offer.id}`).get({ source: 'server' }))
+  }
+  const { providerId } = world.enterprise
+  expect(await reads(world.buyer, providerId)).toBe(true)
+  expect(await reads(world.buyer, 'custom', { nativeProvider: providerId })).toBe(true)
+  expect(await reads(world.supplier, 'password')).toBe(true)
+
+  expect(await reads(world.buyer, 'password')).toBe(false)
+  expect(await reads(world.buyer, 'oidc.other')).toBe(false)
+  expect(await reads(world.buyer, 'custom', { nativeProvider: 'oidc.other' })).toBe(false)
+  expect(await reads(world.supplier, 'oidc.other')).toBe(false)
 })
