@@ -56,9 +56,14 @@ export function changeCatalog<Result>(
   context: ServerContext,
   locks: readonly string[],
   decide: (read: Reader) => Promise<{ draft: CatalogDraft; result: Result }>,
+  step?: string,
 ): Promise<Result> {
-  return context.transact([`catalog/${context.enterprise.id}`, ...locks], async (read): Promise<Plan<Result>> => {
-    const { draft, result } = await decide(read)
-    return { writes: [...draft.writes(), ...(await categoryWrites(read, draft))], result }
-  })
+  return context.transact(
+    [`catalog/${context.enterprise.id}`, ...locks],
+    async (read): Promise<Plan<Result>> => {
+      const { draft, result } = await decide(read)
+      return { writes: [...draft.writes(), ...(await categoryWrites(read, draft))], result }
+    },
+    step,
+  )
 }

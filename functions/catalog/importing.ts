@@ -11,6 +11,7 @@ import type { ManagedOffer, ManagedProduct } from '@/utils/model/listings'
 import type { Handler, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
 import { changeCatalog, readCodes } from './changeCatalog'
+import { withinCommitLimit } from './withinCommitLimit'
 
 const KNOWN_GOODS_PAGE = 3000
 const KNOWN_FIELDS = [
@@ -84,7 +85,18 @@ async function planImport(
   return { draft, result: importRows(draft, rows, suppliers) }
 }
 
-export const importCatalog: Handler<'importCatalog'> = async ({ rows, dryRun }, context) =>
-  dryRun
-    ? (await planImport(context.read, context, rows)).result
-    : changeCatalog(context, [], (read) => planImport(read, context, rows))
+export const importCatalog: Handler<'importCatalog'> = async ({ rows, dryRun }, context) => {
+  if (dryRun) return (await planImport(context.read, context, rows)).result
+
+  const outcomes: RowOutcome[] = []
+  let fitting = rows.length
+  while (outcomes.length < rows.length) {
+    const first = outcomes.length
+    const done = await withinCommitLimit(fitting, (count) =>
+      changeCatalog(context, [], (read) => planImport(read, context, rows.slice(first, first + count)), `row${first}`),
+    )
+    outcomes.push(...done)
+    fitting = done.length
+  }
+  return outcomes
+}

@@ -2,23 +2,10 @@ import { CatalogDraft } from '@/utils/catalog/admin/draft'
 import * as plan from '@/utils/catalog/admin/offers'
 import type { Supplier } from '@/utils/model/catalog'
 import type { ManagedOffer, ManagedProduct } from '@/utils/model/listings'
-import type { User } from '@/utils/model/people'
+import { activeHoldersOf, activeStaffOf } from '../core/activeUsers'
 import type { Handler, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
 import { changeCatalog } from './changeCatalog'
-
-const MAX_PEOPLE_TOLD = 50
-
-function peopleWhere(
-  { read }: ServerContext,
-  field: string,
-  operator: '==' | 'array-contains',
-  value: string,
-): Promise<User[]> {
-  return read.query<User>('users', (query) =>
-    query.where(field, operator, value).where('active', '==', true).limit(MAX_PEOPLE_TOLD),
-  )
-}
 
 /** The offer is read once to learn which queues to stand in, and again inside the transaction. */
 async function changeOneOffer<Result>(
@@ -48,7 +35,7 @@ export const addOffer: Handler<'addOffer'> = (input, context) =>
 export const changeOffer: Handler<'changeOffer'> = (input, context) =>
   changeOneOffer(context, input.offerId, async (draft, offer) => {
     const waits = plan.mustWait(context.actor, offer, input.unitPrice)
-    const administrators = waits ? await peopleWhere(context, 'roles', 'array-contains', 'catalog_admin') : []
+    const administrators = waits ? await activeHoldersOf(context.read, 'catalog_admin') : []
     return plan.changeOffer(draft, offer, input, administrators)
   })
 
@@ -60,6 +47,6 @@ export const setOfferActive: Handler<'setOfferActive'> = ({ offerId, active }, c
 
 export const decidePriceRise: Handler<'decidePriceRise'> = (input, context) =>
   changeOneOffer(context, input.offerId, async (draft, offer) => {
-    plan.decidePriceRise(draft, offer, input, await peopleWhere(context, 'supplierId', '==', offer.supplierId))
+    plan.decidePriceRise(draft, offer, input, await activeStaffOf(context.read, offer.supplierId))
     return null
   })

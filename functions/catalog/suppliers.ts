@@ -1,45 +1,61 @@
 import { FieldPath } from 'firebase-admin/firestore'
+import type { SupplierChange } from '@/utils/callables/catalog'
 import { CatalogDraft } from '@/utils/catalog/admin/draft'
 import * as plan from '@/utils/catalog/admin/suppliers'
 import type { ManagedOffer, ManagedProduct, ManagedSupplier } from '@/utils/model/listings'
 import type { Handler, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
 import { changeCatalog } from './changeCatalog'
+import { withinCommitLimit } from './withinCommitLimit'
 
 async function nextOffers(
   read: Reader,
   context: ServerContext,
-  supplierId: string,
-  after: string | null,
-): Promise<{ draft: CatalogDraft; offers: ManagedOffer[] }> {
+  { supplierId, after, count }: { supplierId: string; after: string | null; count: number },
+): Promise<{ draft: CatalogDraft; page: plan.OfferPage }> {
   const offers = await read.query<ManagedOffer>('offers', (query) => {
-    const page = query.where('supplierId', '==', supplierId).orderBy(FieldPath.documentId()).limit(plan.OFFERS_PER_STEP)
+    const page = query.where('supplierId', '==', supplierId).orderBy(FieldPath.documentId()).limit(count)
     return after ? page.startAfter(after) : page
   })
   const products = await read.findAll<ManagedProduct>(
     'products',
     offers.map((offer) => offer.productId),
   )
-  return { draft: new CatalogDraft(context, { products, offers }), offers }
+  return { draft: new CatalogDraft(context, { products, offers }), page: { offers, isFull: offers.length === count } }
+}
+
+function changeSupplier(
+  context: ServerContext,
+  supplierId: string | null,
+  decide: (read: Reader, offerCount: number) => Promise<{ draft: CatalogDraft; result: SupplierChange }>,
+): Promise<SupplierChange> {
+  const locks = supplierId ? [`suppliers/${supplierId}`] : []
+  return withinCommitLimit(plan.OFFERS_PER_STEP, (count) =>
+    changeCatalog(context, locks, (read) => decide(read, count)),
+  )
 }
 
 export const saveSupplier: Handler<'saveSupplier'> = (input, context) =>
-  changeCatalog(context, input.supplierId ? [`suppliers/${input.supplierId}`] : [], async (read) => {
+  changeSupplier(context, input.supplierId, async (read, count) => {
     const [before, [namesake]] = await Promise.all([
       input.supplierId === null ? null : read.get<ManagedSupplier>('suppliers', input.supplierId),
       read.query<ManagedSupplier>('suppliers', (query) => query.where('name', '==', input.name).limit(1)),
     ])
-    const { draft, offers } = before
-      ? await nextOffers(read, context, before.id, null)
-      : { draft: new CatalogDraft(context, {}), offers: [] }
-    return { draft, result: plan.saveSupplier(draft, input, { before, namesake, firstOffers: offers }) }
+    const { draft, page } = before
+      ? await nextOffers(read, context, { supplierId: before.id, after: null, count })
+      : { draft: new CatalogDraft(context, {}), page: { offers: [], isFull: false } }
+    return { draft, result: plan.saveSupplier(draft, input, { before, namesake, firstOffers: page }) }
   })
 
-export const continueSupplierChange: Handler<'continueSupplierChange'> = ({ supplierId }, context) =>
-  changeCatalog(context, [`suppliers/${supplierId}`], async (read) => {
+export function spreadFurther(context: ServerContext, supplierId: string): Promise<SupplierChange> {
+  return changeSupplier(context, supplierId, async (read, count) => {
     const supplier = await read.get<ManagedSupplier>('suppliers', supplierId)
-    if (!supplier.spreadingAfter)
-      return { draft: new CatalogDraft(context, {}), result: { supplierId, finished: true } }
-    const { draft, offers } = await nextOffers(read, context, supplierId, supplier.spreadingAfter)
-    return { draft, result: plan.spreadSupplier(draft, supplier, offers) }
+    const after = supplier.spreadingAfter
+    if (!after) return { draft: new CatalogDraft(context, {}), result: { supplierId, finished: true } }
+    const { draft, page } = await nextOffers(read, context, { supplierId, after, count })
+    return { draft, result: plan.spreadSupplier(draft, supplier, page) }
   })
+}
+
+export const continueSupplierChange: Handler<'continueSupplierChange'> = ({ supplierId }, context) =>
+  spreadFurther(context, supplierId)

@@ -2,23 +2,16 @@ import { onDocumentCreated } from 'firebase-functions/firestore'
 import type { BudgetAlert } from '@/utils/model/budget'
 import type { OrderEvent } from '@/utils/model/orders'
 import type { Notice } from '@/utils/model/records'
+import { onCreated } from '../core/onCreated'
 
 // These run after the transaction that caused them, so no failure here can fail an order.
 
-export const onOrderEvent = onDocumentCreated(
-  { document: 'orders/{orderId}/events/{eventId}', retry: true },
-  async ({ data }) => {
-    const { notifyOfOrderEvent } = await import('./notify')
-    if (data) await notifyOfOrderEvent(data.data() as OrderEvent)
-  },
+export const onOrderEvent = onCreated<OrderEvent>('orders/{orderId}/events/{eventId}', async (event) =>
+  (await import('./notify')).notifyOfOrderEvent(event),
 )
 
-export const onBudgetAlert = onDocumentCreated(
-  { document: 'budgetAlerts/{alertId}', retry: true },
-  async ({ data }) => {
-    const { notifyOfBudgetAlert } = await import('./notify')
-    if (data) await notifyOfBudgetAlert(data.data() as BudgetAlert)
-  },
+export const onBudgetAlert = onCreated<BudgetAlert>('budgetAlerts/{alertId}', async (alert) =>
+  (await import('./notify')).notifyOfBudgetAlert(alert),
 )
 
 export const onNotice = onDocumentCreated('users/{userId}/inbox/{noticeId}', async ({ data, params }) => {

@@ -5,11 +5,9 @@ import type { User } from '@/utils/model/people'
 import { budgetNotices } from '@/utils/notices/budgetNotices'
 import { ORDER_AUDIENCES, orderNotices, type Seller } from '@/utils/notices/orderNotices'
 import type { Delivery } from '@/utils/notices/wordNotice'
+import { activeApproversOf, activeHoldersOf, activeStaffOf } from '../core/activeUsers'
 import { database } from '../core/database'
 import { readerFor, type Reader } from '../core/reader'
-
-/** For one role or one supplier. Beyond this, the workbench's badge serves. */
-const MAX_RECIPIENTS = 200
 
 /** Triggers fire at least once. A notice that exists is left alone, so it stays read and is not pushed again. */
 async function putInInboxes(deliveries: readonly Delivery[]): Promise<void> {
@@ -25,17 +23,6 @@ async function putInInboxes(deliveries: readonly Delivery[]): Promise<void> {
   )
 }
 
-function activeUsers(
-  read: Reader,
-  field: keyof User,
-  operator: '==' | 'array-contains',
-  value: string,
-): Promise<User[]> {
-  return read.query<User>('users', (users) =>
-    users.where(field, operator, value).where('active', '==', true).limit(MAX_RECIPIENTS),
-  )
-}
-
 /** Catalogue administrators act for a supplier that has no staff in the app, so they hear in its place. */
 async function sellersOf(read: Reader, event: OrderEvent, order: Order): Promise<Seller[]> {
   const supplierIds = event.supplierId ? [event.supplierId] : order.supplierIds
@@ -46,9 +33,8 @@ async function sellersOf(read: Reader, event: OrderEvent, order: Order): Promise
   let standIns: Promise<User[]> | undefined
   return Promise.all(
     parts.map(async (part) => {
-      const staff = await activeUsers(read, 'supplierId', '==', part.supplierId)
-      const told =
-        staff.length > 0 ? staff : await (standIns ??= activeUsers(read, 'roles', 'array-contains', 'catalog_admin'))
+      const staff = await activeStaffOf(read, part.supplierId)
+      const told = staff.length > 0 ? staff : await (standIns ??= activeHoldersOf(read, 'catalog_admin'))
       return { part, userIds: told.map((user) => user.id) }
     }),
   )
@@ -59,7 +45,6 @@ export async function notifyOfOrderEvent(event: OrderEvent): Promise<void> {
   if (Object.keys(told).length === 0) return
   const read = readerFor(event.enterpriseId)
   const order = await read.find<Order>('orders', event.orderId)
-  // The trigger is retried for as long as it throws, so what can never succeed must not.
   if (!order) return
   await putInInboxes(orderNotices(event, order, told.sellers ? await sellersOf(read, event, order) : []))
 }
@@ -67,8 +52,8 @@ export async function notifyOfOrderEvent(event: OrderEvent): Promise<void> {
 export async function notifyOfBudgetAlert(alert: BudgetAlert): Promise<void> {
   const read = readerFor(alert.enterpriseId)
   const watchers = await Promise.all([
-    activeUsers(read, 'roles', 'array-contains', 'budget_admin'),
-    activeUsers(read, 'approvesFor', 'array-contains', alert.departmentId),
+    activeHoldersOf(read, 'budget_admin'),
+    activeApproversOf(read, alert.departmentId),
   ])
   await putInInboxes(budgetNotices(alert, watchers.flat()))
 }

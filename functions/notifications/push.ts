@@ -1,4 +1,5 @@
 import { getMessaging, type BatchResponse, type MulticastMessage } from 'firebase-admin/messaging'
+import * as logger from 'firebase-functions/logger'
 import type { User } from '@/utils/model/people'
 import type { Notice } from '@/utils/model/records'
 import { database } from '../core/database'
@@ -8,6 +9,14 @@ export type PushSender = (message: MulticastMessage) => Promise<BatchResponse>
 /** Far more phones than one person has, and within FCM's 500 for one multicast. */
 const MAX_TOKENS = 50
 const DEAD_TOKEN_ERRORS = ['messaging/registration-token-not-registered', 'messaging/invalid-registration-token']
+
+/** Of title and body each. FCM refuses a message over 4,096 bytes, and a code point takes up to four. */
+const MAX_CODE_POINTS = 300
+
+function shortened(text: string): string {
+  const codePoints = [...text]
+  return codePoints.length > MAX_CODE_POINTS ? `${codePoints.slice(0, MAX_CODE_POINTS).join('')}…` : text
+}
 
 const sendWithFcm: PushSender = (message) => getMessaging().sendEachForMulticast(message)
 
@@ -31,11 +40,17 @@ export async function pushNotice(userId: string, notice: Notice, send: PushSende
 
   const { responses } = await send({
     tokens: phones.map((phone) => phone.id),
-    notification: { title: notice.title[user.locale], body: notice.body[user.locale] },
+    notification: { title: shortened(notice.title[user.locale]), body: shortened(notice.body[user.locale]) },
     data: { link: notice.link },
     android: { priority: 'high' },
     apns: { payload: { aps: { sound: 'default' } } },
   })
+  // FCM reports a missing APNs key or permission here, for each phone, and throws nothing.
+  const failures = responses.flatMap(({ error }) =>
+    error && !DEAD_TOKEN_ERRORS.includes(error.code) ? error.code : [],
+  )
+  if (failures.length > 0) logger.warn('A push was not delivered', { failures })
+
   const dead = phones.filter((_, index) => DEAD_TOKEN_ERRORS.includes(responses[index]?.error?.code ?? ''))
   await Promise.all(dead.map((phone) => phone.ref.delete()))
 }

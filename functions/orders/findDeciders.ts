@@ -2,6 +2,7 @@ import type { ApprovalRoute, Decider } from '@/utils/model/orders'
 import type { Department, User } from '@/utils/model/people'
 import { decidersAmong, delegateOn, distinctDeciders, type RoutedOrder } from '@/utils/orders/routing'
 import type { PlanContext } from '@/utils/plans/plan'
+import { activeHoldersOf } from '../core/activeUsers'
 import type { Reader } from '../core/reader'
 
 type Step = ApprovalRoute['step']
@@ -14,7 +15,7 @@ async function* approvalLevels(
   step: Step,
 ): AsyncGenerator<User[]> {
   if (step === 'finance') {
-    yield await read.query<User>('users', (users) => users.where('roles', 'array-contains', 'budget_admin'))
+    yield await activeHoldersOf(read, 'budget_admin')
     return
   }
   const visited = new Set<string>()

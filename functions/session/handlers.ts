@@ -6,13 +6,17 @@ import { database } from '../core/database'
 
 /** An ID token lasts an hour but a custom token opens a lasting session, so only a sign-in just made is traded. */
 const MAX_SIGN_IN_AGE_MS = 5 * 60_000
+/** Any other error, such as a missing permission, is the server's and belongs in its log. */
+const BAD_TOKEN = /^auth\/(argument-error|invalid-id-token|id-token-|user-)/
 
 const exchangeNativeToken: Handler<'exchangeNativeToken'> = async ({ idToken }, { now }) => {
   // First, because it also starts the Admin SDK.
   const enterprises = database().collection('enterprises')
   const token = await getAuth()
     .verifyIdToken(idToken, true)
-    .catch(() => refuse('sign_in_failed'))
+    .catch((error: { code?: string }) =>
+      BAD_TOKEN.test(error.code ?? '') ? refuse('sign_in_failed') : Promise.reject(error),
+    )
   if (now - token.auth_time * 1000 > MAX_SIGN_IN_AGE_MS) refuse('sign_in_failed')
 
   const providerId = token.firebase.sign_in_provider

@@ -147,7 +147,7 @@ describe('push', () => {
       ),
     }))
     const tokensLeft = async () => (await world.list(phones)).map(({ id }) => id)
-    return { world, order, send, tokensLeft, push: () => pushNotice(world.approver.id, notice, send) }
+    return { world, order, notice, send, tokensLeft, push: () => pushNotice(world.approver.id, notice, send) }
   }
 
   it("goes out once, in the person's language, with the order's link", async () => {
@@ -161,6 +161,14 @@ describe('push', () => {
       notification: { title: '待您审批：¥800' },
       data: { link: `/orders/${order.id}` },
     })
+  })
+
+  it('stays within the 4,096 bytes that FCM takes, however long the comment', async () => {
+    const { world, notice, send } = await approverWithPhones({ phone: null })
+    const long = { zh: '👨‍👩‍👧‍👦'.repeat(500), en: '' }
+    await pushNotice(world.approver.id, { ...notice, title: long, body: long }, send)
+
+    expect(Buffer.byteLength(JSON.stringify(send.mock.calls[0][0]))).toBeLessThan(4096)
   })
 
   it('deletes a dead token, and keeps one that failed for the moment', async () => {

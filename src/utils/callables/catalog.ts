@@ -24,6 +24,7 @@ import {
   textField,
   wholeNumberField,
 } from './fields'
+import { listField } from './listField'
 
 const ADMIN = ['catalog_admin'] as const
 
@@ -60,7 +61,7 @@ const priceListRow = z.strictObject({
   minQty: z.nullable(quantityField),
   deliveryDays: z.nullable(deliveryDays),
   /** Products worth comparing this row with. The server judges them itself. */
-  candidateIds: z.array(idField).check(z.maxLength(MAX_CANDIDATES_PER_ROW)),
+  candidateIds: listField(idField, MAX_CANDIDATES_PER_ROW),
   /** No other row of the file has this supplier and name. */
   isSoleOfName: z.boolean(),
 })
@@ -92,7 +93,7 @@ export const catalogCallables = {
       brand: shortText,
       model: shortText,
       barcode,
-      imageUrls: z.array(imageUrl).check(z.maxLength(MAX_IMAGES, 'too_many_images')),
+      imageUrls: listField(imageUrl, MAX_IMAGES, { tooLong: 'too_many_images' }),
     }),
   ),
   setProductActive: callable()(ADMIN, z.strictObject({ productId: idField, active: z.boolean() })),
@@ -145,10 +146,6 @@ export const catalogCallables = {
   }>()(ADMIN, z.strictObject({ after: z.nullable(idField) })),
   importCatalog: callable<RowOutcome[]>()(
     ADMIN,
-    z.strictObject({
-      // The length is checked before the rows, so that a huge list is refused without being read.
-      rows: z.pipe(z.array(z.any()).check(z.maxLength(IMPORT_CHUNK_ROWS)), z.array(priceListRow)),
-      dryRun: z.boolean(),
-    }),
+    z.strictObject({ rows: listField(priceListRow, IMPORT_CHUNK_ROWS), dryRun: z.boolean() }),
   ),
 }

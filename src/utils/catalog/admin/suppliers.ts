@@ -7,6 +7,7 @@ import type { ManagedOffer, ManagedSupplier } from '../../model/listings'
 import type { AuditValue } from '../../model/records'
 import { auditWrites } from '../../plans/audit'
 import { set } from '../../plans/plan'
+import { archivingWrite } from '../archiving'
 import { buildSupplier } from '../build'
 import type { CatalogDraft } from './draft'
 
@@ -20,13 +21,19 @@ export function auditSupplier(draft: CatalogDraft, before: Supplier | null, afte
   draft.write(...auditWrites(draft.context, { ...target, before: before && audited(before), after: audited(after) }))
 }
 
+export interface OfferPage {
+  offers: readonly ManagedOffer[]
+  /** Whether further offers may follow. */
+  isFull: boolean
+}
+
 /** Brings one page of a supplier's offers, in order of id, in line with its name and state. */
 export function spreadSupplier(
   draft: CatalogDraft,
   supplier: ManagedSupplier,
-  page: readonly ManagedOffer[],
+  { offers, isFull }: OfferPage,
 ): SupplierChange {
-  for (const offer of page) {
+  for (const offer of offers) {
     const isWanted = offer.active || Boolean(offer.archivedWithSupplier)
     const hasRoom = offer.active || draft.product(offer.productId).quotes.length < MAX_OFFERS_PER_PRODUCT
     const active = isWanted && supplier.active && hasRoom
@@ -40,15 +47,17 @@ export function spreadSupplier(
       proposedPrice,
     })
   }
-  const spreadingAfter = page.length === OFFERS_PER_STEP ? page.at(-1)!.id : null
+  const spreadingAfter = isFull ? offers.at(-1)!.id : null
   draft.write(set('suppliers', { ...supplier, spreadingAfter }))
+  if (isFull || supplier.spreadingAfter)
+    draft.write(archivingWrite(supplier.enterpriseId, supplier.id, isFull && !supplier.active))
   return { supplierId: supplier.id, finished: spreadingAfter === null }
 }
 
 export function saveSupplier(
   draft: CatalogDraft,
   { name, kind, active }: CheckedInputOf<'saveSupplier'>,
-  facts: { before: ManagedSupplier | null; namesake: Supplier | undefined; firstOffers: readonly ManagedOffer[] },
+  facts: { before: ManagedSupplier | null; namesake: Supplier | undefined; firstOffers: OfferPage },
 ): SupplierChange {
   const { before, namesake, firstOffers } = facts
   const { enterprise, newId } = draft.context

@@ -1,0 +1,77 @@
+import { GrpcStatus, Transaction } from 'firebase-admin/firestore'
+import { afterEach, describe, expect, it, vi } from 'vitest'
+import { Refused } from '@/utils/callables/refusal'
+import { finishSupplierChanges } from '../../functions/catalog/jobs'
+import { systemContext } from '../../functions/core/context'
+import { onCreated } from '../../functions/core/onCreated'
+import { expectConsistentCatalog, importLines } from '../support/catalog'
+import { createWorld } from '../support/world'
+
+// What Firebase does and its emulators do not. Each is imitated here, from the documented error.
+
+const failure = (code, message = '') => Object.assign(new Error(message), { code })
+
+afterEach(() => vi.restoreAllMocks())
+
+describe('a transaction that is too big', () => {
+  function refuseCommitsAbove(maxWrites) {
+    const { commit } = Transaction.prototype
+    vi.spyOn(Transaction.prototype, 'commit').mockImplementation(function () {
+      if (this._writeBatch._opCount <= maxWrites) return commit.call(this)
+      return Promise.reject(failure(GrpcStatus.INVALID_ARGUMENT, 'Transaction too big. Decrease transaction size.'))
+    })
+  }
+  const BOLTS = [
+    'Name,Supplier,Price',
+    ...Array.from({ length: 30 }, (_, index) => `Bolt M${index + 3},Alder Office,1`),
+  ]
+
+  it('is split by an import, which still answers for each row once', async () => {
+    const world = await createWorld()
+    refuseCommitsAbove(40)
+    const outcomes = await importLines(world, BOLTS)
+    expect(outcomes.map(({ row, status }) => [row, status]).sort((a, b) => a[0] - b[0])).toEqual(
+      BOLTS.slice(1).map((_, index) => [index + 2, 'new']),
+    )
+    expect(await world.list('offers')).toHaveLength(30)
+    await expectConsistentCatalog(world)
+  })
+
+  it('is split when a supplier is archived, and the hourly job finishes what the page did not', async () => {
+    const world = await createWorld()
+    await importLines(world, BOLTS)
+    refuseCommitsAbove(40)
+    const { id: supplierId, name, kind } = world.suppliers[0]
+    const { finished } = await world.call(world.catalogAdmin, 'saveSupplier', { supplierId, name, kind, active: false })
+    expect(finished).toBe(false)
+
+    await finishSupplierChanges(systemContext(world.enterprise, Date.now()))
+    expect(await world.list('offers', { active: true })).toEqual([])
+    expect((await world.read(`enterprises/${world.enterprise.id}`)).suppliersBeingArchived).toEqual({})
+    await expectConsistentCatalog(world)
+  })
+
+  it('fails an import whose single row does not fit, and writes nothing', async () => {
+    const world = await createWorld()
+    refuseCommitsAbove(0)
+    await expect(importLines(world, BOLTS.slice(0, 4))).rejects.toThrow('too big')
+    expect(await world.list('offers')).toEqual([])
+  })
+})
+
+describe('a trigger that fails', () => {
+  const fire = (error) =>
+    onCreated('things/{id}', () => Promise.reject(error)).run({ data: { data: () => ({}), ref: { path: 'things/1' } } })
+
+  it.each([
+    failure(GrpcStatus.UNAVAILABLE),
+    failure(GrpcStatus.ABORTED),
+    failure(GrpcStatus.INVALID_ARGUMENT, 'The referenced transaction has expired or is no longer valid.'),
+  ])('is tried again after Firestore’s code $code', (error) => expect(fire(error)).rejects.toBe(error))
+
+  it.each([
+    new TypeError('a bug'),
+    new Refused({ reason: 'not_found' }),
+    failure(GrpcStatus.INVALID_ARGUMENT, 'too big'),
+  ])('is not repeated for a day after %s', (error) => expect(fire(error)).resolves.toBeUndefined())
+})
