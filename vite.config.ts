@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url'
 import vue from '@vitejs/plugin-vue'
-import { defineConfig } from 'vite'
+import { defineConfig, type Plugin } from 'vite'
 import { VitePWA } from 'vite-plugin-pwa'
 import { MISSING_DEPLOY_CONFIG, readDeployConfig } from './scripts/lib/deployConfig.ts'
 
@@ -43,7 +43,8 @@ const SHARED_BY_SCREENS = [
   /@capacitor\/(preferences|network|device)\//,
   /src\/composables\/(data\/(?!useForm)|navigation\/)/,
   /src\/components\/kit\/(?!SwipeRow|Data|FilePicker|QuantityStepper|\w*Field|TextArea|useTyped)/,
-  /src\/utils\/model\//,
+  /src\/utils\/(model\/|orders\/(orderQueries|transitions)|locales\/order(List|Status))/,
+  /src\/components\/orders\/(goodsSummary|OrderStatusTag|OrderFilterChips)/,
 ]
 const chunks = [
   { name: 'shell', tags: ['$initial' as const] },
@@ -52,22 +53,37 @@ const chunks = [
   { name: 'firebase', test: /src\/services\/firebase\/sdk\.ts/ },
 ]
 
+/** What the libraries can do without. The benchmark's baseline is built with the same. */
+export const leanBundle = {
+  alias: { '@': source, re2js: `${source}/services/firebase/withoutRegex.ts` },
+  define: { __VUE_I18N_FULL_INSTALL__: false, __VUE_I18N_LEGACY_API__: false },
+  // Ionic does not declare its components free of side effects, so all of them would be bundled.
+  treeshake: { moduleSideEffects: (id: string) => (id.includes('@ionic/core/components/') ? false : undefined) },
+}
+
+/** No screen draws without these, so the browser need not wait for the shell to ask for them. */
+const preloadScreens: Plugin = {
+  name: 'preload-screens',
+  transformIndexHtml: (_, { bundle = {} }) =>
+    Object.keys(bundle)
+      .filter((file) => file.startsWith('assets/screens-'))
+      .map((file) => {
+        const kind = file.endsWith('.css') ? { rel: 'preload', as: 'style' } : { rel: 'modulepreload' }
+        return { tag: 'link', attrs: { ...kind, crossorigin: true, href: `/${file}` }, injectTo: 'head' }
+      }),
+}
+
 export default defineConfig(({ mode }) => ({
   cacheDir: '.cache/vite',
-  plugins: [vue(), installable],
-  resolve: { alias: { '@': source, re2js: `${source}/services/firebase/withoutRegex.ts` } },
-  define: {
-    __VUE_I18N_FULL_INSTALL__: false,
-    __VUE_I18N_LEGACY_API__: false,
-    ...(mode === 'emulator' ? {} : firebaseProject()),
-  },
+  plugins: [vue(), installable, preloadScreens],
+  resolve: { alias: leanBundle.alias },
+  define: { ...leanBundle.define, ...(mode === 'emulator' ? {} : firebaseProject()) },
   worker: { format: 'es' },
   build: {
     chunkSizeWarningLimit: 800,
     rolldownOptions: {
       output: { codeSplitting: { groups: chunks } },
-      // Ionic does not declare its components free of side effects, so all of them would be bundled.
-      treeshake: { moduleSideEffects: (id) => (id.includes('@ionic/core/components/') ? false : undefined) },
+      treeshake: leanBundle.treeshake,
     },
   },
 }))

@@ -1,10 +1,13 @@
 import { available } from '@/utils/budget/decideCharge'
+import type { CheckedInputOf } from '@/utils/callables'
 import type { OrderResult } from '@/utils/callables/orders'
 import { refuse } from '@/utils/callables/refusal'
 import type { Budget } from '@/utils/model/budget'
 import type { DeliverySite } from '@/utils/model/people'
 import { planSubmit, requireChargeable } from '@/utils/orders/planSubmit'
+import type { Plan, PlanContext } from '@/utils/plans/plan'
 import type { Handler } from '../core/context'
+import type { Reader } from '../core/reader'
 import { readCharge } from './readCharge'
 
 export const checkBudget: Handler<'checkBudget'> = async (input, context) => {
@@ -13,17 +16,33 @@ export const checkBudget: Handler<'checkBudget'> = async (input, context) => {
   return { total, available: available(budget), budgetVersion: budget.version, decision, approverNames }
 }
 
+export async function planSubmission(
+  read: Reader,
+  context: PlanContext,
+  input: CheckedInputOf<'submitOrder'>,
+): Promise<Plan<OrderResult>> {
+  const [charge, site] = await Promise.all([
+    readCharge(read, context, input),
+    read.find<DeliverySite>('deliverySites', input.deliverySiteId),
+  ])
+  return planSubmit(context, input, charge, site)
+}
+
 /** The submit under way for each budget in this instance. */
 const underWay = new Map<string, Promise<unknown>>()
+/** The version that each budget's latest transaction here was sent with. It only ever prompts a read. */
+const triedVersions = new Map<string, number>()
 
 /**
  * Only one submit can win a budget's version. The others wait for it and learn that they are stale from a plain read,
- * side by side, instead of each opening a transaction in turn.
+ * side by side, instead of each opening a transaction in turn. A version not yet tried goes straight to the
+ * transaction, which makes the same two checks.
  */
 export const submitOrder: Handler<'submitOrder'> = async (input, context) => {
   const { budgetId, budgetVersion, lines } = input
   do {
     await underWay.get(budgetId)
+    if (budgetVersion > (triedVersions.get(budgetId) ?? 0)) continue
     const [earlier, budget] = await Promise.all([
       context.attempts.earlier<OrderResult>(context.read),
       context.read.find<Budget>('budgets', budgetId),
@@ -33,18 +52,13 @@ export const submitOrder: Handler<'submitOrder'> = async (input, context) => {
     if (requireChargeable(context, budget).version !== budgetVersion) refuse('stale_version')
   } while (underWay.has(budgetId))
 
+  triedVersions.set(budgetId, budgetVersion)
   const locks = [
     `budgets/${budgetId}`,
     ...lines.flatMap((line) => [`offers/${line.offerId}`, `products/${line.productId}`]),
   ]
   const submitting = context
-    .transact(locks, async (read) => {
-      const [charge, site] = await Promise.all([
-        readCharge(read, context, input),
-        read.find<DeliverySite>('deliverySites', input.deliverySiteId),
-      ])
-      return planSubmit(context, input, charge, site)
-    })
+    .transact(locks, (read) => planSubmission(read, context, input))
     .finally(() => underWay.delete(budgetId))
   underWay.set(budgetId, Promise.allSettled([submitting]))
   return submitting
