@@ -30,6 +30,8 @@ const subjects: [object, () => Promise<{ handlers: object }>][] = [
 
 async function handlerContext(request: CallRequest, caller: Caller, roles: readonly Role[]): Promise<HandlerContext> {
   const { actor, enterprise } = await identify(caller.auth?.uid ?? refuse('signed_out'), roles)
+  // An emailed link opens whichever account has that address, so it would take an employee round the company's sign-in.
+  if (!actor.supplierId && caller.auth?.token.firebase?.sign_in_provider === 'password') refuse('not_allowed')
   const context = { ...systemContext(enterprise, caller.now), actor }
   const attempts = attemptLog(request, context)
   return {
