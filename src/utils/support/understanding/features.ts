@@ -6,6 +6,7 @@ import { isHan, STRANGE_HAN, STRANGE_WORD } from './tokens'
 export type Features = Map<string, number>
 
 const STRENGTH = {
+  whole: 2.5,
   token: 1,
   pair: 0.8,
   triple: 0.5,
@@ -16,6 +17,7 @@ const STRENGTH = {
   concepts: 0.9,
 }
 const LETTERS = 4
+const SHORT_MESSAGE_TOKENS = 2
 
 const sounds = new Map<string, string>()
 
@@ -31,6 +33,8 @@ export function featuresOf(tokens: readonly string[], isKnown: (token: string) =
   const marked = tokens.map((token) => (isKnown(token) ? token : isHan(token) ? STRANGE_HAN : STRANGE_WORD))
 
   add('pair', `^_${marked[0]}`)
+  // "Thanks" says nothing at the end of a question, and everything by itself.
+  if (marked.length <= SHORT_MESSAGE_TOKENS) add('whole', `=${marked.join('_')}`)
   tokens.forEach((token, index) => {
     const [here = '', next = '$', afterNext] = marked.slice(index, index + 3)
     add('token', here)

@@ -15,6 +15,11 @@ describe('matchTopic', () => {
     ['a negation that is itself the request', '这个我不想要了', 'cancel_order'],
   ])('sees past %s', (_, text, topic) => expect(matchTopic(text).topic).toBe(topic))
 
+  it.each(['thanks', 'Thank you!', 'hi', 'hello', 'ok', 'bye', '谢谢', '你好', '在吗', '好的'])(
+    'takes a bare “%s” as small talk',
+    (text) => expect(matchTopic(text).topic).toBe('smalltalk'),
+  )
+
   it.each(['', '？？？', '😀', '\ud83d', 'who painted the sistine chapel', '黄山有多高', 'x'.repeat(100_000)])(
     'declines what is no question for a help desk (%#)',
     (text) => expect(matchTopic(text).topic).toBe('unknown'),
