@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs'
 import { seedDemo } from './demo/seedDemo'
 import { installChromiumIfMissing } from './lib/chromium'
 import { withoutTriggers } from './lib/emulators/hub'
+import { requireIndexes } from './lib/indexes/requireIndexes'
 import { projectPath } from './lib/paths'
 import { packageBin, runNode } from './lib/processes'
 import { runCommand } from './lib/report'
@@ -17,7 +18,7 @@ runCommand(async () => {
   })
   const playwright = [packageBin('@playwright/test', 'playwright'), 'test', ...process.argv.slice(2)]
   const { ok } = await Promise.race([runNode(playwright, { env: { PROCUREMENT_URL: url } }), crashed])
-  if (ok) return
+  if (ok) return requireIndexes()
   mkdirSync(projectPath('test-results'), { recursive: true })
   writeFileSync(projectPath('test-results', 'emulators.log'), log.join('\n'))
   throw new Error("Browser tests failed. The server's log is in test-results/emulators.log.")
