@@ -1,7 +1,11 @@
 import { Preferences } from '@capacitor/preferences'
 
 /** These belong to the device, and outlast a sign-out. Every other preference belongs to the person signed in. */
-export const DEVICE_PREFERENCES = { locale: 'device.locale', companyCode: 'device.companyCode' } as const
+export const DEVICE_PREFERENCES = {
+  locale: 'device.locale',
+  companyCode: 'device.companyCode',
+  linkRefused: 'device.linkRefused',
+} as const
 
 // Storage can be full or switched off. A preference is a convenience, so the app carries on without it.
 

@@ -1,9 +1,10 @@
+import type { User } from '@/utils/model/people'
 import type { Locale } from '@/utils/model/stored'
 import { backend } from './backend'
 import { call } from './callables'
 import { backendConfig } from './config'
 import { isNative } from './platform'
-import { readPreference, writePreference } from './preferences'
+import { DEVICE_PREFERENCES, readPreference, writePreference } from './preferences'
 
 const REDIRECT_PENDING = 'signIn.redirectPending'
 const LINK_ADDRESS = 'signIn.linkAddress'
@@ -29,6 +30,10 @@ export async function signInWithProvider(providerId: string): Promise<void> {
 }
 
 export async function finishProviderSignIn(): Promise<void> {
+  if (await readPreference(DEVICE_PREFERENCES.linkRefused)) {
+    await writePreference(DEVICE_PREFERENCES.linkRefused, null)
+    throw new Error('Employees sign in with their company account')
+  }
   if (!(await readPreference(REDIRECT_PENDING))) return
   await writePreference(REDIRECT_PENDING, null)
   await (await backend()).auth.finishRedirect()
@@ -51,6 +56,12 @@ export function addressOfSignInLink(): Promise<string | null> {
 }
 
 export async function signInWithLink(email: string, link: string): Promise<void> {
-  await (await backend()).auth.finishEmailLink(email, link)
+  const { auth, firestore } = await backend()
+  const uid = await auth.finishEmailLink(email, link)
   await writePreference(LINK_ADDRESS, null)
+  const profile = await firestore.getDocument<User>(`users/${uid}`, true)
+  if (!profile || profile.supplierId) return
+  // The server refuses an employee's emailed link. Signing out restarts the app, which then reports the failure.
+  await writePreference(DEVICE_PREFERENCES.linkRefused, true)
+  await auth.forgetIdentity()
 }

@@ -54,8 +54,9 @@ export async function sendEmailLink(email: string, url: string, languageCode: st
   await sendSignInLinkToEmail(auth, email, { url, handleCodeInApp: true })
 }
 
-export async function finishEmailLink(email: string, link: string): Promise<void> {
-  await signInWithEmailLink(auth, email, link)
+/** Gives the uid. */
+export async function finishEmailLink(email: string, link: string): Promise<string> {
+  return (await signInWithEmailLink(auth, email, link)).user.uid
 }
 
 export function forgetIdentity(): Promise<void> {
