@@ -2,6 +2,7 @@ import { promisifyRequest } from 'idb-keyval'
 import { backend } from './backend'
 import { isNative } from './platform'
 import { erasePersonalPreferences } from './preferences'
+import { eraseKept } from './webStorage'
 
 /** Firebase and the service worker look after their own. */
 const OTHERS_DATABASES = /^(firebase|firestore|workbox)/
@@ -33,6 +34,7 @@ export async function erasePersonalData(shouldErase: () => Promise<boolean>): Pr
       emptyOwnDatabases(),
       isNative() && import('./native/filesystem').then((files) => files.eraseTemporaryFiles()),
     ])
+    eraseKept()
     // Last, because the remembered session is what makes the next start finish an erasure that was cut short.
     await erasePersonalPreferences()
   })

@@ -1,9 +1,10 @@
 import { computed, onScopeDispose, shallowRef, watch, type Ref } from 'vue'
 import { listen, type Snapshot, type Source } from '@/services/database'
 import type { LoadState } from '@/utils/data/query'
-import { usePageVisible } from '../navigation/usePageVisible'
+import { usePageRoute, usePageVisible, type PageRoute } from '../navigation/usePageVisible'
 import { useConnection } from '../session/useConnection'
 import { firstDataShown } from '../shell/deviceState'
+import { keepRows, recallRows } from './keptRows'
 
 export interface Live {
   state: Readonly<Ref<LoadState>>
@@ -27,14 +28,21 @@ interface Listeners<Row> extends LiveRows<Row> {
   snapshots: Readonly<Ref<(Snapshot<Row> | null)[]>>
 }
 
-function start<Row>(listener: Listener<Row>, source: Source): void {
+function start<Row>(listener: Listener<Row>, source: Source, route: PageRoute): void {
   const { snapshot, failed } = listener
+  const key = JSON.stringify(source)
+  const kept = recallRows<Row>(route, key)
+  const standIn = kept.length > 0 ? { rows: kept, fromCache: true, pendingIds: [] } : null
+  snapshot.value ??= standIn
   failed.value = false
   listener.stop = listen<Row>(
     source,
     (next) => {
-      if (snapshot.value || !next.fromCache || next.rows.length > 0) snapshot.value = next
-      if (snapshot.value) firstDataShown.value = true
+      const isKnown = snapshot.value && snapshot.value !== standIn
+      if (!isKnown && next.fromCache && next.rows.length === 0) return
+      snapshot.value = next
+      firstDataShown.value = true
+      keepRows(route, key, next.rows)
     },
     (failure) => {
       // Rules cannot tell a missing document from someone else's, and neither should a screen.
@@ -57,6 +65,7 @@ function stop(listener: Listener<unknown>): void {
 export function useListeners<Row>(sources: () => Source[], subject: () => unknown): Listeners<Row> {
   const { online } = useConnection()
   const visible = usePageVisible()
+  const route = usePageRoute()
   const listeners = shallowRef(new Map<string, Listener<Row>>())
   // Sources are plain data, so equal text means an equal query.
   const wanted = computed(() => JSON.stringify(sources()))
@@ -68,7 +77,7 @@ export function useListeners<Row>(sources: () => Source[], subject: () => unknow
       const listener = next.get(key) ??
         listeners.value.get(key) ?? { snapshot: shallowRef(null), failed: shallowRef(false), stop: null }
       if (!visible.value) stop(listener)
-      else if (!listener.stop) start(listener, source)
+      else if (!listener.stop) start(listener, source, route)
       next.set(key, listener)
     }
     for (const [key, listener] of listeners.value) if (!next.has(key)) stop(listener)

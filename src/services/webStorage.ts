@@ -1,0 +1,24 @@
+// For the company's data that the first frame needs. Unlike a preference it is read at once, and no phone backs it up.
+// Storage can be full or switched off; the app then carries on without it.
+
+const PREFIX = 'kept:'
+
+function withStorage<Result>(use: (storage: Storage) => Result): Result | null {
+  try {
+    return use(localStorage)
+  } catch {
+    return null
+  }
+}
+
+export function readKept<Value>(key: string): Value | null {
+  return withStorage((storage) => JSON.parse(storage.getItem(PREFIX + key) ?? 'null') as Value | null)
+}
+
+export function writeKept(key: string, value: unknown): void {
+  withStorage((storage) => storage.setItem(PREFIX + key, JSON.stringify(value)))
+}
+
+export function eraseKept(): void {
+  withStorage((storage) => Object.keys(storage).forEach((key) => key.startsWith(PREFIX) && storage.removeItem(key)))
+}
