@@ -32,7 +32,7 @@ export async function readCharge(read: Reader, context: PlanContext, input: Char
   // The request's product ids only save a round trip: an offer may since have been joined to another product.
   const unnamedIds = offers.map((offer) => offer.productId).filter((id) => !named.some((product) => product.id === id))
   const products = [...named, ...(await read.findAll<Product>('products', unnamedIds))]
-  const priced = priceLines(input.lines, { offers, products }, actor.locale)
+  const priced = priceLines(input.lines, { offers, products, enterprise }, actor.locale)
   const decision = decideCharge(budget, priced.total)
   if (decision.outcome !== 'needs_approval') return { ...priced, budget, decision, deciders: [] }
 
