@@ -10,6 +10,7 @@ import { refuse, Refused } from '@/utils/callables/refusal'
 import { sessionCallables } from '@/utils/callables/session'
 import { supportCallables } from '@/utils/callables/support'
 import type { Role } from '@/utils/model/people'
+import { isAcceptedProvider, providerOf } from '@/utils/people/signInProvider'
 import type { Instant } from '@/utils/time/calendar'
 import { attemptLog } from './core/attempts'
 import { systemContext, type Caller, type HandlerContext } from './core/context'
@@ -29,9 +30,12 @@ const subjects: [object, () => Promise<{ handlers: object }>][] = [
 ]
 
 async function handlerContext(request: CallRequest, caller: Caller, roles: readonly Role[]): Promise<HandlerContext> {
-  const { actor, enterprise } = await identify(caller.auth?.uid ?? refuse('signed_out'), roles)
-  // An emailed link opens whichever account has that address, so it would take an employee round the company's sign-in.
-  if (!actor.supplierId && caller.auth?.token.firebase?.sign_in_provider === 'password') refuse('not_allowed')
+  const { uid, token } = caller.auth ?? refuse('signed_out')
+  const { actor, enterprise } = await identify(uid, roles)
+  const provider = providerOf(token)
+  if (!isAcceptedProvider(provider, actor, enterprise))
+    refuse('wrong_provider', { params: { email: actor.email, provider } })
+
   const context = { ...systemContext(enterprise, caller.now), actor }
   const attempts = attemptLog(request, context)
   return {

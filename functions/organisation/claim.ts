@@ -2,6 +2,7 @@ import { refuse } from '@/utils/callables/refusal'
 import type { Enterprise, User } from '@/utils/model/people'
 import { plainEmail } from '@/utils/people/email'
 import { chooseInvitation, claimInvitation as claim, type Offered } from '@/utils/people/planClaim'
+import { providerOf } from '@/utils/people/signInProvider'
 import { systemContext, type Handler } from '../core/context'
 import { database } from '../core/database'
 import { readerFor } from '../core/reader'
@@ -25,9 +26,7 @@ export const claimInvitation: Handler<'claimInvitation'> = async (_, { auth, now
   // After the invitations, so that a claim from another tab shows in one of the two.
   if ((await database().doc(`users/${uid}`).get()).exists) return null
 
-  const direct = token.firebase?.sign_in_provider ?? ''
-  const provider = direct === 'custom' ? String(token.nativeProvider ?? direct) : direct
-  const signIn = { email, provider, verified: token.email_verified === true }
+  const signIn = { email, provider: providerOf(token), verified: token.email_verified === true }
   const { invitation, enterprise } = chooseInvitation(offers, signIn)
   const context = { ...systemContext(enterprise, now), actor: { ...invitation, id: uid } }
 

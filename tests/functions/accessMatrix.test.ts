@@ -33,6 +33,22 @@ describe('every role and every callable', () => {
     expect(await reasonOf(world.call(world.deactivated, name, null))).toBe('deactivated')
   })
 
+  it('takes only the company’s own sign-in, and an emailed link from a supplier', async () => {
+    const by = (user, provider, claims = {}) =>
+      reasonOf(
+        world.call(user, 'requestAgent', null, { token: { firebase: { sign_in_provider: provider }, ...claims } }),
+      )
+    const { providerId } = world.enterprise
+    expect(await by(world.buyer, providerId)).toBe('invalid_input')
+    expect(await by(world.buyer, 'custom', { nativeProvider: providerId })).toBe('invalid_input')
+    expect(await by(world.supplier, 'password')).toBe('invalid_input')
+
+    expect(await by(world.buyer, 'password')).toBe('wrong_provider')
+    expect(await by(world.buyer, 'oidc.other')).toBe('wrong_provider')
+    expect(await by(world.buyer, 'custom', { nativeProvider: 'oidc.other' })).toBe('wrong_provider')
+    expect(await by(world.supplier, 'oidc.other')).toBe('wrong_provider')
+  })
+
   it('gives nothing to someone who is signed out at the steps of signing in', async () => {
     const reasons = await Promise.all(Object.entries(SIGN_IN_CALLABLES).map(([name, input]) => signedOut(name, input)))
     expect(reasons).toEqual(['signed_out', 'sign_in_failed'])

@@ -1,6 +1,7 @@
 import { refuse } from '../callables/refusal'
 import type { Enterprise, User } from '../model/people'
 import type { Directory } from './directory'
+import { EMAIL_PROVIDER } from './signInProvider'
 
 /** What the sign-in service vouches for. */
 export interface SignIn {
@@ -13,9 +14,6 @@ export interface Offered {
   invitation: User
   enterprise: Enterprise
 }
-
-// Firebase reports a sign-in by emailed link as "password".
-const EMAIL_PROVIDER = 'password'
 
 /** The provider tells two enterprises' invitations to one address apart. Of two for a supplier, the older wins. */
 export function chooseInvitation(offers: readonly Offered[], { email, verified, provider }: SignIn): Offered {
