@@ -2,10 +2,10 @@ import { AggregateField, FieldPath, type Query } from 'firebase-admin/firestore'
 import { newReport, planFindings, type BudgetEvidence } from '@/utils/budget/reconcile'
 import type { Budget, BudgetLedgerEntry, BudgetTotals, LedgerKind } from '@/utils/model/budget'
 import type { AllocationChange, Reconciliation } from '@/utils/model/finance'
-import { LIVE_STATUSES } from '@/utils/orders/transitions'
 import type { ServerContext } from '../core/context'
 import { database } from '../core/database'
 import { readerFor } from '../core/reader'
+import { readOpenAmounts } from './openAmounts'
 import { readFinanceIds } from './people'
 
 const BUDGETS_PER_STEP = 10
@@ -34,7 +34,7 @@ function readEvidence(enterpriseId: string, budgetId: string): Promise<BudgetEvi
         add(entries('commit')),
         add(entries('release')),
         add(entries('spend')),
-        add(rowsOf('orders').where('status', 'in', LIVE_STATUSES), 'openAmount'),
+        readOpenAmounts(() => readerFor(enterpriseId, snapshot), budgetId),
         add(rowsOf('spendLines')),
         add(rowsOf('allocationLog'), 'change'),
         snapshot.get(rowsOf('allocationLog').orderBy('version').limit(1)),
@@ -44,7 +44,7 @@ function readEvidence(enterpriseId: string, budgetId: string): Promise<BudgetEvi
         totals,
         firstEntry,
         ledger: { commit, release, spend },
-        openOrdersSum: open.sum,
+        open,
         spendLinesSum: spendLines.sum,
         allocationSum: allocation.sum,
         firstAllocation: (log.docs[0]?.data() as AllocationChange | undefined) ?? null,

@@ -1,7 +1,7 @@
 import type { OrderResult } from '@/utils/callables/orders'
 import type { Budget } from '@/utils/model/budget'
 import type { Offer, Product } from '@/utils/model/catalog'
-import { fulfilmentIdOf, sequenceId, type Fulfilment, type Order, type OrderLine } from '@/utils/model/orders'
+import { lineIdsOf, partIdsOf, type Fulfilment, type Order, type OrderLine } from '@/utils/model/orders'
 import type { OrderFacts, OrderPlan } from '@/utils/orders/orderPlan'
 import { productsAffectedBy, stockWrites, type StockMoves } from '@/utils/orders/stock'
 import { withWrites, type Write } from '@/utils/plans/plan'
@@ -11,12 +11,10 @@ import type { Reader } from '../core/reader'
 /** By id throughout: a query inside a transaction locks more than it returns. */
 export async function readOrderFacts(read: Reader, orderId: string): Promise<OrderFacts> {
   const order = await read.get<Order>('orders', orderId)
-  const lineIds = Array.from({ length: order.lineCount }, (_, index) => sequenceId(index + 1))
-  const partIds = order.supplierIds.map((supplierId) => fulfilmentIdOf(orderId, supplierId))
   const [budget, lines, parts] = await Promise.all([
     read.get<Budget>('budgets', order.budgetId),
-    read.findAll<OrderLine>(`orders/${orderId}/lines`, lineIds),
-    read.findAll<Fulfilment>('fulfilments', partIds),
+    read.findAll<OrderLine>(`orders/${orderId}/lines`, lineIdsOf(order)),
+    read.findAll<Fulfilment>('fulfilments', partIdsOf(order)),
   ])
   return { order, budget, lines, parts }
 }

@@ -6,10 +6,10 @@ import type { User } from '@/utils/model/people'
 import { reviseOrder } from '@/utils/orders/reviseOrder'
 import { LIVE_STATUSES } from '@/utils/orders/transitions'
 import { systemContextFor, type ServerContext } from '../core/context'
+import { pagesOf } from '../core/pagesOf'
 import type { Reader } from '../core/reader'
 import { reviewOrder, type Review } from './reviewOrder'
 
-const PAGE_SIZE = 300
 const TRANSACTIONS_AT_ONCE = 8
 /** Well inside a callable's time limit. */
 const CHANGES_PER_CALL = 100
@@ -24,22 +24,11 @@ export function openOrdersOf(orders: Query, userId: string): Query {
   return orders.where('receiverId', '==', userId).where('status', 'in', LIVE_STATUSES)
 }
 
-async function* pagesOf(read: Reader, narrow: (orders: Query) => Query): AsyncGenerator<Order[]> {
-  for (let lastId: string | undefined = ''; lastId !== undefined;) {
-    const page: Order[] = await read.query<Order>('orders', (orders) => {
-      const ordered = narrow(orders).orderBy('__name__').limit(PAGE_SIZE)
-      return lastId ? ordered.startAfter(lastId) : ordered
-    })
-    yield page
-    lastId = page[PAGE_SIZE - 1]?.id
-  }
-}
-
 /** Every pending order, and the other open orders of those who no longer buy. */
 async function* ordersToReview(read: Reader): AsyncGenerator<Order[]> {
-  yield* pagesOf(read, (orders) => orders.where('status', '==', 'pending_approval'))
+  yield* pagesOf<Order>(read, 'orders', (orders) => orders.where('status', '==', 'pending_approval'))
   for (const { id } of await leaversOf(read)) {
-    for await (const page of pagesOf(read, (orders) => openOrdersOf(orders, id)))
+    for await (const page of pagesOf<Order>(read, 'orders', (orders) => openOrdersOf(orders, id)))
       yield page.filter(({ route }) => !route)
   }
 }

@@ -30,6 +30,14 @@ describe('reconciliation', () => {
       ['committedVsOrders'],
     ],
     [
+      "an open quantity's price",
+      async (world, open) => {
+        const [{ id, items }] = await world.list('fulfilments', { orderId: open.id })
+        await world.patch(`fulfilments/${id}`, { items: [{ ...items[0], unitPrice: 1 }] })
+      },
+      ['committedVsOrders'],
+    ],
+    [
       'a kept total',
       (world) => world.patch(`budgetTotals/${world.budget.id}`, { 'spentByScenario.mro': 5 }),
       ['spentVsTotals'],

@@ -6,11 +6,16 @@ import { notify } from './notify'
 /** Keeps a report well inside a document's size. */
 const MAX_LISTED = 500
 
+export interface OpenAmounts {
+  stated: number
+  fromGoods: number
+}
+
 /** A budget and everything that it can be rebuilt from, all as of one moment. */
 export interface BudgetEvidence {
   budget: Budget
   ledger: Record<LedgerKind, { sum: number; count: number }>
-  openOrdersSum: number
+  open: OpenAmounts
   spendLinesSum: number
   totals: BudgetTotals | null
   allocationSum: number
@@ -25,13 +30,13 @@ function rebuiltAllocation({ budget, allocationSum, firstAllocation, firstEntry 
 }
 
 function differencesOf(evidence: BudgetEvidence): Difference[] {
-  const { budget, totals } = evidence
+  const { budget, totals, open } = evidence
   const { commit, release, spend } = evidence.ledger
   const breakdowns = [totals?.spentByMonth, totals?.spentByScenario, totals?.spentBySupplier]
   const keptSums = breakdowns.map((sums = {}) => Object.values<number>(sums).reduce((sum, amount) => sum + amount, 0))
   const checks: Record<ReconciliationCheck, [stored: number, rebuilt: number]> = {
     committedVsLedger: [budget.committed, commit.sum - release.sum - spend.sum],
-    committedVsOrders: [budget.committed, evidence.openOrdersSum],
+    committedVsOrders: [budget.committed, open.stated === budget.committed ? open.fromGoods : open.stated],
     spentVsLedger: [budget.spent, spend.sum],
     spentVsReceipts: [budget.spent, evidence.spendLinesSum],
     spentVsTotals: [budget.spent, keptSums.find((sum) => sum !== budget.spent) ?? budget.spent],

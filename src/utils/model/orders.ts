@@ -219,3 +219,11 @@ export function fulfilmentIdOf(orderId: string, supplierId: string): string {
 export function sequenceId(sequence: number): string {
   return String(sequence).padStart(4, '0')
 }
+
+export function lineIdsOf({ lineCount }: Order): string[] {
+  return Array.from({ length: lineCount }, (_, index) => sequenceId(index + 1))
+}
+
+export function partIdsOf({ id, supplierIds }: Order): string[] {
+  return supplierIds.map((supplierId) => fulfilmentIdOf(id, supplierId))
+}

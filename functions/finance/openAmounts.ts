@@ -1,0 +1,27 @@
+import type { Query } from 'firebase-admin/firestore'
+import type { OpenAmounts } from '@/utils/budget/reconcile'
+import { lineIdsOf, partIdsOf, type Fulfilment, type Order, type OrderLine } from '@/utils/model/orders'
+import { openQuantity } from '@/utils/orders/fulfilment'
+import { LIVE_STATUSES } from '@/utils/orders/transitions'
+import { pagesOf } from '../core/pagesOf'
+import type { Reader } from '../core/reader'
+
+async function openGoodsOf(read: Reader, order: Order): Promise<{ quantity: number; unitPrice: number }[]> {
+  if (order.status === 'pending_approval') return read.findAll<OrderLine>(`orders/${order.id}/lines`, lineIdsOf(order))
+  const parts = await read.findAll<Fulfilment>('fulfilments', partIdsOf(order))
+  return parts.flatMap(({ items }) => items.map((item) => ({ ...item, quantity: openQuantity(item) })))
+}
+
+/** What a budget's live orders hold: as each states it, and from its open quantities and their prices. */
+export async function readOpenAmounts(readerOfPage: () => Reader, budgetId: string): Promise<OpenAmounts> {
+  const sums = { stated: 0, fromGoods: 0 }
+  const live = (orders: Query): Query => orders.where('budgetId', '==', budgetId).where('status', 'in', LIVE_STATUSES)
+  for await (const orders of pagesOf<Order>(readerOfPage(), 'orders', live)) {
+    // A transaction's reader remembers all that it has read.
+    const read = readerOfPage()
+    const goods = await Promise.all(orders.map((order) => openGoodsOf(read, order)))
+    for (const { openAmount } of orders) sums.stated += openAmount
+    for (const { quantity, unitPrice } of goods.flat()) sums.fromGoods += quantity * unitPrice
+  }
+  return sums
+}
