@@ -2,6 +2,7 @@
 import './core/options'
 
 export * from './endpoints'
+export * from './catalog'
 export * from './finance'
 export * from './notifications'
 export * from './organisation'

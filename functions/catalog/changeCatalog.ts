@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util'
+import { refuse } from '@/utils/callables/refusal'
 import { isOnShelf, type CatalogDraft } from '@/utils/catalog/admin/draft'
 import { buildScenarios, withCategories, type Shelf } from '@/utils/catalog/scenarios'
 import type { Product, Scenario } from '@/utils/model/catalog'
@@ -9,6 +10,8 @@ import type { Reader } from '../core/reader'
 
 // Each costs a query. Past this, a category that an import empties stays in the filter.
 const MAX_SHELVES_CHECKED = 10
+/** How Firestore and its emulator refuse a document over 1 MiB. Only a search shard grows that far. */
+const DOCUMENT_FULL = /exceeds the maximum allowed size of 1,048,576|maximum entity size|entity is too big/
 
 async function emptiedShelves(read: Reader, draft: CatalogDraft): Promise<Shelf[]> {
   const moves = draft.reshelved()
@@ -58,12 +61,14 @@ export function changeCatalog<Result>(
   decide: (read: Reader) => Promise<{ draft: CatalogDraft; result: Result }>,
   step?: string,
 ): Promise<Result> {
-  return context.transact(
-    [`catalog/${context.enterprise.id}`, ...locks],
-    async (read): Promise<Plan<Result>> => {
-      const { draft, result } = await decide(read)
-      return { writes: [...draft.writes(), ...(await categoryWrites(read, draft))], result }
-    },
-    step,
-  )
+  return context
+    .transact(
+      [`catalog/${context.enterprise.id}`, ...locks],
+      async (read): Promise<Plan<Result>> => {
+        const { draft, result } = await decide(read)
+        return { writes: [...draft.writes(), ...(await categoryWrites(read, draft))], result }
+      },
+      step,
+    )
+    .catch((error: Error) => (DOCUMENT_FULL.test(error.message) ? refuse('catalog_full') : Promise.reject(error)))
 }

@@ -1,7 +1,7 @@
 import { BudgetBook } from '@/utils/budget/budgetBook'
-import { MAX_IN_VALUES } from '@/utils/budget/limits'
 import { orderPrefixOf } from '@/utils/budget/newBudget'
 import { chunksOf } from '@/utils/data/chunks'
+import { MAX_IN_VALUES } from '@/utils/data/limits'
 import type { Budget } from '@/utils/model/budget'
 import type { BudgetCounter } from '@/utils/model/finance'
 import type { Plan } from '@/utils/plans/plan'

@@ -1,7 +1,6 @@
-import type { User } from '@/utils/model/people'
+import { activeHoldersOf } from '../core/activeUsers'
 import type { Reader } from '../core/reader'
 
 export async function readFinanceIds(read: Reader): Promise<string[]> {
-  const users = await read.query<User>('users', (all) => all.where('roles', 'array-contains', 'budget_admin'))
-  return users.filter((user) => user.active).map((user) => user.id)
+  return (await activeHoldersOf(read, 'budget_admin')).map((user) => user.id)
 }

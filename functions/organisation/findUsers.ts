@@ -1,8 +1,7 @@
 import { chunksOf } from '@/utils/data/chunks'
+import { MAX_IN_VALUES } from '@/utils/data/limits'
 import type { Role, User } from '@/utils/model/people'
 import type { Reader } from '../core/reader'
-
-const MAX_IN_VALUES = 30
 
 export function holdersOf(read: Reader, role: Role, limit = 1000): Promise<User[]> {
   return read.query<User>('users', (users) => users.where('roles', 'array-contains', role).limit(limit))

@@ -191,6 +191,17 @@ describe('suppliers', () => {
     expect(await world.list('offers', { supplierName: 'Alder Group' })).toHaveLength(lines.length)
   })
 
+  it('takes no order from the moment that its archiving begins, and takes them again once restored', async () => {
+    const lines = Array.from({ length: OFFERS_PER_STEP + 1 }, (_, index) => `Bolt ${index},Alder Office,1`)
+    await importLines(world, ['Name,Supplier,Price', ...lines])
+    await save(world.suppliers[0], { active: false })
+    const [notReached] = await world.list('offers', { active: true })
+    expect(await reasonOf(world.submit([world.lineOf(notReached)]))).toBe('offer_unavailable')
+
+    await save(world.suppliers[0])
+    expect(await world.submit([world.lineOf(notReached)])).toMatchObject({ status: 'approved' })
+  })
+
   it('refuses a name that is taken, and a change of kind', async () => {
     expect(await reasonOf(save(world.suppliers[0], { name: 'Birch Trading' }))).toBe('supplier_name_taken')
     expect(await reasonOf(save(world.suppliers[0], { kind: 'internal' }))).toBe('supplier_kind_fixed')

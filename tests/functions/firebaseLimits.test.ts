@@ -1,13 +1,14 @@
 import { GrpcStatus, Transaction } from 'firebase-admin/firestore'
 import { afterEach, describe, expect, it, vi } from 'vitest'
 import { Refused } from '@/utils/callables/refusal'
+import { detailsOf } from '@/utils/catalog/details'
 import { finishSupplierChanges } from '../../functions/catalog/jobs'
 import { systemContext } from '../../functions/core/context'
 import { onCreated } from '../../functions/core/onCreated'
 import { expectConsistentCatalog, importLines } from '../support/catalog'
-import { createWorld } from '../support/world'
+import { createWorld, reasonOf } from '../support/world'
 
-// What Firebase does and its emulators do not. Each is imitated here, from the documented error.
+// Where the emulators lack one of Firebase's limits, its error is imitated.
 
 const failure = (code, message = '') => Object.assign(new Error(message), { code })
 
@@ -57,6 +58,22 @@ describe('a transaction that is too big', () => {
     await expect(importLines(world, BOLTS.slice(0, 4))).rejects.toThrow('too big')
     expect(await world.list('offers')).toEqual([])
   })
+})
+
+it('says that the catalogue is full when a search shard reaches 1 MiB', async () => {
+  const world = await createWorld()
+  const { product } = await world.addProduct()
+  const [{ id }] = await world.list('searchShards')
+  await world.patch(`searchShards/${id}`, { 'entries.others': 'x'.repeat(1_048_100) })
+  const renamed = {
+    ...detailsOf(product),
+    productId: product.id,
+    code: product.code,
+    name: '纸'.repeat(70),
+    spec: 'A4 '.repeat(90),
+    nameEn: 'paper '.repeat(30),
+  }
+  expect(await reasonOf(world.call(world.catalogAdmin, 'saveProduct', renamed))).toBe('catalog_full')
 })
 
 describe('a trigger that fails', () => {

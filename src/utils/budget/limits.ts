@@ -4,5 +4,4 @@ export const ORDERS_PER_CARRY = 50
 /** The most budgets that the dashboard and year-end load for one period. */
 export const MAX_BUDGETS_IN_VIEW = 2000
 export const MAX_RETURNS_PER_ORDER = 100
-/** Firestore's limit on the values of an `in` filter. */
-export const MAX_IN_VALUES = 30
+export { MAX_IN_VALUES } from '../data/limits'

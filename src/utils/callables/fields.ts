@@ -29,7 +29,7 @@ const MAX_UNITS_PER_CHARACTER = 16
 export const MAX_UNITS_IN_NAME = 450
 
 /** Counts as a person does: a family emoji is one character. */
-export function fitsCharacters(text: string, max: number): boolean {
+function fitsCharacters(text: string, max: number): boolean {
   if (text.length <= max) return true
   if (text.length > (max <= MAX_NAME_CHARACTERS ? MAX_UNITS_IN_NAME : max * MAX_UNITS_PER_CHARACTER)) return false
   return [...graphemes.segment(text)].length <= max

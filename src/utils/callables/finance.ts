@@ -6,6 +6,7 @@ import { MAX_COMMENT_CHARACTERS, MAX_NAME_CHARACTERS } from '../limits'
 import type { Reconciliation } from '../model/finance'
 import { callable } from './define'
 import { amountField, dayField, idField, requiredTextField, textField, wholeNumberField } from './fields'
+import { listField } from './listField'
 import { lineQuantitiesField } from './orders'
 
 const FINANCE = ['budget_admin'] as const
@@ -18,10 +19,7 @@ const commentField = z._default(textField(MAX_COMMENT_CHARACTERS), '')
 const warnPercentField = wholeNumberField(1, 100, 'invalid_percent')
 const optionalId = z._default(z.nullable(idField), null)
 
-// The length is checked before the items, so that a huge list is refused without being read.
-function listOf<Item extends z.ZodMiniType>(item: Item, max: number): z.ZodMiniType<z.output<Item>[], z.input<Item>[]> {
-  return z.pipe(z.array(z.any()).check(z.minLength(1), z.maxLength(max)), z.array(item))
-}
+const NOT_EMPTY = { empty: 'invalid_input' } as const
 
 /** Null where the file has no such cell: an existing budget keeps its value, and a new one gets the default. */
 const budgetRow = z.strictObject({
@@ -77,7 +75,7 @@ export const financeCallables = {
   ),
   importBudgets: callable<RowOutcome[]>()(
     FINANCE,
-    z.strictObject({ rows: listOf(budgetRow, BUDGETS_PER_CALL), dryRun: z.boolean() }),
+    z.strictObject({ rows: listField(budgetRow, BUDGETS_PER_CALL, NOT_EMPTY), dryRun: z.boolean() }),
   ),
 
   /** Asking again while a request waits changes its amount. */
@@ -93,7 +91,11 @@ export const financeCallables = {
   copyBudgets: callable<{ copied: number }>()(
     FINANCE,
     z.strictObject({
-      copies: listOf(z.strictObject({ budgetId: idField, name: nameField, allocated: amountField() }), BUDGETS_PER_CALL),
+      copies: listField(
+        z.strictObject({ budgetId: idField, name: nameField, allocated: amountField() }),
+        BUDGETS_PER_CALL,
+        NOT_EMPTY,
+      ),
     }),
   ),
   /** Without `orderIds`, the next open orders: call again while `more` is true. */
@@ -102,12 +104,12 @@ export const financeCallables = {
     z.strictObject({
       fromBudgetId: idField,
       toBudgetId: idField,
-      orderIds: z.optional(listOf(idField, ORDERS_PER_CARRY)),
+      orderIds: z.optional(listField(idField, ORDERS_PER_CARRY, NOT_EMPTY)),
     }),
   ),
   closeBudgets: callable<{ closed: number }>()(
     FINANCE,
-    z.strictObject({ budgetIds: listOf(idField, BUDGETS_PER_CALL) }),
+    z.strictObject({ budgetIds: listField(idField, BUDGETS_PER_CALL, NOT_EMPTY) }),
   ),
 
   requestReturn: callable<{ returnId: string }>()(
@@ -125,7 +127,9 @@ export const financeCallables = {
     z
       .strictObject({
         statementId: idField,
-        number: nameField.check(z.refine((number) => /^[A-Z\d]{1,40}$/.test(invoiceKey(number)), 'invalid_invoice_number')),
+        number: nameField.check(
+          z.refine((number) => /^[A-Z\d]{1,40}$/.test(invoiceKey(number)), 'invalid_invoice_number'),
+        ),
         issuedOn: dayField,
         gross: amountField(1),
         tax: amountField(),

@@ -12,13 +12,10 @@ import { PASS_OVER_REASONS, type OrderStatus } from '../model/orders'
 import type { Fen } from '../money/fen'
 import { callable } from './define'
 import { amountField, dayField, idField, quantityField, requiredTextField, textField, wholeNumberField } from './fields'
+import { listField } from './listField'
 import type { Outcome } from './refusal'
 
-// The length is checked before the items, so that a huge list is refused without being read.
-export function linesField<Line extends z.ZodMiniType>(line: Line): z.ZodMiniType<z.output<Line>[], z.input<Line>[]> {
-  const list = z.array(z.any()).check(z.minLength(1, 'no_lines'), z.maxLength(MAX_ORDER_LINES, 'too_many_lines'))
-  return z.pipe(list, z.array(line))
-}
+const LINE_REASONS = { empty: 'no_lines', tooLong: 'too_many_lines' } as const
 
 const requestedLine = z.strictObject({
   productId: idField,
@@ -32,14 +29,18 @@ export type RequestedLine = z.output<typeof requestedLine>
 
 const charge = {
   budgetId: z.string('no_active_budget').check(z.refine((id) => idField.safeParse(id).success, 'no_active_budget')),
-  lines: linesField(requestedLine),
+  lines: listField(requestedLine, MAX_ORDER_LINES, LINE_REASONS),
 }
 
-export const lineQuantitiesField = linesField(z.strictObject({ lineId: idField, quantity: quantityField }))
+export const lineQuantitiesField = listField(
+  z.strictObject({ lineId: idField, quantity: quantityField }),
+  MAX_ORDER_LINES,
+  LINE_REASONS,
+)
 const reasonField = requiredTextField(MAX_COMMENT_CHARACTERS, 'comment_required')
 const anOrder = { orderId: idField }
 const aFulfilment = { orderId: idField, supplierId: idField }
-const orderIds = z.array(idField).check(z.minLength(1), z.maxLength(MAX_BATCH_APPROVALS))
+const orderIds = listField(idField, MAX_BATCH_APPROVALS, { empty: 'invalid_input' })
 
 export interface BudgetCheck {
   total: Fen

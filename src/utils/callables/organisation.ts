@@ -14,6 +14,7 @@ import {
 } from '../people/limits'
 import { callable } from './define'
 import { amountField, dayField, idField, requiredTextField, textField, wholeNumberField } from './fields'
+import { listField } from './listField'
 
 /** What a change did to open orders. */
 export interface Rerouting {
@@ -51,7 +52,7 @@ const ADMIN = ['org_admin'] as const
 const optionalId = z._default(z.nullable(idField), null)
 const nameField = requiredTextField(MAX_NAME_CHARACTERS)
 const hoursField = z.nullable(wholeNumberField(1, MAX_WAIT_HOURS, 'invalid_hours'))
-const rolesField = z.array(z.enum(ROLES)).check(z.minLength(1, { error: 'roles_required' }), z.maxLength(ROLES.length))
+const rolesField = listField(z.enum(ROLES), ROLES.length, { empty: 'roles_required' })
 
 const emailField = z
   .string({ error: 'required' })
@@ -80,9 +81,7 @@ export const organisationCallables = {
       departmentId: optionalId,
       name: nameField,
       parentId: optionalId,
-      approverUserIds: z
-        .array(idField)
-        .check(z.maxLength(MAX_APPROVERS_PER_DEPARTMENT, { error: 'too_many_approvers' })),
+      approverUserIds: listField(idField, MAX_APPROVERS_PER_DEPARTMENT, { tooLong: 'too_many_approvers' }),
     }),
   ),
   deleteDepartment: callable<Saved>()(ADMIN, z.strictObject({ departmentId: idField })),
@@ -113,7 +112,7 @@ export const organisationCallables = {
       departmentId: optionalId,
       supplierId: optionalId,
       roles: rolesField,
-      approvesFor: z._default(z.array(idField).check(z.maxLength(MAX_DEPARTMENTS)), []),
+      approvesFor: z._default(listField(idField, MAX_DEPARTMENTS), []),
       /** Who receives their open orders, if this takes the buyer role away. */
       successorId: optionalId,
     }),
@@ -125,7 +124,7 @@ export const organisationCallables = {
   withdrawInvitation: callable<Saved>()(ADMIN, z.strictObject({ userId: idField })),
   importPeople: callable<RowOutcome[]>()(
     ADMIN,
-    z.strictObject({ rows: z.array(personRow).check(z.maxLength(PEOPLE_PER_CALL)), dryRun: z.boolean() }),
+    z.strictObject({ rows: listField(personRow, PEOPLE_PER_CALL), dryRun: z.boolean() }),
   ),
   /** For choosing an approver, a delegate or a successor. */
   findCandidates: callable<Candidate[]>()(

@@ -8,6 +8,7 @@ import {
 } from '../support/limits'
 import { callable } from './define'
 import { idField, requiredTextField, textField } from './fields'
+import { listField } from './listField'
 
 const AGENT = ['agent'] as const
 
@@ -33,9 +34,10 @@ export const supportCallables = {
       .strictObject({
         /** Null for a new entry. */
         id: z.nullable(idField),
-        questions: z
-          .array(requiredTextField(MAX_FAQ_QUESTION_CHARACTERS))
-          .check(z.minLength(1, 'required'), z.maxLength(MAX_FAQ_QUESTIONS, 'too_many_faq_questions')),
+        questions: listField(requiredTextField(MAX_FAQ_QUESTION_CHARACTERS), MAX_FAQ_QUESTIONS, {
+          empty: 'required',
+          tooLong: 'too_many_faq_questions',
+        }),
         answerZh: answerField,
         answerEn: answerField,
         /** The missed question that this entry answers, which then leaves the list. */

@@ -32,7 +32,7 @@ export function quantityRefusal(
 /** Checks what the buyer asked for against the catalogue as it stands, and prices it. */
 export function priceLines(
   requested: readonly RequestedLine[],
-  catalog: { offers: readonly Offer[]; products: readonly Product[]; enterprise?: Enterprise },
+  catalog: { offers: readonly Offer[]; products: readonly Product[]; enterprise: Enterprise },
   locale: Locale,
 ): PricedOrder {
   const merged = new Map<string, PricedLine>()
@@ -41,8 +41,7 @@ export function priceLines(
     const offer = catalog.offers.find(({ id }) => id === offerId)
     const product = catalog.products.find(({ id }) => id === offer?.productId)
     if (!offer?.active || !product?.active) refuse('offer_unavailable', { field })
-    if (catalog.enterprise && isBeingArchived(catalog.enterprise, offer.supplierId))
-      refuse('offer_unavailable', { field })
+    if (isBeingArchived(catalog.enterprise, offer.supplierId)) refuse('offer_unavailable', { field })
     if (unitPrice !== offer.unitPrice) {
       const prices = { was: formatYuan(unitPrice), now: formatYuan(offer.unitPrice) }
       refuse('price_changed', { field, params: { product: wordingOf(product, 'name', locale), ...prices } })

@@ -10,7 +10,7 @@ export function delegateOn(approver: User, day: Day): string | null {
   return delegation && delegation.from <= day && day <= delegation.to ? delegation.toUserId : null
 }
 
-export function mayDecide(user: User, order: RoutedOrder): boolean {
+function mayDecide(user: User, order: RoutedOrder): boolean {
   const holdsRole = user.roles.includes('approver') || user.roles.includes('budget_admin')
   return user.active && holdsRole && !isOwnOrder(order, user.id) && !order.decidedByIds.includes(user.id)
 }

@@ -21,6 +21,10 @@ export const catalogRefusals = {
     en: 'This product was joined to another. Undo the join to get it back.',
     zh: '该商品已合并到另一商品，撤销合并后即可恢复。',
   },
+  catalog_full: {
+    en: 'The catalogue is full. Archive products that are no longer needed, then try again.',
+    zh: '商品目录已满，请先归档不再需要的商品，再重试。',
+  },
   product_has_too_many_offers: {
     en: 'A product can have {max} offers at most. Archive one first.',
     zh: '每个商品最多 {max} 条报价，请先下架一条。',
