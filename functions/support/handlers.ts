@@ -1,5 +1,4 @@
 import type { supportCallables } from '@/utils/callables/support'
-import type { User } from '@/utils/model/people'
 import {
   chatSessionIdOf,
   type AgentDuty,
@@ -18,11 +17,10 @@ import {
   planRelease,
 } from '@/utils/support/chat/planDesk'
 import { planDeleteFaqEntry, planSaveFaqEntry } from '@/utils/support/chat/planFaq'
+import { activeHoldersOf } from '../core/activeUsers'
 import type { Handlers, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
 import { readOwnSession } from './sessions'
-
-const MAX_NOTIFIED_AGENTS = 50
 
 function write(context: ServerContext, lock: string, planner: (read: Reader) => Promise<Write[]>): Promise<null> {
   return context.transact([lock], async (read) => ({ writes: await planner(read), result: null }))
@@ -59,9 +57,7 @@ async function dismissal(read: Reader, id: string | null): Promise<Write[]> {
 export const handlers: Handlers<typeof supportCallables> = {
   async requestAgent({ orderId }, context) {
     const sessionId = chatSessionIdOf(context.actor.id, orderId)
-    const agents = await context.read.query<User>('users', (query) =>
-      query.where('roles', 'array-contains', 'agent').where('active', '==', true).limit(MAX_NOTIFIED_AGENTS),
-    )
+    const agents = await activeHoldersOf(context.read, 'agent')
     return write(context, `chatSessions/${sessionId}`, async (read) => {
       const resumed = await readOwnSession(context, read, sessionId)
       const session = { ...resumed, focusOrderId: resumed.orderId ?? resumed.focusOrderId }

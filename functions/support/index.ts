@@ -1,12 +1,9 @@
-import { onDocumentCreated } from 'firebase-functions/firestore'
 import type { ChatMessage } from '@/utils/model/support'
+import { onCreated } from '../core/onCreated'
 
-export const replyToChatMessage = onDocumentCreated(
-  { document: 'chatSessions/{sessionId}/messages/{messageId}', retry: true },
-  async (event) => {
-    const message = event.data?.data() as ChatMessage | undefined
-    if (message?.state !== 'pending') return
-    const { takeInMessages } = await import('./takeIn')
-    await takeInMessages(message, Date.now())
+export const replyToChatMessage = onCreated<ChatMessage>(
+  'chatSessions/{sessionId}/messages/{messageId}',
+  async (message) => {
+    if (message.state === 'pending') await (await import('./takeIn')).takeInMessages(message, Date.now())
   },
 )

@@ -4,7 +4,7 @@ import { MAX_ORDER_LINES } from '@/utils/limits'
 import type { Budget, SpendLine, Statement } from '@/utils/model/budget'
 import { PROCUREMENT_TYPES, type CartLine, type Offer, type Product } from '@/utils/model/catalog'
 import type { GoodsReturn } from '@/utils/model/finance'
-import { fulfilmentIdOf, type Approval, type Fulfilment, type Order } from '@/utils/model/orders'
+import { partIdsOf, type Approval, type Fulfilment, type Order } from '@/utils/model/orders'
 import type { CartItem } from '@/utils/support/answers/aboutMoney'
 import type { AfterSales } from '@/utils/support/answers/afterSales'
 import type { OrderCase } from '@/utils/support/answers/diagnose'
@@ -12,9 +12,8 @@ import type { OrderTopic } from '@/utils/support/topics'
 import type { ServerContext } from '../core/context'
 
 export async function readOrderCase({ read, today, enterprise }: ServerContext, order: Order): Promise<OrderCase> {
-  const partIds = order.supplierIds.map((supplierId) => fulfilmentIdOf(order.id, supplierId))
   const [parts, approvals, budget] = await Promise.all([
-    read.findAll<Fulfilment>('fulfilments', partIds),
+    read.findAll<Fulfilment>('fulfilments', partIdsOf(order)),
     read.findAll<Approval>(`orders/${order.id}/approvals`, order.autoApproved ? [] : ['department', 'finance']),
     order.route && read.find<Budget>('budgets', order.budgetId),
   ])

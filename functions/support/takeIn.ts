@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger'
 import { createHash } from 'node:crypto'
 import type { User } from '@/utils/model/people'
 import {
@@ -8,14 +9,16 @@ import {
   type UserMessage,
 } from '@/utils/model/support'
 import { Increment, merge, remove, set, type PlanContext, type Write } from '@/utils/plans/plan'
+import { say } from '@/utils/support/answers/answer'
 import { admitMessage } from '@/utils/support/chat/allowance'
 import { previewOf, Transcript } from '@/utils/support/chat/transcript'
 import { MESSAGE_BURST } from '@/utils/support/limits'
 import { tokenize } from '@/utils/support/understanding/tokens'
 import type { Instant } from '@/utils/time/calendar'
 import { systemContextFor, type ServerContext } from '../core/context'
+import { mayPass } from '../core/mayPass'
 import type { Reader } from '../core/reader'
-import { respond } from './respond'
+import { respond, type Reply } from './respond'
 import { readOwnSession } from './sessions'
 
 function missedWrites({ enterprise, now }: PlanContext, text: string): Write[] {
@@ -24,6 +27,13 @@ function missedWrites({ enterprise, now }: PlanContext, text: string): Write[] {
   const id = createHash('sha256').update(`${enterprise.id} ${words}`).digest('hex').slice(0, 32)
   const missed = { id, enterpriseId: enterprise.id, text: previewOf(text), count: new Increment(1), lastAskedAt: now }
   return [merge('missedQuestions', id, missed)]
+}
+
+/** A message that the bot fails on must still be taken in, or it would hold up every later one. */
+function admitFailure(error: unknown): Reply {
+  if (mayPass(error)) throw error
+  logger.error('The bot could not answer a message', error)
+  return { answer: { lines: [say('stillUnsure')], buttons: [{ kind: 'agent' }] }, memory: {} }
 }
 
 async function planTakingIn(context: ServerContext, read: Reader, sessionId: string): Promise<Write[]> {
@@ -62,7 +72,7 @@ async function planTakingIn(context: ServerContext, read: Reader, sessionId: str
     const before = transcript.session
     transcript.takeIn(message)
     if (before.mode === 'agent') continue
-    const { answer, memory, missed } = await respond(context, before, message, faq?.entries ?? [])
+    const { answer, memory, missed } = await respond(context, before, message, faq?.entries ?? []).catch(admitFailure)
     transcript.addAnswer(message, answer, actor.locale)
     transcript.change(memory)
     if (missed) writes.push(...missedWrites(context, missed))

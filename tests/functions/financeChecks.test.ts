@@ -51,6 +51,14 @@ describe('reconciliation', () => {
     expect(await world.readBudget()).toEqual(before)
   })
 
+  it('can send a report about a figure that is no number', async () => {
+    const world = await createWorld()
+    await onBudget({ committed: 'none' })(world)
+    const { differences } = await reconcile(world)
+    expect(differences).toHaveLength(2)
+    expect(JSON.parse(JSON.stringify(differences))).toEqual(differences)
+  })
+
   it('covers every budget at night and tells finance, even after a later adjustment', async () => {
     const world = await createWorld()
     await Promise.all(Array.from({ length: 11 }, () => world.addBudget()))

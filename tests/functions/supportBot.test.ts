@@ -224,3 +224,12 @@ describe('taking messages in', () => {
     expect(await chat.messages()).toHaveLength(62)
   })
 })
+
+it('offers an agent when it fails on a message, and answers the next one', async () => {
+  const world = await createWorld()
+  const order = await world.submit(10)
+  await world.patch(`orders/${order.id}`, { supplierIds: null })
+  const chat = chatOf(world, { order })
+  expect((await chat.ask('where is my order')).buttons).toEqual([{ kind: 'agent' }])
+  expect((await chat.ask('how much budget is left')).text).toContain('¥990')
+})

@@ -44,14 +44,14 @@ function differencesOf(evidence: BudgetEvidence): Difference[] {
     entryCount: [budget.entryCount, commit.count + release.count + spend.count],
   }
   const about = { budgetId: budget.id, budgetName: budget.name, departmentName: budget.departmentName }
-  // A figure that was edited by hand may be missing or text, and the report must still be storable.
+  // A figure that was edited by hand may be missing or text, and a callable cannot answer with NaN.
   return Object.entries(checks)
     .filter(([, [stored, rebuilt]]) => stored !== rebuilt)
     .map(([check, [stored, rebuilt]]) => ({
       ...about,
       check: check as ReconciliationCheck,
-      stored: Number(stored),
-      rebuilt: Number(rebuilt),
+      stored: Number(stored) || 0,
+      rebuilt: Number(rebuilt) || 0,
     }))
 }
 

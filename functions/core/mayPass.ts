@@ -1,0 +1,20 @@
+import { GrpcStatus } from 'firebase-admin/firestore'
+
+/** Firestore's answers that a later try can improve on. FAILED_PRECONDITION is an index that is still being built. */
+const PASSING: unknown[] = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.CANCELLED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.INTERNAL,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAUTHENTICATED,
+  GrpcStatus.UNAVAILABLE,
+  GrpcStatus.UNKNOWN,
+]
+
+export function mayPass(error: unknown): boolean {
+  const { code, message = '' } = error as { code?: unknown; message?: string }
+  // A transaction that sat idle is reported as a bad argument.
+  return PASSING.includes(code) || /transaction has expired/.test(message)
+}
