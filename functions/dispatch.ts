@@ -9,13 +9,12 @@ import { organisationCallables } from '@/utils/callables/organisation'
 import { refuse, Refused } from '@/utils/callables/refusal'
 import { sessionCallables } from '@/utils/callables/session'
 import { supportCallables } from '@/utils/callables/support'
-import type { Role } from '@/utils/model/people'
 import { isAcceptedProvider, providerOf } from '@/utils/people/signInProvider'
 import type { Instant } from '@/utils/time/calendar'
 import { attemptLog } from './core/attempts'
 import { systemContext, type Caller, type HandlerContext } from './core/context'
 import { newId } from './core/database'
-import { identify } from './core/identify'
+import { withIdentity, type Hold, type Identity } from './core/identify'
 
 type AnyHandler = (input: unknown, context: Caller | HandlerContext) => Promise<unknown>
 
@@ -29,9 +28,12 @@ const subjects: [object, () => Promise<{ handlers: object }>][] = [
   [supportCallables, () => import('./support/handlers')],
 ]
 
-async function handlerContext(request: CallRequest, caller: Caller, roles: readonly Role[]): Promise<HandlerContext> {
-  const { uid, token } = caller.auth ?? refuse('signed_out')
-  const { actor, enterprise } = await identify(uid, roles)
+/** They write only through `context.transact`, and are what a buyer waits for. */
+const WITH_HEAD_START: readonly CallableName[] = ['checkBudget', 'submitOrder']
+
+function handlerContext(request: CallRequest, caller: Caller, identity: Identity, hold: Hold): HandlerContext {
+  const { token } = caller.auth!
+  const { actor, enterprise } = identity
   const provider = providerOf(token)
   if (!isAcceptedProvider(provider, actor, enterprise))
     refuse('wrong_provider', { params: { email: actor.email, provider } })
@@ -41,7 +43,7 @@ async function handlerContext(request: CallRequest, caller: Caller, roles: reado
   return {
     ...context,
     attempts,
-    transact: (locks, planner, step) => context.transact(locks, attempts.once(planner, step)),
+    transact: (locks, planner, step) => context.transact(locks, hold(attempts.once(planner, step))),
   }
 }
 
@@ -53,14 +55,19 @@ export async function dispatch(request: CallRequest, caller: Caller): Promise<un
 
   const access = callables[name].access as Access
   if (access !== 'public' && !caller.auth) refuse('signed_out')
-  const context = typeof access === 'string' ? caller : await handlerContext(request, caller, access)
 
-  if (!checkInput(idField, attemptId).ok) refuse('invalid_input', { field: 'attemptId' })
-  const input = checkInput(callables[name].input, request.input)
-  if (!input.ok) throw new Refused(input.refusals[0])
+  const handle = async (context: Caller | HandlerContext): Promise<unknown> => {
+    if (!checkInput(idField, attemptId).ok) refuse('invalid_input', { field: 'attemptId' })
+    const input = checkInput(callables[name].input, request.input)
+    if (!input.ok) throw new Refused(input.refusals[0])
 
-  const { handlers } = await subject[1]()
-  return (handlers as Record<CallableName, AnyHandler>)[name](input.value, context)
+    const { handlers } = await subject[1]()
+    return (handlers as Record<CallableName, AnyHandler>)[name](input.value, context)
+  }
+
+  if (typeof access === 'string') return handle(caller)
+  const who = { uid: caller.auth!.uid, roles: access, headStart: WITH_HEAD_START.includes(name) }
+  return withIdentity(who, async (identity, hold) => handle(handlerContext(request, caller, identity, hold)))
 }
 
 export interface CallOptions {
