@@ -90,7 +90,7 @@ test('New company: from the command to a received order, with no demo data', asy
 
   await step('People')
   await button(admin, 'Invite').click()
-  await dialogOf(admin).getByRole('radio', { name: "Supplier's staff" }).check()
+  await dialogOf(admin).getByRole('radio', { name: 'Supplier’s staff' }).check()
   await dialogOf(admin).getByRole('combobox', { name: 'Supplier' }).selectOption('Alder Office')
   await fillDialog(admin, { Name: 'Sam', Email: addressOf('sam') }, 'Invite')
   await back()

@@ -2,7 +2,6 @@
 import { inboxText } from '@/utils/locales/inbox'
 import type { Notice } from '@/utils/model/records'
 import ListRow from '../kit/ListRow.vue'
-import StatusTag from '../kit/StatusTag.vue'
 import { useText } from '../useText'
 
 defineProps<{ notice: Notice }>()
@@ -13,6 +12,8 @@ const { t, locale, formatTime } = useText(inboxText)
 
 <template>
   <ListRow
+    :class="{ unread: !notice.read }"
+    tall
     :title="notice.title[locale]"
     :subtitle="notice.body[locale]"
     :to="notice.link"
@@ -20,7 +21,20 @@ const { t, locale, formatTime } = useText(inboxText)
   >
     <template #trailing>
       <span class="small soft figure">{{ formatTime(notice.at).slice(-5) }}</span>
-      <StatusTag v-if="!notice.read" tone="warn">{{ t('unread') }}</StatusTag>
+      <span v-if="!notice.read" class="dot" role="img" :aria-label="t('unread')" />
     </template>
   </ListRow>
 </template>
+
+<style scoped>
+.unread :deep(.title) {
+  font-weight: 700;
+}
+.dot {
+  width: 10px;
+  height: 10px;
+  margin-top: 4px;
+  border-radius: 50%;
+  background: var(--brass);
+}
+</style>

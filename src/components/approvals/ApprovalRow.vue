@@ -29,27 +29,52 @@ const principal = computed(() => order.route?.deciders.find(({ userId }) => user
 </script>
 
 <template>
-  <ListRow :title="order.buyerName" :subtitle="order.departmentName" :to="`/orders/${order.id}`">
+  <ListRow class="approval" :title="order.buyerName" :to="`/orders/${order.id}`" tall>
     <template #leading>
       <CheckField v-model="selected" :label="t('select', { number: order.number })" hide-label :disabled="flagged" />
     </template>
-    <span class="small clamp">{{ goodsSummary(order.goods, order.lineCount) }}</span>
-    <span v-if="order.purpose" class="soft small clamp">“{{ order.purpose }}”</span>
-    <span class="soft small">{{ order.number }} · {{ formatDay(dayOf(order.createdAt)) }}</span>
-    <span v-if="budget" class="small figure" :class="available(budget) < 0 ? 'text-danger' : 'soft'">
-      {{ t('remaining', { amount: formatYuan(available(budget)) }) }}
-    </span>
-    <span class="cluster">
-      <OrderFlags :order="order" />
-      <StatusTag v-if="principal" tone="info">{{ t('onBehalfOf', { name: principal.name }) }}</StatusTag>
-      <StatusTag v-if="order.route?.step === 'finance'" tone="info">{{ t('financeStep') }}</StatusTag>
-    </span>
+    <span class="soft small">{{ order.departmentName }} · {{ formatDay(dayOf(order.createdAt)) }}</span>
     <template #trailing>
       <MoneyText :amount="order.total" size="price" />
+      <span class="soft small">{{ order.number }}</span>
+    </template>
+    <template #actions>
+      <div class="goods">
+        <span class="clamp">{{ goodsSummary(order.goods, order.lineCount) }}</span>
+        <span v-if="order.purpose" class="soft small clamp">“{{ order.purpose }}”</span>
+      </div>
+      <span class="cluster grow-wide">
+        <span v-if="budget" class="small figure" :class="available(budget) < 0 ? 'text-danger' : 'soft'">
+          {{ t('remaining', { amount: formatYuan(available(budget)) }) }}
+        </span>
+        <OrderFlags :order="order" />
+        <StatusTag v-if="principal" tone="info">{{ t('onBehalfOf', { name: principal.name }) }}</StatusTag>
+        <StatusTag v-if="order.route?.step === 'finance'" tone="info">{{ t('financeStep') }}</StatusTag>
+      </span>
       <AppButton v-if="flagged" small :to="`/orders/${order.id}`">{{ t('review') }}</AppButton>
-      <AppButton v-else variant="primary" small :disabled="disabled" @click="$emit('approve')">{{
-        t('approve')
-      }}</AppButton>
+      <AppButton v-else variant="primary" small :disabled="disabled" @click="$emit('approve')">
+        {{ t('approve') }}
+      </AppButton>
     </template>
   </ListRow>
 </template>
+
+<style scoped>
+.approval {
+  --indent: 34px;
+  gap: 0 12px;
+}
+/* The box lines up with the title and the page's edge; the area that takes the tap reaches further. */
+.approval > :deep(.leading) {
+  margin: -11px;
+}
+.approval > :deep(.actions) {
+  flex-basis: 100%;
+  row-gap: 0;
+  padding-left: var(--indent);
+}
+.goods {
+  flex-basis: 100%;
+  margin-top: 6px;
+}
+</style>

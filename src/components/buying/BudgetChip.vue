@@ -10,7 +10,7 @@ const { t } = useText(homeText)
 </script>
 
 <template>
-  <div class="chip" role="status">
+  <div class="chip" role="status" :aria-busy="loading && !budget">
     <template v-if="budget">
       <span class="name small">{{ budget.name }}</span>
       <span class="amount serif figure">
@@ -21,7 +21,11 @@ const { t } = useText(homeText)
         <span :style="{ flexGrow: budget.committed + budget.spent }" />
       </span>
     </template>
-    <span v-else-if="!loading" class="name">{{ t(none ? 'noBudget' : 'budgetUnknown') }}</span>
+    <template v-else-if="loading">
+      <span class="blank" />
+      <span class="track" />
+    </template>
+    <span v-else class="name">{{ t(none ? 'noBudget' : 'budgetUnknown') }}</span>
   </div>
 </template>
 
@@ -44,6 +48,12 @@ const { t } = useText(homeText)
   height: 4px;
   margin-top: 6px;
   background: rgb(255 255 255 / 18%);
+}
+.blank {
+  width: 60%;
+  height: 1rem;
+  margin-block: 1.5rem 3px;
+  background: rgb(255 255 255 / 10%);
 }
 .left {
   background: var(--brass-bright);

@@ -39,7 +39,7 @@ const words = computed(() => props.verdict && wordsOf(props.verdict))
   min-width: 0;
 }
 .summary .total {
-  font-size: 1.375rem;
+  font-size: min(1.375rem, 9vw);
 }
 .verdict {
   display: flex;

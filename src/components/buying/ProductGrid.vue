@@ -35,8 +35,10 @@ li {
     display: block;
     padding: 0;
   }
-  .grid:not(.tiles) li {
+  .grid:not(.tiles) li + li {
     border-top: var(--hairline);
+  }
+  .grid:not(.tiles) li {
     box-shadow: none;
     contain-intrinsic-block-size: auto 112px;
   }

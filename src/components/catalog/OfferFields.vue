@@ -17,7 +17,7 @@ const { t: common } = useText(commonText)
 </script>
 
 <template>
-  <div class="field-grid">
+  <div class="field-grid short-fields">
     <AmountField
       v-model="unitPrice"
       :label="common('unitPrice')"

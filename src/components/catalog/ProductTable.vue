@@ -58,7 +58,7 @@ const columns = computed((): Column<Product>[] => [
     >
       <template #leading><ProductPlate :src="product.imageUrls[0]" size="small" /></template>
       <template #trailing>
-        <MoneyText v-if="product.lowestPrice !== null" :amount="product.lowestPrice" />
+        <MoneyText v-if="product.lowestPrice !== null" :amount="product.lowestPrice" size="price" />
         <span class="soft small">{{ t('offerCount', { count: product.offerCount }) }}</span>
       </template>
     </ListRow>

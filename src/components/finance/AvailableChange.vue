@@ -9,10 +9,13 @@ import { useText } from '../useText'
 const props = defineProps<{ budget: Budget; by: number }>()
 const { t } = useText(budgetText)
 const after = computed(() => fen(available(props.budget) + props.by))
+const amounts = computed(() =>
+  [...new Set([available(props.budget), after.value])].map((one) => formatYuan(one)).join(' → '),
+)
 </script>
 
 <template>
   <p class="small figure" :class="{ 'text-danger': after < 0 }">
-    {{ t('availableChange', { name: budget.name, before: formatYuan(available(budget)), after: formatYuan(after) }) }}
+    {{ t('availableChange', { name: budget.name, amounts }) }}
   </p>
 </template>

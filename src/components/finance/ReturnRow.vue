@@ -17,17 +17,18 @@ const TONES = {
 } as const
 
 defineProps<{ goodsReturn: GoodsReturn }>()
-const { t, locale, dayOf } = useText(returnText)
+const { t, locale, dayOf, formatDay } = useText(returnText)
 const { t: status } = useText(returnStatusText)
 </script>
 
 <template>
-  <ListRow :title="goodsReturn.number" :subtitle="`${goodsReturn.supplierName} · ${dayOf(goodsReturn.createdAt)}`">
-    <span
-      ><StatusTag :tone="TONES[goodsReturn.status]">{{ status(goodsReturn.status) }}</StatusTag></span
-    >
+  <ListRow
+    :title="goodsReturn.number"
+    :subtitle="`${goodsReturn.supplierName} · ${formatDay(dayOf(goodsReturn.createdAt))}`"
+    tall
+  >
     <span v-for="item in goodsReturn.items" :key="item.lineId" class="small figure">
-      {{ wordingOf(item, 'productName', locale) }} × {{ item.quantity }} {{ wordingOf(item, 'unit', locale) }}
+      {{ wordingOf(item, 'productName', locale) }} × {{ item.quantity }}
     </span>
     <span class="soft small user-text">{{
       t('said', { name: goodsReturn.requesterName, words: goodsReturn.reason })
@@ -35,7 +36,10 @@ const { t: status } = useText(returnStatusText)
     <span v-if="goodsReturn.answer" class="soft small user-text">{{
       t('said', { name: goodsReturn.supplierName, words: goodsReturn.answer })
     }}</span>
-    <template #trailing><MoneyText :amount="goodsReturn.amount" /></template>
+    <template #trailing>
+      <MoneyText :amount="goodsReturn.amount" size="price" />
+      <StatusTag :tone="TONES[goodsReturn.status]">{{ status(goodsReturn.status) }}</StatusTag>
+    </template>
     <template v-if="$slots.actions" #actions><slot name="actions" /></template>
   </ListRow>
 </template>

@@ -3,9 +3,8 @@ import { kitText } from '@/utils/locales/kit'
 import { plainYuan, type Fen } from '@/utils/money/fen'
 import { parseYuan } from '@/utils/money/parseYuan'
 import { useText } from '../useText'
-import FieldShell from './FieldShell.vue'
+import TypedNumberField from './TypedNumberField.vue'
 import type { FieldProps } from './types'
-import { useTypedNumber } from './useTypedNumber'
 
 const props = defineProps<FieldProps & { hideLabel?: boolean }>()
 const model = defineModel<Fen | null>({ required: true })
@@ -16,19 +15,16 @@ function readAmount(typed: string): Fen | null {
 }
 
 const { t } = useText(kitText)
-const { text, unreadable, flagged, leave } = useTypedNumber(model, readAmount, plainYuan)
 </script>
 
 <template>
-  <FieldShell v-slot="{ control }" v-bind="props" prefix="¥" :error="flagged ? t('unreadableAmount') : error">
-    <input
-      v-model="text"
-      class="figure"
-      inputmode="decimal"
-      autocomplete="off"
-      :data-unreadable="unreadable || undefined"
-      v-bind="control"
-      @blur="leave"
-    />
-  </FieldShell>
+  <TypedNumberField
+    v-model="model"
+    v-bind="props"
+    prefix="¥"
+    inputmode="decimal"
+    :read="readAmount"
+    :write="plainYuan"
+    :unreadable-error="t('unreadableAmount')"
+  />
 </template>

@@ -80,8 +80,17 @@ function press(event: MouseEvent): void {
   color: var(--danger);
 }
 .compact {
-  padding-inline: 12px;
+  position: relative;
+  min-height: var(--compact);
+  margin-block: calc((var(--tap) - var(--compact)) / 2);
+  padding: 4px 12px;
   font-size: 0.875rem;
+}
+/* It is drawn smaller than the area that takes the tap. */
+.compact::after {
+  position: absolute;
+  inset: calc((var(--compact) - var(--tap)) / 2 - 1px) 0;
+  content: '';
 }
 .quiet {
   padding-inline: 8px;

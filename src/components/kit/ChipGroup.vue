@@ -15,8 +15,17 @@ const model = defineModel<Value>({ required: true })
   display: flex;
   flex: none;
   flex-wrap: wrap;
-  gap: 6px;
+  gap: 0 6px;
   max-width: 100%;
+}
+.chips > :deep(.option) {
+  --reach: calc((var(--tap) - var(--compact)) / 2);
+  min-height: var(--compact);
+  margin-block: var(--reach);
+}
+.chips :deep(.covering-input) {
+  top: calc(-1 * var(--reach));
+  height: calc(100% + 2 * var(--reach));
 }
 .chips > :deep(.option:not(.chosen)) {
   box-shadow: inset 0 0 0 1px var(--rule);

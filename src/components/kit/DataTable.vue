@@ -18,12 +18,14 @@ const props = defineProps<{
 defineSlots<Record<string, (cell: { row: Row }) => unknown>>()
 
 const REM_PER_COLUMN = 6.5
+const REM_PER_STACKED_CELL = 8.5
 
 const { t } = useText(commonText)
 const router = useRouter()
 const { width } = useElementSize(useTemplateRef<HTMLElement>('box'))
-const rem = parseFloat(getComputedStyle(document.documentElement).fontSize)
-const stacked = computed(() => width.value < props.columns.length * REM_PER_COLUMN * rem)
+const widthInRem = computed(() => width.value / parseFloat(getComputedStyle(document.documentElement).fontSize))
+const stacked = computed(() => widthInRem.value < props.columns.length * REM_PER_COLUMN)
+const cellsAcross = computed(() => Math.max(1, Math.floor(widthInRem.value / REM_PER_STACKED_CELL)))
 
 const keyOf = (row: Row): string => props.rowKey?.(row) ?? (row as { id: string }).id
 const isNumeric = (column: Column<Row>): boolean => Boolean(column.numeric ?? column.money)
@@ -37,7 +39,7 @@ function open(row: Row, event: MouseEvent): void {
 <template>
   <div ref="box">
     <!-- The roles are spelled out because stacking changes `display`, which hides them from some screen readers. -->
-    <table role="table" :aria-label="label" :class="stacked ? 'stacked' : 'ruled'">
+    <table role="table" :aria-label="label" :class="stacked ? 'stacked' : 'ruled'" :style="{ '--across': cellsAcross }">
       <thead :class="{ 'visually-hidden': stacked }">
         <tr role="row">
           <th v-for="column in columns" :key="column.key" scope="col" :class="{ numeric: isNumeric(column) }">
@@ -52,7 +54,7 @@ function open(row: Row, event: MouseEvent): void {
             :key="column.key"
             role="cell"
             :data-label="column.label"
-            :class="{ numeric: isNumeric(column) }"
+            :class="[column.stacked, { numeric: isNumeric(column) }]"
           >
             <component :is="to && index === 0 ? RouterLink : 'div'" class="cell" :to="index ? undefined : to?.(row)">
               <slot :name="column.key" :row="row"><DataCell :row="row" :column="column" /></slot>
@@ -67,7 +69,7 @@ function open(row: Row, event: MouseEvent): void {
             :key="column.key"
             role="cell"
             :data-label="column.label"
-            :class="{ numeric: isNumeric(column) }"
+            :class="[column.stacked, { numeric: isNumeric(column) }]"
           >
             <div class="cell" v-text="totals[column.key] ?? (index === 0 ? t('total') : '')" />
           </td>
@@ -107,6 +109,9 @@ a.cell {
 .ruled td {
   height: 48px;
 }
+.ruled td:has(.button) {
+  padding-block: 2px;
+}
 .ruled td:not(.numeric) {
   max-width: 22rem;
 }
@@ -128,24 +133,55 @@ a.cell {
   display: block;
 }
 .stacked tr {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(8rem, 100%), 1fr));
-  gap: 8px 16px;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
   padding-block: 12px;
   content-visibility: auto;
   contain-intrinsic-block-size: auto 7rem;
   overflow-clip-margin: 4px;
 }
+/* These end the title's line and the subtitle's. */
+.stacked tr::before,
+.stacked tr::after {
+  flex-basis: 100%;
+  order: 1;
+  content: '';
+}
+.stacked td.subtitle {
+  order: 1;
+  width: auto;
+  padding-top: 2px;
+  color: var(--ink-soft);
+  font-size: 0.8125rem;
+}
 .stacked td {
-  padding: 0;
+  order: 2;
+  width: calc(100% / var(--across));
+  padding: 8px 12px 0 0;
   overflow-wrap: anywhere;
 }
 .stacked td:first-child {
-  grid-column: 1 / -1;
+  flex: 1 1 8rem;
+  order: 0;
+  padding-top: 0;
   font-size: 0.9375rem;
   font-weight: 600;
 }
-.stacked td:not(:first-child)::before {
+.stacked td.headline {
+  order: 0;
+  width: auto;
+  padding: 0;
+}
+.stacked .headline :deep(.money) {
+  font: 600 min(1.1875rem, 8vw) / 1.2 var(--font-serif);
+}
+.stacked td.foot {
+  order: 3;
+  width: 100%;
+  padding-right: 0;
+}
+.stacked td:not(:first-child, .headline, .subtitle, .foot)::before {
   display: block;
   color: var(--ink-soft);
   font-size: 0.75rem;

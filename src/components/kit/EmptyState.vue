@@ -25,6 +25,7 @@ defineProps<{ title: string; text?: string; icon?: string }>()
   margin-inline: auto;
   padding-block: 40px;
   text-align: center;
+  text-wrap: balance;
 }
 .mark {
   display: grid;

@@ -10,6 +10,8 @@ defineProps<{
   button?: boolean
   icon?: string
   current?: boolean
+  /** For a row of several lines: its parts start level with the title. */
+  tall?: boolean
   /** For a row that is wrapped in a list item of its own. */
   nested?: boolean
 }>()
@@ -17,7 +19,7 @@ defineEmits<{ click: [] }>()
 </script>
 
 <template>
-  <component :is="nested ? 'div' : 'li'" class="row" :class="{ pressable: to || button, current }">
+  <component :is="nested ? 'div' : 'li'" class="row" :class="{ pressable: to || button, current, tall }">
     <div v-if="$slots.leading || icon" class="leading">
       <slot name="leading"><AppIcon v-if="icon" class="soft" :icon="icon" /></slot>
     </div>
@@ -37,7 +39,11 @@ defineEmits<{ click: [] }>()
       <slot />
     </div>
     <div v-if="$slots.trailing" class="trailing figure"><slot name="trailing" /></div>
-    <AppIcon v-else-if="(to || button) && !$slots.actions" class="chevron soft" :icon="chevronForwardOutline" />
+    <AppIcon
+      v-if="(to || button) && (icon || !$slots.trailing) && !$slots.actions"
+      class="chevron soft"
+      :icon="chevronForwardOutline"
+    />
     <div v-if="$slots.actions" class="actions"><slot name="actions" /></div>
   </component>
 </template>
@@ -52,6 +58,9 @@ defineEmits<{ click: [] }>()
   width: 100%;
   min-height: 52px;
   padding-block: 12px;
+}
+.tall {
+  align-items: flex-start;
 }
 .current {
   padding-inline: 12px;

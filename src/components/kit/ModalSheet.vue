@@ -99,7 +99,7 @@ dialog::backdrop {
 }
 h2 {
   outline: 0;
-  font-size: 1.25rem;
+  font-size: min(1.25rem, 30px);
 }
 .body {
   padding: 4px 20px 20px;

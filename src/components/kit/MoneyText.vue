@@ -20,7 +20,7 @@ const { size = 'body' } = defineProps<{ amount: Fen; size?: 'body' | 'price' | '
   white-space: nowrap;
 }
 [data-size='price'] {
-  font-size: 1.1875rem;
+  font-size: min(1.1875rem, 8vw);
   line-height: 1.2;
 }
 [data-size='large'] {

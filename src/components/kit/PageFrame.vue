@@ -1,17 +1,18 @@
 <script setup lang="ts">
 import { IonContent, IonHeader, IonPage, useIonRouter } from '@ionic/vue'
 import { arrowBackOutline } from 'ionicons/icons'
-import { useTemplateRef, watchEffect } from 'vue'
+import { computed, inject, useTemplateRef, watchEffect } from 'vue'
 import { useRoute } from 'vue-router'
 import { commonText } from '@/utils/locales/common'
 import { useText } from '../useText'
 import IconButton from './IconButton.vue'
+import { DEFAULT_BACK } from './pageBack'
 
 const {
   title,
   back = undefined,
   width = 'narrow',
-} = defineProps<{ title: string; back?: string; width?: 'narrow' | 'wide' | 'full' }>()
+} = defineProps<{ title: string; back?: string; width?: 'narrow' | 'wide' }>()
 
 const { t } = useText(commonText)
 const ionRouter = useIonRouter()
@@ -24,14 +25,19 @@ watchEffect(() => {
   if (route.path === ownPath) document.title = title
 })
 
+const defaultBack = inject(DEFAULT_BACK)
+const backTo = computed(() => back ?? defaultBack?.(ownPath))
+
 function goBack(): void {
   if (ionRouter.canGoBack()) ionRouter.back()
-  else ionRouter.navigate(back, 'back', 'replace')
+  else ionRouter.navigate(backTo.value, 'back', 'replace')
 }
+
+const scrollToTop = (): unknown => content.value?.$el.scrollToTop()
 
 defineExpose({
   scrollToBottom: () => content.value?.$el.scrollToBottom(),
-  scrollToTop: () => content.value?.$el.scrollToTop(),
+  scrollToTop,
 })
 </script>
 
@@ -39,7 +45,7 @@ defineExpose({
   <IonPage class="frame" :data-width="width">
     <IonHeader v-if="!$slots.masthead" class="head ion-no-border">
       <div class="measure bar">
-        <IconButton v-if="back" class="back" :icon="arrowBackOutline" :label="t('back')" @click="goBack" />
+        <IconButton v-if="backTo" class="back" :icon="arrowBackOutline" :label="t('back')" @click="goBack" />
         <h1 class="serif clamp">{{ title }}</h1>
         <div v-if="$slots.actions" class="actions"><slot name="actions" /></div>
       </div>
@@ -55,6 +61,8 @@ defineExpose({
         <div class="column"><slot /></div>
         <div v-if="$slots.aside" class="column"><slot name="aside" /></div>
       </div>
+      <!-- Also lets a keyboard reach, and so scroll, a page that has no controls. -->
+      <button class="to-top" type="button" @click="scrollToTop">{{ t('toTop') }}</button>
     </IonContent>
 
     <footer v-if="$slots.footer" class="foot">
@@ -66,13 +74,11 @@ defineExpose({
 <style scoped>
 .frame {
   --measure: 44rem;
+  --widest: 76rem;
   background: var(--page);
 }
 .frame[data-width='wide'] {
-  --measure: 76rem;
-}
-.frame[data-width='full'] {
-  --measure: 100%;
+  --measure: var(--widest);
 }
 .measure {
   width: 100%;
@@ -108,6 +114,10 @@ h1 {
   align-items: center;
   gap: 4px;
   margin-left: auto;
+}
+/* Like the title, these stop growing before the header crowds out the page. */
+.actions > :deep(.button) {
+  font-size: min(0.875rem, 20px);
 }
 .actions > :deep(.icon-button:last-child) {
   margin-right: -10px;
@@ -149,6 +159,14 @@ h1 {
 .column:empty {
   display: none;
 }
+.to-top {
+  position: absolute;
+  margin: -1.5em var(--gutter) 0;
+  color: var(--pine);
+}
+.to-top:not(:focus-visible) {
+  clip-path: inset(50%);
+}
 .foot {
   padding-bottom: var(--foot-inset, var(--ion-safe-area-bottom, 0px));
   border-top: var(--hairline);
@@ -170,6 +188,10 @@ h1 {
 }
 
 @media (min-width: 992px) {
+  /* Narrow and wide pages share a left edge, so that the title stays put from page to page. */
+  .measure {
+    margin-left: max(0px, (100% - var(--widest)) / 2 - var(--gutter));
+  }
   .bar {
     min-height: 72px;
   }

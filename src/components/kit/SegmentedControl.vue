@@ -15,7 +15,7 @@ const model = defineModel<Value>({ required: true })
   display: flex;
   flex: none;
   flex-wrap: wrap;
-  max-width: 30rem;
+  max-width: min(30rem, 100%);
   border-radius: var(--radius);
   background: var(--wash);
   box-shadow: inset 0 0 0 1px var(--rule);

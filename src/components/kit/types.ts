@@ -16,6 +16,11 @@ export interface Column<Row> {
   money?: (row: Row) => Fen | null
   /** Right-aligned, as money always is. */
   numeric?: boolean
+  /**
+   * Where a narrow table puts it, with no label: the one figure or tag that matters most goes beside the row's title,
+   * what explains itself goes under the title, and bars and buttons go along the foot.
+   */
+  stacked?: 'headline' | 'subtitle' | 'foot'
 }
 
 export interface FieldProps {

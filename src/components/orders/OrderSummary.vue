@@ -35,7 +35,7 @@ const rejection = computed(() => events.find((event) => event.kind === 'rejected
     >
     <NoticeBar v-if="order.overspend && order.route" tone="danger">{{ t('overspendNotice') }}</NoticeBar>
     <NoticeBar v-if="order.splitWith.length" tone="warn">{{
-      t('splitNotice', { numbers: order.splitWith.join(', ') })
+      t('splitNotice', { numbers: order.splitWith.join(locale === 'zh' ? '、' : ', ') })
     }}</NoticeBar>
     <NoticeBar v-if="order.deletedByBuyer">{{ t('deletedNotice') }}</NoticeBar>
   </div>

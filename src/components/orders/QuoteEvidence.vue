@@ -1,5 +1,5 @@
 <script setup lang="ts">
-import { checkmarkOutline } from 'ionicons/icons'
+import { checkmarkOutline, chevronDownOutline } from 'ionicons/icons'
 import { orderText } from '@/utils/locales/orders'
 import type { OrderLine } from '@/utils/model/orders'
 import { formatYuan } from '@/utils/money/fen'
@@ -7,16 +7,22 @@ import { passesOverLowest } from '@/utils/orders/snapshotLines'
 import AppIcon from '../kit/AppIcon.vue'
 import { useText } from '../useText'
 
-defineProps<{ line: OrderLine }>()
+defineProps<{ line: OrderLine; open?: boolean }>()
 const { t } = useText(orderText)
 </script>
 
 <template>
-  <div class="evidence small">
-    <p v-if="passesOverLowest(line)" class="text-warn strong">
-      {{ t('passedOver', { reason: t(line.passOverReason ? `reason_${line.passOverReason}` : 'noReason') }) }}
-    </p>
-    <ul v-if="line.comparedOffers.length > 1" :aria-label="t('compared')">
+  <p v-if="line.comparedOffers.length < 2" class="single soft small">{{ t('onlyOne') }}</p>
+  <details v-else class="small" :open="open">
+    <summary class="pressable" :class="passesOverLowest(line) ? 'text-warn strong' : 'soft'">
+      {{
+        passesOverLowest(line)
+          ? t('passedOver', { reason: t(line.passOverReason ? `reason_${line.passOverReason}` : 'noReason') })
+          : t('comparedCount', { count: line.comparedOffers.length })
+      }}
+      <AppIcon class="arrow" :icon="chevronDownOutline" />
+    </summary>
+    <ul :aria-label="t('compared')">
       <li
         v-for="offer in line.comparedOffers"
         :key="offer.offerId"
@@ -32,13 +38,29 @@ const { t } = useText(orderText)
         <span class="figure price">{{ formatYuan(offer.unitPrice) }}</span>
       </li>
     </ul>
-    <p v-else class="soft">{{ t('onlyOne') }}</p>
-  </div>
+  </details>
 </template>
 
 <style scoped>
-.evidence {
-  margin-top: 4px;
+.single {
+  padding-block: 8px;
+}
+summary {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  min-height: var(--tap);
+  outline-offset: -2px;
+  list-style: none;
+}
+.arrow {
+  font-size: 0.875rem;
+}
+[open] .arrow {
+  rotate: 180deg;
+}
+ul {
+  margin-bottom: 8px;
   padding-left: 10px;
   border-left: 2px solid var(--rule);
 }

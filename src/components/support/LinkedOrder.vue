@@ -14,7 +14,7 @@ const { locale } = useText()
 <template>
   <RouterLink class="linked pressable" :to="`/orders/${order.id}`">
     <ProductPlate size="small" :src="order.goods[0]?.imageUrl" />
-    <span class="grow">
+    <span class="words">
       <span class="line strong figure">{{ order.number }}</span>
       <span class="line soft small">{{
         order.goods.map((goods) => wordingOf(goods, 'productName', locale)).join(' · ')
@@ -27,10 +27,15 @@ const { locale } = useText()
 <style scoped>
 .linked {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 12px;
+  gap: 4px 12px;
   color: var(--ink);
   text-decoration: none;
+}
+.words {
+  flex: 1 1 6rem;
+  min-width: 0;
 }
 .line {
   display: block;

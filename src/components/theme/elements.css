@@ -13,6 +13,12 @@
 body {
   font: 400 0.9375rem/1.45 var(--font-sans);
   overflow-wrap: break-word;
+  /* A hair of space where Chinese meets Latin letters or figures. */
+  text-autospace: normal;
+}
+
+:where(p) {
+  text-wrap: pretty;
 }
 
 :where(h1, h2, h3, h4, p, ul, ol, dl, dd, figure) {

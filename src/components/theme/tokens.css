@@ -32,6 +32,8 @@
   --gutter: 16px;
   --radius: 4px;
   --tap: 44px;
+  /* The drawn height of a small button or a chip. */
+  --compact: 36px;
   --hairline: 1px solid var(--rule);
 }
 

@@ -20,12 +20,21 @@
 }
 .field-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(13rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--field, 13rem), 100%), 1fr));
   align-items: start;
   gap: 1rem;
 }
+/* Figures and dates pair up on a phone too. */
+.short-fields {
+  --field: max(10rem, 35%);
+}
 .grow {
   flex: 1;
+  min-width: 0;
+}
+/* Takes a line of its own rather than be squeezed. */
+.grow-wide {
+  flex: 1 1 13rem;
   min-width: 0;
 }
 .panel {

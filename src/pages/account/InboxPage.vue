@@ -32,7 +32,7 @@ const days = computed(() => {
 </script>
 
 <template>
-  <PageFrame :title="t('inbox')" :back="navigation.backFrom('/inbox')">
+  <PageFrame :title="t('inbox')">
     <template #actions>
       <AppButton v-if="navigation.badgeOf('/inbox') > 0" variant="quiet" small @click="markAllRead">
         {{ t('markAllRead') }}

@@ -13,7 +13,6 @@ import RowList from '@/components/kit/RowList.vue'
 import { useText } from '@/components/useText'
 import { useAnswer } from '@/composables/admin/useAnswer'
 import { directoryChanges } from '@/composables/admin/useDirectoryAction'
-import { useNavigation } from '@/composables/navigation/useNavigation'
 import { useSession } from '@/composables/session/useSession'
 import { adminText } from '@/utils/locales/admin'
 import { setupSteps } from '@/utils/people/checklist'
@@ -21,7 +20,6 @@ import SignInLinkSection from './SignInLinkSection.vue'
 
 const { t } = useText(adminText)
 const session = useSession()
-const navigation = useNavigation()
 const namesOf = usePeopleNames()
 const { data: setup, state, refresh } = useAnswer('readSetup', () => ({}))
 watch(directoryChanges, refresh)
@@ -35,7 +33,7 @@ const unattended = computed(() => {
 </script>
 
 <template>
-  <PageFrame :title="t('title')" :back="navigation.backFrom('/admin')">
+  <PageFrame :title="t('title')">
     <LoadState :state="state" @retry="refresh">
       <template v-if="setup">
         <NoticeBar v-for="{ id, name } in setup.leavers" :key="id" tone="danger">

@@ -1,5 +1,6 @@
 <script setup lang="ts">
 import DateField from '@/components/kit/DateField.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useDirectoryAction } from '@/composables/admin/useDirectoryAction'
 import { useForm } from '@/composables/data/useForm'
@@ -9,7 +10,6 @@ import { auditFieldText } from '@/utils/locales/auditFields'
 import { peopleText } from '@/utils/locales/people'
 import type { Delegation } from '@/utils/model/people'
 import { addDays } from '@/utils/time/calendar'
-import FormDialog from '../catalog/FormDialog.vue'
 import PersonPicker from './PersonPicker.vue'
 
 const { userId, delegation } = defineProps<{ userId: string; delegation: Delegation | null }>()
@@ -36,7 +36,7 @@ async function submit(): Promise<void> {
 </script>
 
 <template>
-  <FormDialog :title="t('delegate')" :dirty="form.dirty" :action="save" @submit="submit" @close="$emit('close')">
+  <ActionDialog :title="t('delegate')" :dirty="form.dirty" :action="save" @submit="submit" @dismiss="$emit('close')">
     <PersonPicker
       v-model="form.values.toUserId"
       role="approver"
@@ -45,7 +45,7 @@ async function submit(): Promise<void> {
       :max="1"
       :except-ids="[userId, session.user.id]"
     />
-    <div class="field-grid">
+    <div class="field-grid short-fields">
       <DateField v-model="form.values.from" :label="t('firstDay')" :error="explain(form.errors.from)" />
       <DateField
         v-model="form.values.to"
@@ -54,5 +54,5 @@ async function submit(): Promise<void> {
         :error="explain(form.errors.to)"
       />
     </div>
-  </FormDialog>
+  </ActionDialog>
 </template>

@@ -1,18 +1,16 @@
 <script setup lang="ts">
 import PageFrame from '@/components/kit/PageFrame.vue'
 import { useText } from '@/components/useText'
-import { useNavigation } from '@/composables/navigation/useNavigation'
 import { useSession } from '@/composables/session/useSession'
 import { peopleText } from '@/utils/locales/people'
 import DelegationSection from './DelegationSection.vue'
 
 const { t } = useText(peopleText)
 const session = useSession()
-const navigation = useNavigation()
 </script>
 
 <template>
-  <PageFrame :title="t('delegation')" :back="navigation.backFrom('/delegation')">
+  <PageFrame :title="t('delegation')">
     <DelegationSection :approver="session.user" />
   </PageFrame>
 </template>

@@ -6,6 +6,7 @@ import NoticeBar from '@/components/kit/NoticeBar.vue'
 import { askToConfirm } from '@/components/kit/overlays'
 import SelectField from '@/components/kit/SelectField.vue'
 import TextField from '@/components/kit/TextField.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useDirectoryAction } from '@/composables/admin/useDirectoryAction'
 import { useForm } from '@/composables/data/useForm'
@@ -16,7 +17,6 @@ import { commonText } from '@/utils/locales/common'
 import type { Department } from '@/utils/model/people'
 import type { RankedDepartment } from '@/utils/people/hierarchy'
 import { MAX_APPROVERS_PER_DEPARTMENT } from '@/utils/people/limits'
-import FormDialog from '../catalog/FormDialog.vue'
 import PersonPicker from './PersonPicker.vue'
 
 const props = defineProps<{
@@ -63,12 +63,12 @@ async function askToDelete({ id, name }: Department): Promise<void> {
 </script>
 
 <template>
-  <FormDialog
+  <ActionDialog
     :title="t(department ? 'editDepartment' : 'addDepartment')"
     :dirty="form.dirty"
     :action="save"
     @submit="submit"
-    @close="$emit('close')"
+    @dismiss="$emit('close')"
   >
     <NoticeBar v-if="remove.refusal.value" tone="danger">{{ explain(remove.refusal.value) }}</NoticeBar>
     <TextField
@@ -99,5 +99,5 @@ async function askToDelete({ id, name }: Department): Promise<void> {
         common('delete')
       }}</AppButton>
     </template>
-  </FormDialog>
+  </ActionDialog>
 </template>

@@ -56,6 +56,9 @@ const shownState = computed(() =>
 
 <template>
   <PageFrame :title="t('departments')" back="/admin">
+    <template #actions>
+      <AppButton small variant="primary" :icon="addOutline" @click="editing = null">{{ t('addDepartment') }}</AppButton>
+    </template>
     <template v-if="tree.length >= SEARCHABLE_FROM" #toolbar
       ><SearchBox v-model="text" :label="t('searchDepartments')"
     /></template>
@@ -92,9 +95,6 @@ const shownState = computed(() =>
       :tree="tree"
       @close="editing = undefined"
     />
-    <template #footer>
-      <AppButton variant="primary" :icon="addOutline" @click="editing = null">{{ t('addDepartment') }}</AppButton>
-    </template>
   </PageFrame>
 </template>
 

@@ -26,6 +26,9 @@ const inviting = ref(false)
 
 <template>
   <PageFrame :title="admin('invitations')" width="wide" back="/admin">
+    <template #actions>
+      <AppButton small variant="primary" :icon="addOutline" @click="inviting = true">{{ t('invite') }}</AppButton>
+    </template>
     <SignInLinkSection />
     <LoadState :state="state" :empty-title="t('noInvitations')" :empty-icon="mailOutline" @retry="retry">
       <PeopleTable
@@ -38,8 +41,5 @@ const inviting = ref(false)
       <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
     </LoadState>
     <PersonDialog v-if="inviting" :person="null" :tree="departments.tree.value" @close="inviting = false" />
-    <template #footer>
-      <AppButton variant="primary" :icon="addOutline" @click="inviting = true">{{ t('invite') }}</AppButton>
-    </template>
   </PageFrame>
 </template>

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import type { Named } from '@/components/admin/options'
-import ActionDialog from '@/components/orders/ActionDialog.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useDirectoryAction } from '@/composables/admin/useDirectoryAction'
 import { useForm } from '@/composables/data/useForm'
@@ -32,8 +32,7 @@ async function submit(): Promise<void> {
     :title="isLeaving ? t('deactivateNamed', { name: person.name }) : admin('handOver')"
     :submit-label="isLeaving ? t('deactivate') : admin('handOver')"
     :dirty="false"
-    :busy="action.busy.value"
-    :enabled="action.enabled.value"
+    :action="action"
     :danger="isLeaving"
     @submit="submit"
     @dismiss="$emit('close')"

@@ -1,10 +1,12 @@
 <script setup lang="ts">
-import { addOutline } from 'ionicons/icons'
+import { addOutline, cloudUploadOutline } from 'ionicons/icons'
 import { computed } from 'vue'
 import { departmentOptions } from '@/components/admin/options'
 import PeopleTable from '@/components/admin/PeopleTable.vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import ChipGroup from '@/components/kit/ChipGroup.vue'
+import FilterPair from '@/components/kit/FilterPair.vue'
+import IconButton from '@/components/kit/IconButton.vue'
 import LoadMore from '@/components/kit/LoadMore.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
@@ -51,13 +53,17 @@ const roles = computed(() => [
 
 <template>
   <PageFrame :title="admin('people')" width="wide" back="/admin">
+    <template #actions>
+      <IconButton :icon="cloudUploadOutline" :label="admin('importPeople')" to="/admin/import" />
+      <AppButton small variant="primary" :icon="addOutline" @click="invite = 'buyer'">{{ t('invite') }}</AppButton>
+    </template>
     <template #toolbar><SearchBox v-model="text" :label="t('search')" /></template>
     <div v-if="!searching" class="spread">
       <ChipGroup v-model="standing" :label="field('standing')" :options="standings" />
-      <div class="filters">
+      <FilterPair>
         <SelectField v-model="departmentId" :label="common('department')" :options="departmentChoices" hide-label />
         <SelectField v-model="role" :label="t('role')" :options="roles" hide-label />
-      </div>
+      </FilterPair>
     </div>
     <LoadState :state="state" :empty-title="admin('noMatch')" :empty-text="admin('noMatchHint')" @retry="retry">
       <PeopleTable
@@ -75,18 +81,5 @@ const roles = computed(() => [
       :tree="departments.tree.value"
       @close="invite = ''"
     />
-    <template #footer>
-      <AppButton to="/admin/import">{{ common('import') }}</AppButton>
-      <AppButton variant="primary" :icon="addOutline" @click="invite = 'buyer'">{{ t('invite') }}</AppButton>
-    </template>
   </PageFrame>
 </template>
-
-<style scoped>
-.filters {
-  display: grid;
-  flex: 0 1 28rem;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
-  gap: 0.5rem;
-}
-</style>

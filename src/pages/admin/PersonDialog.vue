@@ -6,7 +6,7 @@ import RoleChoices from '@/components/admin/RoleChoices.vue'
 import SegmentedControl from '@/components/kit/SegmentedControl.vue'
 import SelectField from '@/components/kit/SelectField.vue'
 import TextField from '@/components/kit/TextField.vue'
-import ActionDialog from '@/components/orders/ActionDialog.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useSuppliers } from '@/composables/admin/useOrganisation'
 import { usePersonForm } from '@/composables/admin/usePersonForm'
@@ -47,8 +47,7 @@ async function submit(): Promise<void> {
     :title="t(person ? 'editPerson' : 'inviteSomeone')"
     :submit-label="person ? common('save') : t('invite')"
     :dirty="form.dirty"
-    :busy="save.busy.value"
-    :enabled="save.enabled.value"
+    :action="save"
     @submit="submit"
     @dismiss="$emit('close')"
   >

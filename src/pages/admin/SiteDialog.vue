@@ -2,6 +2,7 @@
 import { showToast } from '@/components/kit/overlays'
 import SwitchField from '@/components/kit/SwitchField.vue'
 import TextField from '@/components/kit/TextField.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
 import { useForm } from '@/composables/data/useForm'
@@ -10,7 +11,6 @@ import { adminText } from '@/utils/locales/admin'
 import { auditFieldText } from '@/utils/locales/auditFields'
 import { commonText } from '@/utils/locales/common'
 import type { DeliverySite } from '@/utils/model/people'
-import FormDialog from '../catalog/FormDialog.vue'
 
 const { site } = defineProps<{ site: DeliverySite | null }>()
 const emit = defineEmits<{ close: [] }>()
@@ -31,12 +31,12 @@ async function submit(): Promise<void> {
 </script>
 
 <template>
-  <FormDialog
+  <ActionDialog
     :title="t(site ? 'editSite' : 'addSite')"
     :dirty="form.dirty"
     :action="save"
     @submit="submit"
-    @close="$emit('close')"
+    @dismiss="$emit('close')"
   >
     <TextField
       v-model="form.values.name"
@@ -59,5 +59,5 @@ async function submit(): Promise<void> {
       />
     </div>
     <SwitchField v-if="site" v-model="form.values.active" :label="field('active')" :hint="t('siteActiveHint')" />
-  </FormDialog>
+  </ActionDialog>
 </template>

@@ -21,6 +21,9 @@ const editing = ref<DeliverySite | null>()
 
 <template>
   <PageFrame :title="t('sites')" back="/admin">
+    <template #actions>
+      <AppButton small variant="primary" :icon="addOutline" @click="editing = null">{{ t('addSite') }}</AppButton>
+    </template>
     <LoadState
       :state="state"
       :empty-title="t('noSites')"
@@ -45,8 +48,5 @@ const editing = ref<DeliverySite | null>()
       </RowList>
     </LoadState>
     <SiteDialog v-if="editing !== undefined" :site="editing" @close="editing = undefined" />
-    <template #footer>
-      <AppButton variant="primary" :icon="addOutline" @click="editing = null">{{ t('addSite') }}</AppButton>
-    </template>
   </PageFrame>
 </template>

@@ -55,7 +55,7 @@ async function confirmAndApprove(orders: Order[]): Promise<void> {
 </script>
 
 <template>
-  <PageFrame :title="t('approvals')" width="wide">
+  <PageFrame :title="t(session.hasRole('approver') ? 'approvals' : 'financeApprovals')" width="wide">
     <NoticeBar v-if="failures.length" tone="danger" :title="t('notApproved')">
       <p v-for="{ number, refusal } in failures" :key="number">{{ number }}: {{ explain(refusal) }}</p>
     </NoticeBar>
@@ -92,7 +92,8 @@ async function confirmAndApprove(orders: Order[]): Promise<void> {
           v-for="budget in budgets"
           :key="budget.id"
           :budget="budget"
-          :label="`${budget.departmentName} · ${budget.name}`"
+          :label="budget.name"
+          :detail="budget.departmentName"
         />
       </PageSection>
     </template>

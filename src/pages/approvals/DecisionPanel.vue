@@ -1,6 +1,6 @@
 <script setup lang="ts">
+import { useTemplateRef } from 'vue'
 import BudgetGlance from '@/components/approvals/BudgetGlance.vue'
-import AppButton from '@/components/kit/AppButton.vue'
 import { showToast } from '@/components/kit/overlays'
 import PageSection from '@/components/kit/PageSection.vue'
 import TextArea from '@/components/kit/TextArea.vue'
@@ -19,6 +19,7 @@ const { t, explain } = useText(approvalText)
 const { t: common } = useText(commonText)
 const budgetOf = useApprovalBudgets(() => [props.order])
 const action = useAction('decideApproval')
+const comment = useTemplateRef<{ $el: HTMLElement }>('comment')
 let decision: Approval['decision']
 const form = useForm(ordersCallables.decideApproval.input, () => ({ comment: '' }), {
   draft: `decision:${props.order.id}`,
@@ -29,14 +30,22 @@ async function decide(chosen: Approval['decision']): Promise<void> {
   decision = chosen
   const outcome = await form.submit(action)
   if (outcome.ok) showToast(t(outcome.value.status === 'pending_approval' ? 'sentToFinance' : chosen))
+  else if (form.errors.comment) comment.value?.$el.querySelector('textarea')?.focus()
 }
+
+// The page keeps the two buttons in its foot bar, in reach however long the order is.
+defineExpose({ decide, enabled: action.enabled })
 </script>
 
 <template>
   <PageSection :title="t('decision')">
-    <p v-if="order.purpose" class="user-text">{{ order.buyerName }}: “{{ order.purpose }}”</p>
+    <div v-if="order.purpose">
+      <p class="soft small">{{ order.buyerName }} · {{ order.departmentName }}</p>
+      <p class="user-text">“{{ order.purpose }}”</p>
+    </div>
     <BudgetGlance v-if="budgetOf(order)" :budget="budgetOf(order)!" :label="t('remainingAfter')" />
     <TextArea
+      ref="comment"
       v-model="form.values.comment"
       :label="common('comment')"
       :hint="t('commentHint')"
@@ -44,13 +53,5 @@ async function decide(chosen: Approval['decision']): Promise<void> {
       :max="MAX_COMMENT_CHARACTERS"
       :error="explain(form.errors.comment)"
     />
-    <div class="cluster">
-      <AppButton class="grow" variant="danger" :disabled="!action.enabled.value" @click="decide('rejected')">{{
-        t('reject')
-      }}</AppButton>
-      <AppButton class="grow" variant="primary" :disabled="!action.enabled.value" @click="decide('approved')">{{
-        t('approve')
-      }}</AppButton>
-    </div>
   </PageSection>
 </template>

@@ -3,13 +3,13 @@ import { computed } from 'vue'
 import AuditEntries from '@/components/admin/AuditEntries.vue'
 import ChipGroup from '@/components/kit/ChipGroup.vue'
 import DateField from '@/components/kit/DateField.vue'
+import FilterPair from '@/components/kit/FilterPair.vue'
 import LoadMore from '@/components/kit/LoadMore.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
 import SearchBox from '@/components/kit/SearchBox.vue'
 import { useText } from '@/components/useText'
 import { useAuditSearch } from '@/composables/admin/useAuditSearch'
-import { useNavigation } from '@/composables/navigation/useNavigation'
 import { auditText } from '@/utils/locales/audit'
 import { auditFieldText } from '@/utils/locales/auditFields'
 import { commonText } from '@/utils/locales/common'
@@ -18,7 +18,6 @@ import ExportButton from '../finance/ExportButton.vue'
 const { t } = useText(auditText)
 const { t: common } = useText(commonText)
 const { t: field } = useText(auditFieldText)
-const navigation = useNavigation()
 const { items, state, retry, hasMore, loadingMore, loadMore, text, subject, subjects, from, to, query, matches } =
   useAuditSearch()
 const subjectOptions = computed(() => [
@@ -28,26 +27,22 @@ const subjectOptions = computed(() => [
 </script>
 
 <template>
-  <PageFrame :title="t('title')" width="wide" :back="navigation.backFrom('/audit')">
+  <PageFrame :title="t('title')" width="wide">
     <template #actions><ExportButton sheet="audit" :query="query" :keep="matches" /></template>
     <template #toolbar><SearchBox v-model="text" :label="t('search')" /></template>
     <ChipGroup v-model="subject" :label="t('subject')" :options="subjectOptions" one-line />
-    <div class="days">
+    <FilterPair>
       <DateField v-model="from" :label="t('from')" :max="to" />
       <DateField v-model="to" :label="t('to')" :min="from" />
-    </div>
-    <LoadState :state="state" :empty-title="t('none')" :empty-text="t('noneHint')" @retry="retry">
+    </FilterPair>
+    <LoadState
+      :state="state"
+      :empty-title="t('none')"
+      :empty-text="t(text || from || to ? 'noneHint' : 'noneYetHint')"
+      @retry="retry"
+    >
       <AuditEntries :label="t('title')" :entries="items" />
       <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
     </LoadState>
   </PageFrame>
 </template>
-
-<style scoped>
-.days {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr));
-  gap: 1rem;
-  max-width: 28rem;
-}
-</style>

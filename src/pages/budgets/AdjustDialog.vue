@@ -10,7 +10,7 @@ import { budgetText } from '@/utils/locales/budgets'
 import { commonText } from '@/utils/locales/common'
 import type { Budget } from '@/utils/model/budget'
 import type { Fen } from '@/utils/money/fen'
-import FormDialog from '../finance/FormDialog.vue'
+import CallableDialog from '../finance/CallableDialog.vue'
 import ReasonField from '../finance/ReasonField.vue'
 
 const props = defineProps<{ budget: Budget }>()
@@ -27,7 +27,7 @@ const directions = computed(() => (['raise', 'lower'] as const).map((value) => (
 </script>
 
 <template>
-  <FormDialog callable="adjustBudget" :form="form" :title="t('adjustTitle')" :submit-label="t('adjust')">
+  <CallableDialog callable="adjustBudget" :form="form" :title="t('adjustTitle')" :submit-label="t('adjust')">
     <SegmentedControl v-model="values.direction" :options="directions" :label="t('direction')" />
     <AmountField v-model="values.amount" :label="common('amount')" :error="explain(errors.amount)" />
     <AvailableChange
@@ -36,5 +36,5 @@ const directions = computed(() => (['raise', 'lower'] as const).map((value) => (
       :by="(values.amount ?? 0) * (values.direction === 'raise' ? 1 : -1)"
     />
     <ReasonField v-model="values.reason" :refusal="errors.reason" />
-  </FormDialog>
+  </CallableDialog>
 </template>

@@ -18,6 +18,7 @@ const columns = computed((): Column<AllocationChange>[] => [
   { key: 'cause', label: t('cause') },
   {
     key: 'change',
+    stacked: 'headline',
     label: t('change'),
     numeric: true,
     value: ({ change }) => (change > 0 ? '+' : '') + formatYuan(change),

@@ -55,7 +55,7 @@ defineExpose({ busy: action.busy })
         :error="explain(errors.departmentId)"
       />
     </div>
-    <div class="field-grid">
+    <div class="field-grid short-fields">
       <DateField v-model="values.periodStart" :label="label('periodStart')" :error="explain(errors.periodStart)" />
       <DateField v-model="values.periodEnd" :label="label('periodEnd')" :error="explain(errors.periodEnd)" />
     </div>

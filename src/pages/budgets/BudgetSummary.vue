@@ -49,8 +49,13 @@ function behind(figure: 'committed' | 'spent'): RouteLocationRaw {
     </StatGrid>
     <BudgetBar :budget="budget" />
     <p class="soft small figure">
-      {{ t('rules', { limit: formatYuan(budget.approvalAbove), percent: budget.warnPercent }) }}
-      {{ t(budget.hardStop ? 'stops' : 'doesNotStop') }}
+      {{
+        t('rules', {
+          limit: formatYuan(budget.approvalAbove),
+          percent: budget.warnPercent,
+          overspend: t(budget.hardStop ? 'stops' : 'doesNotStop'),
+        })
+      }}
     </p>
   </div>
 </template>

@@ -32,8 +32,8 @@ const columns = computed((): Column<Budget>[] => [
   { key: 'committed', label: common('committed'), money: (budget) => budget.committed },
   { key: 'spent', label: common('spent'), money: (budget) => budget.spent },
   { key: 'available', label: common('available'), money: available },
-  { key: 'period', label: t('period') },
-  { key: 'use', label: t('use') },
+  { key: 'use', label: t('use'), stacked: 'foot' },
+  { key: 'status', label: common('status'), stacked: 'headline' },
 ])
 </script>
 
@@ -60,23 +60,21 @@ const columns = computed((): Column<Budget>[] => [
       :empty-title="t('emptyTitle')"
       :empty-text="t('emptyText')"
     >
-      <template #name="{ row }"><BudgetName :budget="row" /></template>
-      <template #period="{ row }"><PeriodText :period="row" /></template>
-      <template #use="{ row }">
-        <div class="use">
-          <BudgetBar :budget="row" />
-          <span><StandingTag :budget="row" :today="session.today" /></span>
-        </div>
+      <template #name="{ row }">
+        <BudgetName :budget="row" />
+        <PeriodText class="period soft small" :period="row" />
       </template>
+      <template #use="{ row }"><BudgetBar class="use" :budget="row" /></template>
+      <template #status="{ row }"><StandingTag :budget="row" :today="session.today" /></template>
     </PagedTable>
   </PageFrame>
 </template>
 
 <style scoped>
+.period {
+  font-weight: 400;
+}
 .use {
-  display: grid;
-  gap: 4px;
   min-width: 7rem;
-  padding-top: 6px;
 }
 </style>

@@ -17,8 +17,8 @@ const { t } = useText(budgetText)
 const { t: common } = useText(commonText)
 const columns = computed((): Column<BudgetLedgerEntry>[] => [
   { key: 'order', label: t('order'), value: (entry) => entry.orderNumber },
-  { key: 'entry', label: t('entry') },
-  { key: 'amount', label: common('amount'), money: (entry) => entry.amount },
+  { key: 'entry', label: t('entry'), stacked: 'subtitle' },
+  { key: 'amount', label: common('amount'), money: (entry) => entry.amount, stacked: 'headline' },
   { key: 'committed', label: t('committedAfter'), money: (entry) => entry.committedAfter },
   { key: 'spent', label: t('spentAfter'), money: (entry) => entry.spentAfter },
   { key: 'available', label: t('availableAfter'), money: (entry) => entry.availableAfter },

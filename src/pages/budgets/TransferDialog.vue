@@ -12,7 +12,7 @@ import { commonText } from '@/utils/locales/common'
 import type { Budget } from '@/utils/model/budget'
 import { formatYuan, NO_MONEY, type Fen } from '@/utils/money/fen'
 import BudgetSelect from '../finance/BudgetSelect.vue'
-import FormDialog from '../finance/FormDialog.vue'
+import CallableDialog from '../finance/CallableDialog.vue'
 import ReasonField from '../finance/ReasonField.vue'
 
 const props = defineProps<{ budget: Budget }>()
@@ -47,7 +47,7 @@ const directions = computed(() => [
 </script>
 
 <template>
-  <FormDialog
+  <CallableDialog
     callable="transferBudget"
     :form="form"
     :title="t('transferTitle')"
@@ -67,5 +67,5 @@ const directions = computed(() => [
       <AvailableChange v-if="other" :budget="other" :by="-gained" />
     </div>
     <ReasonField v-model="values.reason" :refusal="errors.reason" />
-  </FormDialog>
+  </CallableDialog>
 </template>

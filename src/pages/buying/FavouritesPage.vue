@@ -7,16 +7,14 @@ import LoadState from '@/components/kit/LoadState.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
 import { useText } from '@/components/useText'
 import { useFavourites } from '@/composables/buying/useFavourites'
-import { useNavigation } from '@/composables/navigation/useNavigation'
 import { browsingText } from '@/utils/locales/browsing'
 
 const { t } = useText(browsingText)
-const navigation = useNavigation()
 const { items, state, retry, hasMore, loadingMore, loadMore } = useFavourites()
 </script>
 
 <template>
-  <PageFrame :title="t('favourites')" :back="navigation.backFrom('/favourites')" width="wide">
+  <PageFrame :title="t('favourites')" width="wide">
     <LoadState
       :state="state"
       :empty-title="t('noFavourites')"

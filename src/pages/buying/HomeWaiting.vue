@@ -72,7 +72,7 @@ async function receive(order: Order): Promise<void> {
       <ListRow v-if="moreDeliveries" :title="t('moreToReceive')" to="/orders?filter=inProgress" />
     </RowList>
     <LoadState v-else-if="state === 'error'" state="error" @retry="retry" />
-    <p v-else class="soft">
+    <p v-else class="soft" :aria-busy="state === 'loading'">
       {{ t(state === 'empty' ? 'nothingWaiting' : state === 'loading' ? 'looking' : 'waitingOffline') }}
     </p>
   </PageSection>

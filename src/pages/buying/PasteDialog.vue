@@ -1,8 +1,6 @@
 <script setup lang="ts">
-import { ref, useId, watch } from 'vue'
-import AppButton from '@/components/kit/AppButton.vue'
-import AppDialog from '@/components/kit/AppDialog.vue'
-import AppForm from '@/components/kit/AppForm.vue'
+import { ref, watch } from 'vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import TextArea from '@/components/kit/TextArea.vue'
 import { useText } from '@/components/useText'
 import { lookUpCodes } from '@/composables/buying/lookUp'
@@ -17,7 +15,6 @@ const open = defineModel<boolean>('open', { required: true })
 const { t, explain } = useText(cartText)
 const { online } = useConnection()
 const { fill, busy } = useFillCart()
-const formId = useId()
 const text = ref('')
 const error = ref('')
 watch(text, () => (error.value = ''))
@@ -32,26 +29,29 @@ async function add(): Promise<void> {
     open.value = refusal !== null
   }
 }
+
+const action = { busy, enabled: online }
 </script>
 
 <template>
-  <AppDialog v-model:open="open" :title="t('paste')" :dirty="text.trim() !== ''">
-    <AppForm :id="formId" @submit="add">
-      <TextArea
-        v-model="text"
-        :label="t('pasteLabel')"
-        :hint="online ? t('pasteHint') : explain({ reason: 'offline' })"
-        :error="error"
-        :placeholder="'BG101  5\nGY102  20'"
-        rows="7"
-        autocapitalize="characters"
-        spellcheck="false"
-      />
-    </AppForm>
-    <template #footer>
-      <AppButton variant="primary" type="submit" :form="formId" :busy="busy" :disabled="!online">{{
-        t('addLines')
-      }}</AppButton>
-    </template>
-  </AppDialog>
+  <ActionDialog
+    v-if="open"
+    :title="t('paste')"
+    :dirty="text.trim() !== ''"
+    :submit-label="t('addLines')"
+    :action="action"
+    @submit="add"
+    @dismiss="open = false"
+  >
+    <TextArea
+      v-model="text"
+      :label="t('pasteLabel')"
+      :hint="online ? t('pasteHint') : explain({ reason: 'offline' })"
+      :error="error"
+      :placeholder="'BG101  5\nGY102  20'"
+      rows="7"
+      autocapitalize="characters"
+      spellcheck="false"
+    />
+  </ActionDialog>
 </template>

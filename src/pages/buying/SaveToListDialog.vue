@@ -1,9 +1,7 @@
 <script setup lang="ts">
-import { computed, ref, useId } from 'vue'
+import { computed, ref } from 'vue'
 import ListSettingsFields from '@/components/buying/ListSettingsFields.vue'
-import AppButton from '@/components/kit/AppButton.vue'
-import AppDialog from '@/components/kit/AppDialog.vue'
-import AppForm from '@/components/kit/AppForm.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
 import { showToast } from '@/components/kit/overlays'
 import SelectField from '@/components/kit/SelectField.vue'
@@ -12,7 +10,6 @@ import { useSavedLists } from '@/composables/buying/useSavedLists'
 import { useForm } from '@/composables/data/useForm'
 import { useLiveQuery } from '@/composables/data/useLiveQuery'
 import { listSettingsSchema, readListLines, writeListLines, type ListLine } from '@/utils/buying/savedLists'
-import { commonText } from '@/utils/locales/common'
 import { savedListsText } from '@/utils/locales/savedLists'
 import type { SavedList } from '@/utils/model/buying'
 
@@ -22,11 +19,9 @@ const open = defineModel<boolean>('open', { required: true })
 const LISTS_OFFERED = 30
 
 const { t, explain } = useText(savedListsText)
-const { t: common } = useText(commonText)
 const { ownQuery, save } = useSavedLists()
 const { items: lists } = useLiveQuery<SavedList>(() => ({ ...ownQuery(), limit: LISTS_OFFERED }))
 const form = useForm(listSettingsSchema, () => ({ name: '', shared: false }))
-const formId = useId()
 const listId = ref('')
 const full = ref(false)
 
@@ -48,19 +43,14 @@ function submit(): void {
 </script>
 
 <template>
-  <AppDialog v-model:open="open" :title="t('saveTo')" :dirty="form.dirty">
-    <AppForm :id="formId" @submit="submit">
-      <SelectField v-if="lists.length > 0" v-model="listId" :options="options" :label="t('list')" />
-      <ListSettingsFields
-        v-if="!listId"
-        v-model:name="form.values.name"
-        v-model:shared="form.values.shared"
-        :name-error="explain(form.errors.name)"
-      />
-      <NoticeBar v-if="full" tone="danger">{{ t('full') }}</NoticeBar>
-    </AppForm>
-    <template #footer
-      ><AppButton variant="primary" type="submit" :form="formId">{{ common('save') }}</AppButton></template
-    >
-  </AppDialog>
+  <ActionDialog v-if="open" :title="t('saveTo')" :dirty="form.dirty" @submit="submit" @dismiss="open = false">
+    <SelectField v-if="lists.length > 0" v-model="listId" :options="options" :label="t('list')" />
+    <ListSettingsFields
+      v-if="!listId"
+      v-model:name="form.values.name"
+      v-model:shared="form.values.shared"
+      :name-error="explain(form.errors.name)"
+    />
+    <NoticeBar v-if="full" tone="danger">{{ t('full') }}</NoticeBar>
+  </ActionDialog>
 </template>

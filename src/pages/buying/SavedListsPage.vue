@@ -12,7 +12,6 @@ import StatusTag from '@/components/kit/StatusTag.vue'
 import { useText } from '@/components/useText'
 import { useSavedLists } from '@/composables/buying/useSavedLists'
 import { usePagedQuery } from '@/composables/data/usePagedQuery'
-import { useNavigation } from '@/composables/navigation/useNavigation'
 import { useSession } from '@/composables/session/useSession'
 import { readListLines } from '@/utils/buying/savedLists'
 import { cartText } from '@/utils/locales/cart'
@@ -22,7 +21,6 @@ import type { SavedList } from '@/utils/model/buying'
 const { t, formatDay, dayOf } = useText(savedListsText)
 const { t: cart } = useText(cartText)
 const session = useSession()
-const navigation = useNavigation()
 const { ownQuery, sharedQuery } = useSavedLists()
 const own = usePagedQuery<SavedList>(ownQuery)
 const shared = usePagedQuery<SavedList>(sharedQuery)
@@ -46,7 +44,7 @@ function describe(list: SavedList): string {
 </script>
 
 <template>
-  <PageFrame :title="t('title')" :back="navigation.backFrom('/lists')">
+  <PageFrame :title="t('title')">
     <LoadState
       :state="state"
       :empty-title="t('empty')"

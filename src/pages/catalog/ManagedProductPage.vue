@@ -50,13 +50,6 @@ async function toggle({ id, active }: Product): Promise<void> {
 
 <template>
   <PageFrame :title="t('product')" back="/catalog" width="wide">
-    <template v-if="product && !product.joinedInto" #actions>
-      <AppButton variant="quiet" small :busy="busy" :disabled="!enabled && !busy" @click="toggle(product)">
-        {{ t(product.active ? 'archive' : 'restore') }}
-      </AppButton>
-      <AppButton variant="quiet" small @click="editing = true">{{ common('edit') }}</AppButton>
-    </template>
-
     <LoadState :state="state" :empty-title="t('noSuchProduct')" skeleton="detail" @retry="retry">
       <template v-if="product">
         <NoticeBar v-if="product.joinedInto">
@@ -76,6 +69,13 @@ async function toggle({ id, active }: Product): Promise<void> {
         <ProductDialog v-if="editing" :product="product" @close="editing = false" @saved="toast(common('saved'))" />
       </template>
     </LoadState>
+
+    <template v-if="product && !product.joinedInto" #footer>
+      <AppButton :busy="busy" :disabled="!enabled && !busy" @click="toggle(product)">
+        {{ t(product.active ? 'archive' : 'restore') }}
+      </AppButton>
+      <AppButton variant="primary" @click="editing = true">{{ common('edit') }}</AppButton>
+    </template>
   </PageFrame>
 </template>
 

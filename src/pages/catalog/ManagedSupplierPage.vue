@@ -39,19 +39,11 @@ async function toggle({ id, name, kind, active }: ManagedSupplier): Promise<void
   <PageFrame :title="supplier?.name ?? common('supplier')" back="/catalog?view=suppliers" width="wide">
     <LoadState :state="state" :empty-title="t('noSuchSupplier')" skeleton="detail" @retry="retry">
       <template v-if="supplier">
-        <div class="spread">
-          <div class="cluster">
-            <StatusTag>{{ common(supplier.kind) }}</StatusTag>
-            <StatusTag :tone="supplier.active ? 'good' : 'neutral'">{{
-              t(supplier.active ? 'supplierActive' : 'supplierArchived')
-            }}</StatusTag>
-          </div>
-          <div class="cluster">
-            <AppButton small :disabled="!enabled" @click="editing = true">{{ common('edit') }}</AppButton>
-            <AppButton small :busy="busy" :disabled="!enabled && !busy" @click="toggle(supplier)">
-              {{ t(supplier.active ? 'archiveSupplier' : 'restore') }}
-            </AppButton>
-          </div>
+        <div class="cluster">
+          <StatusTag>{{ common(supplier.kind) }}</StatusTag>
+          <StatusTag :tone="supplier.active ? 'good' : 'neutral'">{{
+            t(supplier.active ? 'supplierActive' : 'supplierArchived')
+          }}</StatusTag>
         </div>
         <NoticeBar v-if="supplier.spreadingAfter && !editing" tone="warn">
           {{ t('spreading') }}
@@ -63,5 +55,12 @@ async function toggle({ id, name, kind, active }: ManagedSupplier): Promise<void
         <SupplierDialog v-if="editing" :supplier="supplier" @close="editing = false" />
       </template>
     </LoadState>
+
+    <template v-if="supplier" #footer>
+      <AppButton :busy="busy" :disabled="!enabled && !busy" @click="toggle(supplier)">
+        {{ t(supplier.active ? 'archiveSupplier' : 'restore') }}
+      </AppButton>
+      <AppButton variant="primary" :disabled="!enabled" @click="editing = true">{{ common('edit') }}</AppButton>
+    </template>
   </PageFrame>
 </template>

@@ -3,6 +3,7 @@ import { computed, ref } from 'vue'
 import OfferFields from '@/components/catalog/OfferFields.vue'
 import SelectField from '@/components/kit/SelectField.vue'
 import TextField from '@/components/kit/TextField.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
 import { useForm } from '@/composables/data/useForm'
@@ -13,7 +14,6 @@ import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import type { Product, Supplier } from '@/utils/model/catalog'
 import type { Fen } from '@/utils/money/fen'
-import FormDialog from './FormDialog.vue'
 
 const MAX_LISTED = 100
 
@@ -51,7 +51,7 @@ async function submit(): Promise<void> {
 </script>
 
 <template>
-  <FormDialog :title="t('addOffer')" :dirty="form.dirty" :action="add" @submit="submit" @close="$emit('close')">
+  <ActionDialog :title="t('addOffer')" :dirty="form.dirty" :action="add" @submit="submit" @dismiss="$emit('close')">
     <TextField v-if="start || suppliers.length === MAX_LISTED" v-model="start" :label="t('nameStartsWith')" />
     <SelectField
       v-model="form.values.supplierId"
@@ -67,5 +67,5 @@ async function submit(): Promise<void> {
       v-model:delivery-days="form.values.deliveryDays"
       :errors="form.errors"
     />
-  </FormDialog>
+  </ActionDialog>
 </template>

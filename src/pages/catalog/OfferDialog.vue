@@ -5,6 +5,7 @@ import FactItem from '@/components/kit/FactItem.vue'
 import FactList from '@/components/kit/FactList.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
 import PageSection from '@/components/kit/PageSection.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useOfferForm } from '@/composables/catalog/useOfferForm'
 import { useAction } from '@/composables/data/useAction'
@@ -14,7 +15,6 @@ import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import type { Offer } from '@/utils/model/catalog'
 import { formatYuan } from '@/utils/money/fen'
-import FormDialog from './FormDialog.vue'
 
 const props = defineProps<{ offer: Offer }>()
 const emit = defineEmits<{ close: [] }>()
@@ -39,7 +39,7 @@ async function toggle(): Promise<void> {
 </script>
 
 <template>
-  <FormDialog :title="t('editOffer')" :dirty="form.dirty" :action="action" @submit="save" @close="$emit('close')">
+  <ActionDialog :title="t('editOffer')" :dirty="form.dirty" :action="action" @submit="save" @dismiss="$emit('close')">
     <div class="spread">
       <div class="grow">
         <p class="strong clamp">{{ offer.productName }}</p>
@@ -72,5 +72,5 @@ async function toggle(): Promise<void> {
         }}</FactItem>
       </FactList>
     </PageSection>
-  </FormDialog>
+  </ActionDialog>
 </template>

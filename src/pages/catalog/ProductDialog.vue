@@ -2,6 +2,7 @@
 import SelectField from '@/components/kit/SelectField.vue'
 import TextArea from '@/components/kit/TextArea.vue'
 import TextField from '@/components/kit/TextField.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
 import { useForm } from '@/composables/data/useForm'
@@ -10,7 +11,6 @@ import { detailsOf, NO_DETAILS } from '@/utils/catalog/details'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import { PROCUREMENT_TYPES, SCENARIO_CODES, type Product } from '@/utils/model/catalog'
-import FormDialog from './FormDialog.vue'
 
 const props = defineProps<{ product: Product | null }>()
 const emit = defineEmits<{ close: []; saved: [productId: string] }>()
@@ -42,16 +42,16 @@ async function submit(): Promise<void> {
 </script>
 
 <template>
-  <FormDialog
+  <ActionDialog
     :title="t(product ? 'editProduct' : 'addProduct')"
     :dirty="form.dirty"
     :action="save"
     wide
     @submit="submit"
-    @close="$emit('close')"
+    @dismiss="$emit('close')"
   >
     <TextField v-model="form.values.name" :label="common('name')" :error="explain(form.errors.name)" />
-    <div class="field-grid">
+    <div class="field-grid short-fields">
       <SelectField
         v-model="form.values.scenario"
         :label="t('scenario')"
@@ -94,7 +94,7 @@ async function submit(): Promise<void> {
       :error="picturesError()"
     />
     <h3>{{ t('englishWording') }}</h3>
-    <div class="field-grid">
+    <div class="field-grid short-fields">
       <TextField
         v-for="field in ['name', 'unit', 'spec', 'category'] as const"
         :key="field"
@@ -104,5 +104,5 @@ async function submit(): Promise<void> {
         :error="explain(form.errors[`${field}En`])"
       />
     </div>
-  </FormDialog>
+  </ActionDialog>
 </template>

@@ -37,7 +37,7 @@ const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Pr
 
 <template>
   <div class="cluster">
-    <SearchBox v-model="text" class="finder" :label="t('searchProducts')" />
+    <SearchBox v-model="text" class="grow-wide" :label="t('searchProducts')" />
     <SegmentedControl
       v-if="!searching"
       v-model="active"
@@ -75,9 +75,3 @@ const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Pr
     @saved="router.push(`/catalog/products/${$event}`)"
   />
 </template>
-
-<style scoped>
-.finder {
-  flex: 1 1 20rem;
-}
-</style>

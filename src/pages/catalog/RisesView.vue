@@ -38,7 +38,7 @@ const columns = computed((): Column<Rise>[] => [
   { key: 'price', label: t('todaysPrice'), money: (rise) => rise.unitPrice },
   { key: 'asked', label: t('askedPrice'), numeric: true },
   { key: 'rival', label: t('bestRival'), money: bestRival },
-  { key: 'decide', label: t('decision'), numeric: true },
+  { key: 'decide', label: t('decision'), numeric: true, stacked: 'foot' },
 ])
 
 async function decide({ id, proposedPrice }: Rise, accept: boolean): Promise<void> {
@@ -62,7 +62,7 @@ async function decide({ id, proposedPrice }: Rise, accept: boolean): Promise<voi
     >
       <template #product="{ row }">
         <span class="clamp">{{ row.productName }}</span>
-        <span class="soft small">{{ row.supplierName }}</span>
+        <span class="seller soft small">{{ row.supplierName }}</span>
       </template>
       <template #asked="{ row }">
         <MoneyText :amount="row.proposedPrice" />
@@ -82,8 +82,13 @@ async function decide({ id, proposedPrice }: Rise, accept: boolean): Promise<voi
 </template>
 
 <style scoped>
+.seller {
+  font-weight: 400;
+}
 .decision {
-  display: inline-flex;
-  gap: 0.5rem;
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  gap: 0 0.5rem;
 }
 </style>

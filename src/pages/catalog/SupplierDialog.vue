@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import SelectField from '@/components/kit/SelectField.vue'
 import TextField from '@/components/kit/TextField.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useSupplierChange } from '@/composables/catalog/useSupplierChange'
 import { useForm } from '@/composables/data/useForm'
@@ -8,7 +9,6 @@ import { catalogCallables } from '@/utils/callables/catalog'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import { PROCUREMENT_TYPES, type Supplier } from '@/utils/model/catalog'
-import FormDialog from './FormDialog.vue'
 
 const { supplier } = defineProps<{ supplier: Supplier | null }>()
 const emit = defineEmits<{ close: [] }>()
@@ -30,12 +30,12 @@ async function submit(): Promise<void> {
 </script>
 
 <template>
-  <FormDialog
+  <ActionDialog
     :title="t(supplier ? 'editSupplier' : 'addSupplier')"
     :dirty="form.dirty"
     :action="save"
     @submit="submit"
-    @close="$emit('close')"
+    @dismiss="$emit('close')"
   >
     <TextField v-model="form.values.name" :label="common('name')" :error="explain(form.errors.name)" />
     <SelectField
@@ -45,5 +45,5 @@ async function submit(): Promise<void> {
       :options="PROCUREMENT_TYPES.map((value) => ({ value, label: common(value) }))"
       :disabled="supplier !== null"
     />
-  </FormDialog>
+  </ActionDialog>
 </template>

@@ -30,20 +30,20 @@ const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Ma
 }))
 const columns = computed((): Column<ManagedSupplier>[] => [
   { key: 'name', label: common('supplier'), value: ({ name }) => name },
-  { key: 'kind', label: t('type'), value: ({ kind }) => common(kind) },
+  { key: 'kind', label: t('type'), value: ({ kind }) => common(kind), stacked: 'subtitle' },
   {
     key: 'onTime',
     label: t('onTime'),
     numeric: true,
     value: (one) => (one.deliveries ? `${one.onTimeDeliveries} / ${one.deliveries}` : ''),
   },
-  { key: 'status', label: common('status'), numeric: true },
+  { key: 'status', label: common('status'), numeric: true, stacked: 'headline' },
 ])
 </script>
 
 <template>
   <div class="cluster">
-    <SearchBox v-model="typed" class="grow" :label="t('nameStartsWith')" />
+    <SearchBox v-model="typed" class="grow-wide" :label="t('nameStartsWith')" />
     <AppButton :icon="addOutline" @click="adding = true">{{ t('addSupplier') }}</AppButton>
   </div>
   <LoadState

@@ -28,13 +28,13 @@ export const routes: RouteRecordRaw[] = [
     path: '/catalog/products/:id',
     component: () => import('./ManagedProductPage.vue'),
     props: true,
-    meta: { title: { en: 'Product', zh: '商品' }, roles },
+    meta: { title: { en: 'Product', zh: '商品' }, roles, hideTabs: true },
   },
   {
     path: '/catalog/suppliers/:id',
     component: () => import('./ManagedSupplierPage.vue'),
     props: true,
-    meta: { title: { en: 'Supplier', zh: '供应商' }, roles },
+    meta: { title: { en: 'Supplier', zh: '供应商' }, roles, hideTabs: true },
   },
   {
     path: '/my-offers',
@@ -42,7 +42,7 @@ export const routes: RouteRecordRaw[] = [
     meta: {
       title: { en: 'My offers', zh: '我的报价' },
       roles: ['supplier'],
-      nav: { icon: pricetagsOutline, place: 'main', group: 'work', order: 61 },
+      nav: { icon: pricetagsOutline, place: 'main', group: 'work', order: 60.5 },
     },
   },
 ]

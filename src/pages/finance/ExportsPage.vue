@@ -27,9 +27,9 @@ const queries = computed(() =>
 </script>
 
 <template>
-  <PageFrame :title="t('title')" back="/finance">
+  <PageFrame :title="t('title')">
     <p class="soft">{{ t('intro') }}</p>
-    <div class="field-grid">
+    <div class="field-grid short-fields">
       <DateField v-model="from" :label="t('from')" />
       <DateField v-model="to" :label="t('to')" :error="explain(reversed ? { reason: 'period_reversed' } : null)" />
     </div>

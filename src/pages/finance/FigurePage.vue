@@ -42,12 +42,13 @@ const columns = computed((): Column<SpendLine>[] => [
   { key: 'order', label: budgetWord('order'), value: (line) => line.orderNumber },
   {
     key: 'goods',
+    stacked: 'foot',
     label: t('goods'),
-    value: (line) => `${wordingOf(line, 'productName', locale.value)} × ${line.quantity}`,
+    value: (line) => `${wordingOf(line, 'productName', locale.value)} × ${Math.abs(line.quantity)}`,
   },
-  { key: 'supplier', label: common('supplier'), value: (line) => line.supplierName },
-  { key: 'date', label: common('date'), value: (line) => dayOf(line.at) },
-  { key: 'amount', label: common('amount'), money: (line) => line.amount },
+  { key: 'supplier', label: common('supplier'), value: (line) => line.supplierName, stacked: 'subtitle' },
+  { key: 'date', label: common('date'), value: (line) => dayOf(line.at), stacked: 'subtitle' },
+  { key: 'amount', label: common('amount'), money: (line) => line.amount, stacked: 'headline' },
   ...(figure.value === 'savings'
     ? [{ key: 'saving', label: t('savings'), money: (line: SpendLine) => line.saving }]
     : []),

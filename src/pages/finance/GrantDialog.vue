@@ -12,7 +12,7 @@ import { fundsText } from '@/utils/locales/funds'
 import type { FundsRequest } from '@/utils/model/finance'
 import type { Fen } from '@/utils/money/fen'
 import BudgetSelect from './BudgetSelect.vue'
-import FormDialog from './FormDialog.vue'
+import CallableDialog from './CallableDialog.vue'
 import ReasonField from './ReasonField.vue'
 
 const props = defineProps<{ request: FundsRequest }>()
@@ -32,7 +32,7 @@ const source = computed(() => sources.value.find(({ id }) => id === values.fromB
 </script>
 
 <template>
-  <FormDialog
+  <CallableDialog
     callable="grantFunds"
     :form="form"
     :title="t('grantTitle', { name: request.requesterName })"
@@ -57,5 +57,5 @@ const source = computed(() => sources.value.find(({ id }) => id === values.fromB
       :hint="common('optional')"
       :refusal="errors.comment"
     />
-  </FormDialog>
+  </CallableDialog>
 </template>

@@ -11,7 +11,7 @@ import { financeCallables } from '@/utils/callables/finance'
 import { statementText } from '@/utils/locales/statements'
 import type { Statement } from '@/utils/model/budget'
 import { fen, formatYuan, type Fen } from '@/utils/money/fen'
-import FormDialog from './FormDialog.vue'
+import CallableDialog from './CallableDialog.vue'
 
 const props = defineProps<{ statement: Statement }>()
 const { t, explain } = useText(statementText)
@@ -29,16 +29,16 @@ const { values, errors } = form
 </script>
 
 <template>
-  <FormDialog callable="recordInvoice" :form="form" :title="t('record')">
+  <CallableDialog callable="recordInvoice" :form="form" :title="t('record')">
     <p class="soft small">
       {{ t('recordHint', { amount: formatYuan(fen(payable(statement) - statement.invoiced)) }) }}
     </p>
-    <div class="field-grid">
+    <div class="field-grid short-fields">
       <TextField v-model="values.number" :label="t('number')" autocomplete="off" :error="explain(errors.number)" />
       <DateField v-model="values.issuedOn" :label="t('issuedOn')" :error="explain(errors.issuedOn)" />
       <AmountField v-model="values.gross" :label="t('gross')" :hint="t('grossHint')" :error="explain(errors.gross)" />
       <AmountField v-model="values.tax" :label="t('tax')" :error="explain(errors.tax)" />
     </div>
     <CheckField v-model="values.creditNote" :label="t('creditNote')" :hint="t('creditNoteHint')" />
-  </FormDialog>
+  </CallableDialog>
 </template>

@@ -29,8 +29,8 @@ const columns = computed((): Column<Invoice>[] => [
   { key: 'number', label: t('number') },
   { key: 'issuedOn', label: t('issuedOn'), value: (invoice) => invoice.issuedOn },
   { key: 'tax', label: t('tax'), money: (invoice) => invoice.tax },
-  { key: 'gross', label: t('gross'), numeric: true },
-  { key: 'status', label: common('status') },
+  { key: 'gross', label: t('gross'), numeric: true, stacked: 'headline' },
+  { key: 'status', label: common('status'), stacked: 'foot' },
 ])
 </script>
 

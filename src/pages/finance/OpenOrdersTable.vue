@@ -19,11 +19,11 @@ const { t: common } = useText(commonText)
 const session = useSession()
 const columns = computed((): Column<Order>[] => [
   { key: 'number', label: budgetWord('order'), value: (order) => order.number },
-  { key: 'buyer', label: t('buyer'), value: (order) => order.buyerName },
-  { key: 'budget', label: common('budget'), value: (order) => order.budgetName },
+  { key: 'buyer', label: t('buyer'), value: (order) => order.buyerName, stacked: 'subtitle' },
+  { key: 'budget', label: common('budget'), value: (order) => order.budgetName, stacked: 'subtitle' },
   { key: 'status', label: common('status') },
   { key: 'age', label: t('age'), numeric: true, value: (order) => daysBetween(dayOf(order.createdAt), session.today) },
-  { key: 'open', label: common('committed'), money: (order) => order.openAmount },
+  { key: 'open', label: common('committed'), money: (order) => order.openAmount, stacked: 'headline' },
 ])
 </script>
 

@@ -35,8 +35,8 @@ const columns = computed((): Column<Budget & Pace>[] => [
   { key: 'name', label: common('budget') },
   { key: 'allocated', label: common('allocated'), money: (budget) => budget.allocated },
   { key: 'available', label: common('available'), money: available },
-  { key: 'pace', label: t('progress') },
-  { key: 'outlook', label: t('outlook') },
+  { key: 'pace', label: t('progress'), stacked: 'foot' },
+  { key: 'outlook', label: t('outlook'), stacked: 'headline' },
 ])
 const isRunning = (budget: Budget): boolean => chargeableBudgets([budget], session.today).length > 0
 </script>

@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import { useForm } from '@/composables/data/useForm'
 import { financeCallables } from '@/utils/callables/finance'
-import FormDialog from './FormDialog.vue'
+import CallableDialog from './CallableDialog.vue'
 import ReasonField from './ReasonField.vue'
 
 const TEXT_FIELDS = { declineFunds: 'comment', acceptReturn: 'answer', refuseReturn: 'answer', voidInvoice: 'reason' }
@@ -21,7 +21,7 @@ const form = useForm(financeCallables[props.callable].input, (): Record<string, 
 </script>
 
 <template>
-  <FormDialog :callable="callable" :form="form" :title="title">
+  <CallableDialog :callable="callable" :form="form" :title="title">
     <ReasonField v-model="form.values[field]!" :label="label" :hint="hint" :refusal="form.errors[field]" />
-  </FormDialog>
+  </CallableDialog>
 </template>

@@ -26,7 +26,7 @@ async function reconcile(reportId: string | null): Promise<void> {
 </script>
 
 <template>
-  <PageFrame :title="t('title')" back="/finance">
+  <PageFrame :title="t('title')">
     <p class="soft">{{ t('intro') }}</p>
     <LoadState :state="state" :empty-title="t('emptyTitle')" :empty-text="t('emptyText')" @retry="retry">
       <div class="stack">

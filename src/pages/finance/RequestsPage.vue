@@ -1,7 +1,6 @@
 <script setup lang="ts">
 import { handLeftOutline } from 'ionicons/icons'
 import { computed, shallowRef } from 'vue'
-import { RouterLink } from 'vue-router'
 import AppButton from '@/components/kit/AppButton.vue'
 import ListRow from '@/components/kit/ListRow.vue'
 import LoadMore from '@/components/kit/LoadMore.vue'
@@ -39,7 +38,7 @@ const declining = shallowRef<FundsRequest | null>(null)
 </script>
 
 <template>
-  <PageFrame :title="t('title')" back="/budgets">
+  <PageFrame :title="t('title')">
     <template #toolbar><SegmentedControl v-model="status" :options="statuses" :label="common('status')" /></template>
     <LoadState
       :state="state"
@@ -54,12 +53,10 @@ const declining = shallowRef<FundsRequest | null>(null)
           :key="request.id"
           :title="request.requesterName"
           :subtitle="formatTime(request.at)"
+          :to="`/budgets/${request.budgetId}`"
+          tall
         >
-          <span
-            ><RouterLink :to="`/budgets/${request.budgetId}`"
-              >{{ request.departmentName }} · {{ request.budgetName }}</RouterLink
-            ></span
-          >
+          <span class="small">{{ request.departmentName }} · {{ request.budgetName }}</span>
           <template v-if="request.answer">
             <span class="small">{{ answerOf(request.answer) }}</span>
             <span class="soft small user-text">{{ request.answer.comment }}</span>

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { computed } from 'vue'
-import FilterPair from '@/components/finance/FilterPair.vue'
+import FilterPair from '@/components/kit/FilterPair.vue'
 import SelectField from '@/components/kit/SelectField.vue'
 import { useText } from '@/components/useText'
 import type { BudgetScope } from '@/composables/finance/useBudgetScope'

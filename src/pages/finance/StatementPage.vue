@@ -53,12 +53,12 @@ const recording = ref(false)
 
 const columns = computed((): Column<SpendLine>[] => [
   { key: 'goods', label: t('goods'), value: (line) => wordingOf(line, 'productName', locale.value) },
-  { key: 'order', label: budgetWord('order'), value: (line) => line.orderNumber },
-  { key: 'date', label: common('date'), value: (line) => `${dayOf(line.at)} ${t(line.kind)}` },
+  { key: 'order', label: budgetWord('order'), value: (line) => line.orderNumber, stacked: 'subtitle' },
+  { key: 'date', label: common('date'), value: (line) => `${dayOf(line.at)} ${t(line.kind)}`, stacked: 'subtitle' },
   { key: 'ordered', label: t('orderedQuantity'), numeric: true, value: (line) => line.orderedQuantity },
   { key: 'quantity', label: common('quantity'), numeric: true, value: (line) => line.quantity },
   { key: 'price', label: common('unitPrice'), money: (line) => line.unitPrice },
-  { key: 'amount', label: common('amount'), money: (line) => line.amount },
+  { key: 'amount', label: common('amount'), money: (line) => line.amount, stacked: 'headline' },
 ])
 </script>
 

@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { computed } from 'vue'
-import FilterPair from '@/components/finance/FilterPair.vue'
+import FilterPair from '@/components/kit/FilterPair.vue'
 import MatchTag from '@/components/finance/MatchTag.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
 import SelectField from '@/components/kit/SelectField.vue'
@@ -27,8 +27,8 @@ const supplierOptions = computed(() => [
 ])
 const columns = computed((): Column<Statement>[] => [
   { key: 'supplier', label: common('supplier'), value: (statement) => statement.supplierName },
-  { key: 'month', label: t('month'), value: (statement) => statement.month },
-  { key: 'match', label: t('match') },
+  { key: 'month', label: t('month'), value: (statement) => statement.month, stacked: 'subtitle' },
+  { key: 'match', label: t('match'), stacked: 'headline' },
   { key: 'received', label: t('received'), money: (statement) => statement.received },
   { key: 'returned', label: t('returned'), money: (statement) => statement.returned },
   { key: 'payable', label: t('payable'), money: payable },
@@ -37,7 +37,7 @@ const columns = computed((): Column<Statement>[] => [
 </script>
 
 <template>
-  <PageFrame :title="t('title')" back="/finance" width="wide">
+  <PageFrame :title="t('title')" width="wide">
     <template #actions><ExportButton sheet="statements" :query="query" :about="month || undefined" /></template>
     <template #toolbar
       ><FilterPair>

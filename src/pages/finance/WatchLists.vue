@@ -38,10 +38,15 @@ const splitOrders = computed((): QuerySpec => ({
 }))
 const splitColumns = computed((): Column<SplitOrder>[] => [
   { key: 'number', label: budgetWord('order'), value: (order) => order.number },
-  { key: 'buyer', label: t('buyer'), value: (order) => `${order.buyerName} · ${order.departmentName}` },
-  { key: 'date', label: common('date'), value: (order) => dayOf(order.createdAt) },
+  {
+    key: 'buyer',
+    label: t('buyer'),
+    value: (order) => `${order.buyerName} · ${order.departmentName}`,
+    stacked: 'subtitle',
+  },
+  { key: 'date', label: common('date'), value: (order) => dayOf(order.createdAt), stacked: 'subtitle' },
   { key: 'with', label: t('splitWith'), value: (order) => order.splitWith.join(', ') },
-  { key: 'total', label: common('total'), money: (order) => order.total },
+  { key: 'total', label: common('total'), money: (order) => order.total, stacked: 'headline' },
 ])
 </script>
 

@@ -1,9 +1,9 @@
 import {
   calendarOutline,
-  checkmarkDoneOutline,
   documentTextOutline,
   downloadOutline,
   handLeftOutline,
+  shieldCheckmarkOutline,
   statsChartOutline,
 } from 'ionicons/icons'
 import type { RouteRecordRaw } from 'vue-router'
@@ -70,9 +70,9 @@ export const routes: RouteRecordRaw[] = [
     path: '/finance/reconciliation',
     component: () => import('./ReconciliationPage.vue'),
     meta: {
-      title: { en: 'Reconciliation', zh: '账实核对' },
+      title: { en: 'Reconciliation', zh: '预算核对' },
       roles: MONEY_READERS,
-      nav: { ...WORKBENCH, icon: checkmarkDoneOutline, order: 74 },
+      nav: { ...WORKBENCH, icon: shieldCheckmarkOutline, order: 74 },
     },
   },
   {

@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import { computed } from 'vue'
 import DataTable from '@/components/kit/DataTable.vue'
+import FilterPair from '@/components/kit/FilterPair.vue'
 import LoadMore from '@/components/kit/LoadMore.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
@@ -39,21 +40,28 @@ const departmentOptions = computed(() => [
 ])
 const columns = computed((): Column<Order>[] => [
   { key: 'number', label: t('orderNumber'), value: (order) => order.number },
-  { key: 'date', label: common('date'), value: (order) => dayOf(order.createdAt) },
-  { key: 'requester', label: t('requester'), value: (order) => order.buyerName },
-  { key: 'department', label: common('department'), value: (order) => order.departmentName },
-  { key: 'status', label: common('status') },
-  { key: 'total', label: common('total'), money: (order) => order.total },
+  { key: 'date', label: common('date'), value: (order) => dayOf(order.createdAt), stacked: 'subtitle' },
+  { key: 'requester', label: t('requester'), value: (order) => order.buyerName, stacked: 'subtitle' },
+  { key: 'department', label: common('department'), value: (order) => order.departmentName, stacked: 'subtitle' },
+  { key: 'status', label: common('status'), stacked: 'foot' },
+  { key: 'total', label: common('total'), money: (order) => order.total, stacked: 'headline' },
 ])
 </script>
 
 <template>
-  <PageFrame :title="t('allOrders')" width="wide" back="/profile">
+  <PageFrame :title="t('allOrders')" width="wide">
     <template #toolbar><OrderFilterChips v-model="filter" /></template>
-    <div class="field-grid">
-      <SelectField v-model="departmentId" :label="common('department')" :options="departmentOptions" />
-      <TextField v-model="number" :label="t('orderNumber')" type="search" placeholder="PO2701-0001" maxlength="40" />
-    </div>
+    <FilterPair>
+      <SelectField v-model="departmentId" :label="common('department')" :options="departmentOptions" hide-label />
+      <TextField
+        v-model="number"
+        :label="t('orderNumber')"
+        :placeholder="t('orderNumber')"
+        hide-label
+        type="search"
+        maxlength="40"
+      />
+    </FilterPair>
     <LoadState :state="state" :empty-title="t('noneMatch')" :empty-text="t('noneMatchHint')" @retry="retry">
       <DataTable :label="t('allOrders')" :rows="items" :columns="columns" :to="(order) => `/orders/${order.id}`">
         <template #status="{ row }">

@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import { showToast } from '@/components/kit/overlays'
 import TextArea from '@/components/kit/TextArea.vue'
-import ActionDialog from '@/components/orders/ActionDialog.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
 import { useForm } from '@/composables/data/useForm'
@@ -37,8 +37,7 @@ async function submit(): Promise<void> {
     :title="title"
     :submit-label="title"
     :dirty="form.dirty"
-    :busy="action.busy.value"
-    :enabled="action.enabled.value"
+    :action="action"
     danger
     @submit="submit"
     @dismiss="emit('done')"

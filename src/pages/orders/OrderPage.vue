@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { chatbubbleEllipsesOutline, printOutline } from 'ionicons/icons'
-import { computed, defineAsyncComponent, shallowRef } from 'vue'
+import { computed, defineAsyncComponent, shallowRef, useTemplateRef } from 'vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import IconButton from '@/components/kit/IconButton.vue'
 import ListRow from '@/components/kit/ListRow.vue'
@@ -18,6 +18,7 @@ import { useText } from '@/components/useText'
 import { useOrder } from '@/composables/orders/useOrder'
 import { useOrderSheet } from '@/composables/orders/useOrderSheet'
 import { useConnection } from '@/composables/session/useConnection'
+import { approvalText } from '@/utils/locales/approvals'
 import { orderText } from '@/utils/locales/orders'
 import type { Fulfilment } from '@/utils/model/orders'
 import BuyerActions from './BuyerActions.vue'
@@ -28,11 +29,13 @@ const CloseDialog = defineAsyncComponent(() => import('./CloseDialog.vue'))
 
 const props = defineProps<{ id: string }>()
 const { t } = useText(orderText)
+const { t: approvals } = useText(approvalText)
 const { online } = useConnection()
 const { order, state, lines, linesState, parts, events, isMine, can, canClose, retry } = useOrder(() => props.id)
 const print = useOrderSheet()
 const items = computed(() => new Map(parts.value.flatMap((part) => part.items).map((item) => [item.lineId, item])))
 const hasReceived = computed(() => [...items.value.values()].some((item) => item.received > 0))
+const decision = useTemplateRef<InstanceType<typeof DecisionPanel>>('decision')
 const closing = shallowRef<Fulfilment | null>(null)
 </script>
 
@@ -61,18 +64,25 @@ const closing = shallowRef<Fulfilment | null>(null)
       <PageSection :title="t('goods')">
         <LoadState :state="linesState" @retry="retry">
           <RowList>
-            <GoodsRow v-for="line in lines" :key="line.id" :goods="line" :line="line" :item="items.get(line.id)" />
+            <GoodsRow
+              v-for="line in lines"
+              :key="line.id"
+              :goods="line"
+              :line="line"
+              :item="items.get(line.id)"
+              :under-review="order.route !== null"
+            />
           </RowList>
         </LoadState>
       </PageSection>
-      <DecisionPanel v-if="can('approve')" :order="order" />
+      <DecisionPanel v-if="can('approve')" ref="decision" :order="order" />
       <PageSection v-if="parts.length" :title="t('deliveries')">
         <RowList>
-          <ListRow v-for="part in parts" :key="part.id" :title="part.supplierName">
+          <ListRow v-for="part in parts" :key="part.id" :title="part.supplierName" tall>
             <PartProgress :part="part" />
             <template #trailing><PartStateTag :state="part.state" /></template>
             <template v-if="canClose(part)" #actions>
-              <AppButton small :disabled="!online" @click="closing = part">{{ t('close') }}</AppButton>
+              <AppButton variant="quiet" small :disabled="!online" @click="closing = part">{{ t('close') }}</AppButton>
             </template>
           </ListRow>
         </RowList>
@@ -83,6 +93,16 @@ const closing = shallowRef<Fulfilment | null>(null)
     </template>
 
     <template v-if="order" #aside><OrderFacts :order="order" /></template>
-    <template v-if="order && isMine" #footer><BuyerActions :order="order" :parts="parts" :can="can" /></template>
+    <template v-if="order" #footer>
+      <template v-if="decision">
+        <AppButton variant="danger" :disabled="!decision.enabled" @click="decision.decide('rejected')">
+          {{ approvals('reject') }}
+        </AppButton>
+        <AppButton variant="primary" :disabled="!decision.enabled" @click="decision.decide('approved')">
+          {{ approvals('approve') }}
+        </AppButton>
+      </template>
+      <BuyerActions v-else-if="isMine" :order="order" :parts="parts" :can="can" />
+    </template>
   </PageFrame>
 </template>

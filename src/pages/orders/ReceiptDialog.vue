@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { showToast } from '@/components/kit/overlays'
-import ActionDialog from '@/components/orders/ActionDialog.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import QuantityPicker from '@/components/orders/QuantityPicker.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
@@ -13,11 +13,11 @@ import { inTransitQuantity } from '@/utils/orders/fulfilment'
 const props = defineProps<{ orderId: string; parts: readonly Fulfilment[] }>()
 const emit = defineEmits<{ done: [] }>()
 const { t } = useText(orderText)
-const { run, busy, enabled } = useAction('confirmReceipt')
+const action = useAction('confirmReceipt')
 const { items, quantities, lines, amount, valid, changed } = useLineQuantities(props.parts, inTransitQuantity)
 
 async function receive(): Promise<void> {
-  if (!(await run({ orderId: props.orderId, lines: lines.value })).ok) return
+  if (!(await action.run({ orderId: props.orderId, lines: lines.value })).ok) return
   showToast(t('wasReceived'))
   emit('done')
 }
@@ -28,8 +28,8 @@ async function receive(): Promise<void> {
     :title="t('receive')"
     :submit-label="t('receiveFor', { amount: formatYuan(amount) })"
     :dirty="changed"
-    :busy="busy"
-    :enabled="enabled && valid"
+    :action="action"
+    :disabled="!valid"
     @submit="receive"
     @dismiss="emit('done')"
   >

@@ -12,7 +12,7 @@ import { returnText } from '@/utils/locales/returns'
 import type { GoodsReturn } from '@/utils/model/finance'
 import type { Fulfilment, FulfilmentItem } from '@/utils/model/orders'
 import { sumFen } from '@/utils/money/fen'
-import FormDialog from '../finance/FormDialog.vue'
+import CallableDialog from '../finance/CallableDialog.vue'
 import ReasonField from '../finance/ReasonField.vue'
 
 const props = defineProps<{ parts: readonly Fulfilment[]; returns: readonly GoodsReturn[] }>()
@@ -47,7 +47,7 @@ const linesError = computed(() => {
 </script>
 
 <template>
-  <FormDialog
+  <CallableDialog
     callable="requestReturn"
     :form="form"
     :title="t('ask')"
@@ -64,5 +64,5 @@ const linesError = computed(() => {
     <p v-if="linesError" class="text-danger small" role="alert">{{ linesError }}</p>
     <p class="spread strong">{{ t('refund') }} <MoneyText :amount="refund" /></p>
     <ReasonField v-model="form.values.reason" :label="t('why')" :refusal="form.errors.reason" />
-  </FormDialog>
+  </CallableDialog>
 </template>

@@ -45,7 +45,7 @@ async function complete({ id, amount }: GoodsReturn): Promise<void> {
 </script>
 
 <template>
-  <PageFrame :title="t('title')" back="/supplier">
+  <PageFrame :title="t('title')">
     <template #toolbar><SegmentedControl v-model="showEnded" :options="views" :label="common('status')" /></template>
     <LoadState
       :state="state"

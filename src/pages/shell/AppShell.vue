@@ -1,7 +1,8 @@
 <script setup lang="ts">
 import { IonRouterOutlet, useIonRouter } from '@ionic/vue'
-import { computed, ref, useTemplateRef, watchEffect } from 'vue'
+import { computed, provide, ref, useTemplateRef, watchEffect } from 'vue'
 import { START_LOCATION, useRouter } from 'vue-router'
+import { DEFAULT_BACK } from '@/components/kit/pageBack'
 import SideMenu from '@/components/shell/SideMenu.vue'
 import StatusStrip from '@/components/shell/StatusStrip.vue'
 import TabBar from '@/components/shell/TabBar.vue'
@@ -41,6 +42,7 @@ function open(path: string): void {
   if (path !== router.currentRoute.value.path) ionRouter.navigate(path, 'none', 'push')
 }
 
+provide(DEFAULT_BACK, navigation.backFrom)
 useBoundedPages(() => outlet.value?.id)
 useSearchShortcut()
 useBackgroundWork(loadRefusalText)

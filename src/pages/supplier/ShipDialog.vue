@@ -1,7 +1,7 @@
 <script setup lang="ts">
 import { showToast } from '@/components/kit/overlays'
 import TextField from '@/components/kit/TextField.vue'
-import ActionDialog from '@/components/orders/ActionDialog.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import QuantityPicker from '@/components/orders/QuantityPicker.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
@@ -39,8 +39,8 @@ async function ship(): Promise<void> {
     :title="t('ship')"
     :submit-label="t('shipFor', { amount: formatYuan(amount) })"
     :dirty="changed || form.dirty"
-    :busy="action.busy.value"
-    :enabled="action.enabled.value && valid"
+    :action="action"
+    :disabled="!valid"
     @submit="ship"
     @dismiss="emit('done')"
   >

@@ -37,8 +37,9 @@ watch(draft, () => (refusal.value = null))
 
 const last = computed(() => messages.value.at(-1))
 const lastOwn = computed(() => messages.value.findLast(({ sender }) => sender === 'user'))
-useFollowEnd(useTemplateRef('frame'), () =>
-  [last.value?.id, last.value?.state, answering.value, buttons.value.length].join(),
+useFollowEnd(
+  useTemplateRef('frame'),
+  () => last.value && [last.value.id, last.value.state, answering.value, buttons.value.length].join(),
 )
 
 function sendDraft(): void {
@@ -58,7 +59,7 @@ async function press(button: ChatButton): Promise<void> {
 </script>
 
 <template>
-  <PageFrame ref="frame" :title="t('title')" :back="orderId ? `/orders/${orderId}` : '/profile'">
+  <PageFrame ref="frame" :title="t('title')" :back="orderId ? `/orders/${orderId}` : undefined">
     <template v-if="order" #toolbar><LinkedOrder :order="order" /></template>
 
     <ChatTranscript

@@ -28,7 +28,7 @@ export const adminText = defineText('admin', {
     zh: '预算由财务设置，您不能给自己授予该角色。请邀请一位预算管理员。',
   },
   catalog: { en: 'Catalogue', zh: '商品目录' },
-  catalogToDo: { en: "Import the suppliers' price lists.", zh: '导入供应商报价单。' },
+  catalogToDo: { en: 'Import the suppliers’ price lists.', zh: '导入供应商报价单。' },
   catalogDone: { en: '1 product | {count} products', zh: '{count} 件商品' },
   catalogUnstaffed: {
     en: 'Purchasing imports the price lists. Invite a catalogue administrator.',
@@ -38,14 +38,14 @@ export const adminText = defineText('admin', {
   notSignedIn: { en: '{name} (not signed in yet)', zh: '{name}（尚未登录）' },
   withoutApprover: {
     en: '1 order has nobody to approve it. | {count} orders have nobody to approve them.',
-    zh: '有 {count} 个订单无人审批。',
+    zh: '有 {count} 张订单无人审批。',
   },
   unattended: {
     en: 'No approver who has signed in: {names}. Orders that need approval will be refused there.',
     zh: '以下部门没有已登录的审批人，需要审批的订单将无法提交：{names}。',
   },
   nameApprovers: { en: 'Name approvers', zh: '指定审批人' },
-  leaverOrders: { en: "{name}'s open orders need a new receiver.", zh: '{name}的未完成订单需要新的收货人。' },
+  leaverOrders: { en: '{name}’s open orders need a new receiver.', zh: '{name}的未完成订单需要新的收货人。' },
   handOver: { en: 'Hand orders over', zh: '移交订单' },
   link: { en: 'Sign-in link', zh: '登录链接' },
   linkHint: {
@@ -110,7 +110,7 @@ export const adminText = defineText('admin', {
     zh: '留空即不启用。订单不会因超时而自动通过。',
   },
   remindHint: { en: 'Then again, at most once a day.', zh: '之后重复提醒，每天最多一次。' },
-  escalateHint: { en: "The parent department's approvers are asked too.", zh: '同时请上一级部门的审批人处理。' },
+  escalateHint: { en: 'The parent department’s approvers are asked too.', zh: '同时请上一级部门的审批人处理。' },
   financeStep: { en: 'Second step by finance', zh: '财务复核' },
   financeStepHint: {
     en: 'After the department approves, a different person, a budget administrator, decides too. Orders that need no approval are not affected.',
@@ -120,7 +120,7 @@ export const adminText = defineText('admin', {
 
   savedAndMoved: {
     en: 'Saved. 1 open order updated. | Saved. {count} open orders updated.',
-    zh: '已保存，{count} 个未完成订单已随之调整。',
+    zh: '已保存，{count} 张未完成订单已随之调整。',
   },
   savedWithGaps: {
     en: 'Saved, but some orders now have no approver or receiver.',

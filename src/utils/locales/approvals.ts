@@ -2,6 +2,7 @@ import { defineText } from './text'
 
 export const approvalText = defineText('approvals', {
   approvals: { en: 'Approvals', zh: '审批' },
+  financeApprovals: { en: 'Finance approvals', zh: '财务复核' },
   waiting: { en: 'Waiting for you', zh: '待我审批' },
   none: { en: 'Nothing to approve', zh: '没有待审批的订单' },
   noneHint: { en: 'Orders that need your decision appear here at once.', zh: '需要您审批的订单会即时出现在这里。' },

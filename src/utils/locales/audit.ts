@@ -11,6 +11,10 @@ export const auditText = defineText('audit', {
     en: 'Search for whole words, or two or more Chinese characters, or widen the dates.',
     zh: '请输入至少两个汉字或完整的单词，或放宽日期范围。',
   },
+  noneYetHint: {
+    en: 'Each change appears here, with who made it and when.',
+    zh: '每次变更都会记录在这里，注明操作人和时间。',
+  },
   system: { en: 'System', zh: '系统' },
   becomes: { en: 'changed to', zh: '改为' },
   reason: { en: 'Reason', zh: '原因' },

@@ -42,7 +42,7 @@ export const budgetText = defineText('budgets', {
     zh: '开启：超出可用金额的订单无法提交；关闭：标记为超支并送审。',
   },
   defaultHint: {
-    en: "Preselected for the department's buyers, in place of any other in this period",
+    en: 'Preselected for the department’s buyers, in place of any other in this period',
     zh: '本部门下单时默认选中，并取代同期的其他默认预算',
   },
   changeReason: { en: 'Why the allocation changes', zh: '调整原因' },
@@ -54,8 +54,8 @@ export const budgetText = defineText('budgets', {
   missing: { en: 'This budget does not exist', zh: '该预算不存在' },
 
   rules: {
-    en: 'Approval above {limit}. Warning at {percent}%.',
-    zh: '单笔超过 {limit} 需审批，使用达 {percent}% 时预警。',
+    en: 'Approval above {limit}. Warning at {percent}%. {overspend}',
+    zh: '单笔超过 {limit} 需审批，使用达 {percent}% 时预警。{overspend}',
   },
   stops: { en: 'Hard stop is on.', zh: '超支禁止下单。' },
   doesNotStop: { en: 'An overspend goes to approval.', zh: '超支订单送审批。' },
@@ -71,7 +71,7 @@ export const budgetText = defineText('budgets', {
   toBudget: { en: 'To budget', zh: '划入预算' },
   fromBudget: { en: 'From budget', zh: '划出预算' },
   withAvailable: { en: '{name} ({available} available, to {end})', zh: '{name}（可用 {available}，至 {end}）' },
-  availableChange: { en: '{name}: available {before} → {after}', zh: '{name}：可用 {before} → {after}' },
+  availableChange: { en: '{name}: available {amounts}', zh: '{name}：可用 {amounts}' },
   transferDone: { en: '{amount} transferred', zh: '已划转 {amount}' },
 
   ledger: { en: 'Ledger', zh: '预算流水' },

@@ -38,7 +38,7 @@ export const cartText = defineText('cart', {
   withinBudget: { en: 'Within budget', zh: '在预算内' },
   exceeds: { en: 'Exceeds available budget by {shortfall}', zh: '超出可用预算 {shortfall}' },
   blocked: { en: 'Remove some goods, or ask finance for more.', zh: '请减少商品，或向财务申请追加预算。' },
-  toApprover: { en: 'Will go to approver', zh: '将提交审批人审批' },
+  toApprover: { en: 'Will go to approver', zh: '提交后需审批' },
   approvers: { en: 'Approver: {names}', zh: '审批人：{names}' },
   aboveLimit: { en: 'Orders above {limit} need approval.', zh: '超过 {limit} 的订单需要审批。' },
   flaggedOverspend: { en: 'It will be flagged as an overspend.', zh: '订单将标记为超预算。' },

@@ -27,7 +27,7 @@ export const catalogText = defineText('catalogAdmin', {
   tryOtherWords: { en: 'Check the spelling, or try fewer words.', zh: '请检查输入，或减少关键词。' },
   noProducts: { en: 'No products yet', zh: '还没有商品' },
   noProductsHint: {
-    en: "Import a supplier's price list, or add a product by hand.",
+    en: 'Import a supplier’s price list, or add a product by hand.',
     zh: '可以导入供应商的报价单，也可以手动添加。',
   },
   noArchived: { en: 'Nothing is archived', zh: '没有已下架的商品' },
@@ -123,7 +123,7 @@ export const catalogText = defineText('catalogAdmin', {
     zh: '恢复前其报价全部下架，已有订单不受影响。',
   },
   spreading: {
-    en: "The last change has not reached all of this supplier's offers yet.",
+    en: 'The last change has not reached all of this supplier’s offers yet.',
     zh: '上次的修改尚未同步到该供应商的全部报价。',
   },
   unfinished: { en: 'Change unfinished', zh: '同步未完成' },

@@ -28,7 +28,7 @@ export const chatText = defineText('chat', {
   queued: { en: 'Waiting for an agent. You can write in the meantime.', zh: '正在等待客服接入，您可以先留言。' },
   nobodyOnDuty: {
     en: 'No agent is on duty just now. Your chat is queued, and the reply will reach your inbox.',
-    zh: '当前没有客服在线，会话已进入排队。您可以先留言，回复会发到您的消息中心。',
+    zh: '当前没有客服在线，会话已进入排队。您可以先留言，回复后会在“消息”中通知您。',
   },
   talkingTo: { en: 'You are talking to {name}.', zh: '客服 {name} 正在为您服务。' },
   leaveQueue: { en: 'Leave the queue', zh: '退出排队' },

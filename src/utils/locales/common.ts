@@ -6,6 +6,7 @@ export const commonText = defineText('common', {
   cancel: { en: 'Cancel', zh: '取消' },
   close: { en: 'Close', zh: '关闭' },
   back: { en: 'Back', zh: '返回' },
+  toTop: { en: 'To the top', zh: '回到顶部' },
   retry: { en: 'Try again', zh: '重试' },
   confirm: { en: 'Confirm', zh: '确认' },
   delete: { en: 'Delete', zh: '删除' },

@@ -42,7 +42,7 @@ export const dashboardText = defineText('dashboard', {
   buyer: { en: 'Buyer', zh: '采购人' },
   split: { en: 'Possible split orders', zh: '疑似拆单' },
   splitHint: {
-    en: "One buyer's auto-approved orders within seven days that share a supplier or category and together pass the approval limit. A flag changes no decision.",
+    en: 'One buyer’s auto-approved orders within seven days that share a supplier or category and together pass the approval limit. A flag changes no decision.',
     zh: '同一采购人七天内自动通过的订单，供应商或品类相同，且合计超过审批限额。仅作提示，不影响订单。',
   },
   noSplit: { en: 'No order is flagged', zh: '没有疑似拆单' },

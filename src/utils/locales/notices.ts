@@ -12,10 +12,10 @@ export const noticeText = defineText('notices', {
     zh: '{buyer}的订单 {number} 未及时审批，已升级处理。',
   },
 
-  sentToFinance: { en: 'Order passed to finance', zh: '订单已转财务审批' },
+  sentToFinance: { en: 'Order passed to finance', zh: '订单已转财务复核' },
   sentToFinanceBody: {
     en: '{actor} approved {number}. Finance decides next.',
-    zh: '{actor}已批准订单 {number}，下一步由财务审批。',
+    zh: '{actor}已批准订单 {number}，下一步由财务复核。',
   },
   approved: { en: 'Order approved', zh: '订单已批准' },
   approvedBody: { en: '{actor} approved {number}: {goods}', zh: '{actor}批准了订单 {number}：{goods}' },

@@ -29,7 +29,7 @@ export const orderListText = defineText('orderList', {
   deletedTag: { en: 'Deleted', zh: '已删除' },
   orderNumber: { en: 'Order number', zh: '订单号' },
   requester: { en: 'Requester', zh: '申请人' },
-  everyDepartment: { en: 'Every department', zh: '全部部门' },
+  everyDepartment: { en: 'All departments', zh: '全部部门' },
   overspend: { en: 'Overspend', zh: '超预算' },
   split: { en: 'Possible split', zh: '疑似拆单' },
   passedOverLowest: { en: 'Not the lowest price', zh: '未选最低价' },

@@ -31,6 +31,7 @@ export const orderText = defineText('order', {
 
   goods: { en: 'Goods', zh: '商品' },
   compared: { en: 'Compared', zh: '比价记录' },
+  comparedCount: { en: '{count} prices compared', zh: '已比价 {count} 家' },
   chosen: { en: 'chosen', zh: '已选' },
   days: { en: '{count} day | {count} days', zh: '{count} 天' },
   onlyOne: { en: 'Only one supplier', zh: '仅一家供应商' },
@@ -64,14 +65,14 @@ export const orderText = defineText('order', {
   contact: { en: 'Contact', zh: '联系人' },
   requiredBy: { en: 'Required by', zh: '需求日期' },
   purpose: { en: 'Purpose', zh: '用途' },
-  charge: { en: 'Budget charge', zh: '预算扣减' },
+  charge: { en: 'Budget charge', zh: '预算使用' },
   released: { en: 'Released', zh: '已释放' },
 
   timeline: { en: 'Timeline', zh: '订单进度' },
   system: { en: 'System', zh: '系统' },
   onBehalf: { en: '{actor} on behalf of {principal}', zh: '{actor} 代 {principal}' },
   event_submitted: { en: 'Submitted', zh: '提交订单' },
-  event_auto_approved: { en: 'Approved automatically, within the limit', zh: '未超审批限额，自动批准' },
+  event_auto_approved: { en: 'Approved automatically, within the limit', zh: '未超审批限额，自动通过' },
   event_approved: { en: 'Approval given', zh: '审批通过' },
   event_sent_to_finance: { en: 'Approval given, sent on to finance', zh: '审批通过，转财务复核' },
   event_rejected: { en: 'Approval refused', zh: '审批驳回' },
@@ -102,7 +103,7 @@ export const orderText = defineText('order', {
   receiveHint: { en: 'Lower a quantity if less has arrived.', zh: '如实际到货较少，请调低数量。' },
   receiveFor: { en: 'Receive {amount}', zh: '收货 {amount}' },
   wasReceived: { en: 'Receipt confirmed', zh: '已确认收货' },
-  upTo: { en: 'Up to {count} {unit}', zh: '最多 {count} {unit}' },
+  upTo: { en: 'Up to {count} ({unit})', zh: '最多 {count} {unit}' },
   close: { en: 'Close the rest', zh: '关闭未到货部分' },
   closeMessage: {
     en: 'These goods from {supplier} will no longer be expected, and {amount} goes back to the budget.',

@@ -28,7 +28,7 @@ export const productText = defineText('product', {
   },
   lowestInTime: {
     en: 'Lowest total for a quantity of {quantity} by {day}: {total}.',
-    zh: '购买 {quantity}且 {day} 前送达，这家总价最低：{total}。',
+    zh: '购买 {quantity} 且 {day} 前送达，这家总价最低：{total}。',
   },
   cheaper_minimum: {
     en: '{supplier} is cheaper but sells {minQty} or more.',
@@ -38,7 +38,7 @@ export const productText = defineText('product', {
   cheaper_date: { en: '{supplier} is cheaper but would arrive too late.', zh: '{supplier} 更便宜，但无法按时送达。' },
   noneFits: { en: 'No single offer meets this quantity and date.', zh: '没有一家能同时满足该数量和日期。' },
   choose: { en: 'Choose', zh: '选这家' },
-  neededBy: { en: 'Needed by (optional)', zh: '需求日期（选填）' },
+  neededBy: { en: 'Required by (optional)', zh: '需求日期（选填）' },
   chosenOutside: { en: 'Chosen: {supplier} at {price}', zh: '已选：{supplier}，单价 {price}' },
 
   history: { en: 'Price history and delivery record', zh: '历史价格与履约记录' },

@@ -1,17 +1,17 @@
 import { defineText } from './text'
 
 export const reconciliationText = defineText('reconciliation', {
-  title: { en: 'Reconciliation', zh: '账实核对' },
+  title: { en: 'Reconciliation', zh: '预算核对' },
   intro: {
     en: 'Every night, each budget is rebuilt from its ledger, its open orders, its receipts and its allocation log. A difference is reported here and never repaired.',
-    zh: '系统每晚根据流水、未完成订单、收货明细和额度变更重算每个预算。发现差异只在此报告，绝不自动修正。',
+    zh: '系统每晚根据流水、未完成订单、收货明细和额度变更重算每个预算。发现差异只在此报告，不会自动修正。',
   },
   run: { en: 'Reconcile now', zh: '立即核对' },
   emptyTitle: { en: 'Not reconciled yet', zh: '尚未核对' },
   emptyText: { en: 'The first report comes tonight.', zh: '今晚将生成第一份报告。' },
   agrees: {
     en: '{count} budget agrees to the fen | All {count} budgets agree to the fen',
-    zh: '{count} 个预算全部一致，分毫不差',
+    zh: '{count} 个预算全部一致',
   },
   differs: { en: '{count} difference found | {count} differences found', zh: '发现 {count} 处差异' },
   unfinished: { en: 'Not finished: {count} checked so far', zh: '尚未完成，已核对 {count} 个预算' },
@@ -28,7 +28,7 @@ export const reconciliationText = defineText('reconciliation', {
   committedVsOrders: { en: 'Committed, against open orders', zh: '已占用与未完成订单' },
   spentVsLedger: { en: 'Spent, against the ledger', zh: '已支出与流水' },
   spentVsReceipts: { en: 'Spent, against receipts and returns', zh: '已支出与收退货明细' },
-  spentVsTotals: { en: "Spent, against the dashboard's totals", zh: '已支出与看板汇总' },
+  spentVsTotals: { en: 'Spent, against the dashboard’s totals', zh: '已支出与看板汇总' },
   allocatedVsLog: { en: 'Allocated, against its log', zh: '预算额度与额度变更' },
   entryCount: { en: 'Number of ledger entries', zh: '流水条数' },
 })

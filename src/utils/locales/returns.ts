@@ -31,7 +31,7 @@ export const returnText = defineText('returns', {
   complete: { en: 'Goods are back', zh: '确认收回' },
   completeTitle: { en: 'Refund {amount}?', zh: '确认退款 {amount}？' },
   completeText: {
-    en: "It comes off this month's statement, and cannot be undone.",
+    en: 'It comes off this month’s statement, and cannot be undone.',
     zh: '该金额将从本月对账单中扣除，且无法撤销。',
   },
   completeConfirm: { en: 'Refund', zh: '确认退款' },

@@ -7,7 +7,7 @@ export const statementText = defineText('statements', {
   allMonths: { en: 'All months', zh: '全部月份' },
   emptyTitle: { en: 'No statements here', zh: '暂无对账单' },
   emptyText: {
-    en: "A supplier's statement for a month begins with the first receipt in it.",
+    en: 'A supplier’s statement for a month begins with the first receipt in it.',
     zh: '供应商当月有第一笔收货后，会自动生成对账单。',
   },
   missing: { en: 'This statement does not exist', zh: '该对账单不存在' },

@@ -3,7 +3,7 @@ import { computed, reactive } from 'vue'
 import CheckField from '@/components/kit/CheckField.vue'
 import LoadMore from '@/components/kit/LoadMore.vue'
 import LoadState from '@/components/kit/LoadState.vue'
-import ActionDialog from '@/components/orders/ActionDialog.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { usePagedQuery } from '@/composables/data/usePagedQuery'
 import { ORDERS_PER_CARRY } from '@/utils/budget/limits'
@@ -46,8 +46,7 @@ function submit(): void {
     :title="budget.name"
     :submit-label="t('carryChosen', { count: chosenIds.length })"
     :dirty="false"
-    :busy="false"
-    :enabled="chosenIds.length > 0"
+    :disabled="chosenIds.length === 0"
     @submit="submit"
     @dismiss="emit('done')"
   >

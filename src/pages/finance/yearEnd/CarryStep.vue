@@ -47,7 +47,7 @@ const columns = computed((): Column<Holding>[] => [
   { key: 'budget', label: common('budget') },
   { key: 'committed', label: common('committed'), money: (budget) => budget.committed },
   { key: 'target', label: t('carryTo') },
-  { key: 'orders', label: t('orders') },
+  { key: 'orders', label: t('orders'), stacked: 'foot' },
 ])
 
 async function carryAll(): Promise<void> {

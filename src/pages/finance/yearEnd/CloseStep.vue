@@ -30,7 +30,7 @@ const columns = computed((): Column<Budget>[] => [
   { key: 'budget', label: common('budget') },
   { key: 'spent', label: common('spent'), money: (budget) => budget.spent },
   { key: 'unused', label: t('lapses'), money: unused },
-  { key: 'status', label: common('status') },
+  { key: 'status', label: common('status'), stacked: 'headline' },
 ])
 
 async function close(): Promise<void> {

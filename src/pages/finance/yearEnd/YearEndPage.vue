@@ -19,7 +19,7 @@ const days = computed(() => endDays.value.map((value) => ({ value, label: format
 </script>
 
 <template>
-  <PageFrame :title="t('title')" back="/finance" width="wide">
+  <PageFrame :title="t('title')" width="wide">
     <SelectField
       v-if="days.length"
       v-model="endDay"

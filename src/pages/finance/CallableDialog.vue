@@ -1,6 +1,6 @@
 <script setup lang="ts">
 import { showToast } from '@/components/kit/overlays'
-import ActionDialog from '@/components/orders/ActionDialog.vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
 import type { Form } from '@/composables/data/useForm'
@@ -19,7 +19,6 @@ const props = defineProps<{
 const emit = defineEmits<{ done: [] }>()
 const { t } = useText(commonText)
 const action = useAction(props.callable)
-const { busy, enabled } = action
 
 async function submit(): Promise<void> {
   if (!(await props.form.submit(action)).ok) return
@@ -33,8 +32,7 @@ async function submit(): Promise<void> {
     :title="title"
     :submit-label="submitLabel ?? title"
     :dirty="form.dirty"
-    :busy="busy"
-    :enabled="enabled"
+    :action="action"
     :danger="danger"
     @submit="submit"
     @dismiss="emit('done')"

@@ -5,7 +5,8 @@
 <style scoped>
 .filters {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 16rem));
+  grid-template-columns: repeat(auto-fit, minmax(min(8rem, 100%), 1fr));
   gap: 0.5rem;
+  width: min(32rem, 100%);
 }
 </style>

@@ -1,0 +1,37 @@
+<script setup lang="ts">
+import { computed, useId, type Ref } from 'vue'
+import { commonText } from '@/utils/locales/common'
+import { useText } from '../useText'
+import AppButton from './AppButton.vue'
+import AppDialog from './AppDialog.vue'
+import AppForm from './AppForm.vue'
+
+/** A form in a dialog that is open for as long as it is mounted. */
+const props = defineProps<{
+  title: string
+  dirty: boolean
+  /** "Save" when left out. */
+  submitLabel?: string
+  /** The call that it makes, if it waits for one. */
+  action?: Record<'busy' | 'enabled', Readonly<Ref<boolean>>>
+  disabled?: boolean
+  danger?: boolean
+}>()
+defineEmits<{ submit: []; dismiss: [] }>()
+
+const { t } = useText(commonText)
+const formId = useId()
+const busy = computed(() => props.action?.busy.value)
+const blocked = computed(() => !busy.value && (props.disabled || props.action?.enabled.value === false))
+</script>
+
+<template>
+  <AppDialog open :title="title" :dirty="dirty" @update:open="$emit('dismiss')">
+    <AppForm :id="formId" @submit="$emit('submit')"><slot /></AppForm>
+    <template #footer>
+      <AppButton :variant="danger ? 'danger' : 'primary'" type="submit" :form="formId" :busy="busy" :disabled="blocked">
+        {{ submitLabel ?? t('save') }}
+      </AppButton>
+    </template>
+  </AppDialog>
+</template>
