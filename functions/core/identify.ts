@@ -18,11 +18,7 @@ const MOST_REMEMBERED = 5000
 // Only guesses: the profile and the enterprise are read afresh for every request.
 const lastIdentities = new Map<string, Identity>()
 
-export async function identify(
-  uid: string,
-  roles: readonly Role[],
-  guess = lastIdentities.get(uid),
-): Promise<Identity> {
+async function identify(uid: string, roles: readonly Role[], guess: Identity | undefined): Promise<Identity> {
   const load = documentLoader()
   const guessedId = guess?.enterprise.id
   const [profile, guessed] = await Promise.all([load(`users/${uid}`), guessedId && load(`enterprises/${guessedId}`)])
