@@ -13,13 +13,15 @@ const MAX_TEXT_CHARACTERS = 100
 export interface Cells<Key extends string> {
   /** Whether the file has this column at all. */
   inFile(key: Key): boolean
+  /** The column's heading, with its unit. '' if the file has none. */
+  heading(key: Key): string
   /** Whether this row has a value there. Ask before reading a column that is optional. */
   has(key: Key): boolean
   /** Whether the cell holds a word that stands in for a value, such as "sold out". */
   says(key: Key, word: RegExp): boolean
   /** '' when an optional column is empty. */
   text(key: Key, maxCharacters?: number): string
-  amount(key: Key): Fen
+  amount(key: Key, ignoring?: RegExp): Fen
   wholeNumber(key: Key, min: number, max: number, ignoring?: RegExp): number
   day(key: Key): Day
   choice<Value>(key: Key, choices: readonly Choice<Value>[]): Value
@@ -35,6 +37,10 @@ export function cellsReader<Key extends string>(
     const source = mapping[key]
     return source === undefined ? '' : tidyCell(typeof source === 'number' ? (row[source] ?? '') : source.fixed)
   }
+  const heading = (key: Key): string => {
+    const source = mapping[key]
+    return typeof source === 'number' ? (table.captions[source] ?? '') : ''
+  }
   // A period's end, "31/12/2027", settles how its start is written, so all columns are looked at together.
   let dayOrder: DayOrder | null | undefined
   const orderOfDays = (): DayOrder | null =>
@@ -42,11 +48,9 @@ export function cellsReader<Key extends string>(
 
   const readers = {} as Record<Key, ColumnReader>
   for (const [key, { label }] of Object.entries(columns) as [Key, Column][]) {
-    const source = mapping[key]
-    const heading = typeof source === 'number' ? (table.headings[source] ?? '') : ''
     readers[key] = new ColumnReader(
       label,
-      heading,
+      heading(key),
       () => table.body.map(({ cells }) => cellOf(cells, key)),
       orderOfDays,
     )
@@ -56,6 +60,7 @@ export function cellsReader<Key extends string>(
     const filled = (key: Key): string => cellOf(row, key) || readers[key].refuse('empty', '')
     return {
       inFile: (key) => mapping[key] !== undefined,
+      heading,
       has: (key) => !ColumnReader.isEmpty(cellOf(row, key)),
       says: (key, word) => word.test(cellOf(row, key)),
       text(key, maxCharacters = MAX_TEXT_CHARACTERS) {
@@ -63,7 +68,7 @@ export function cellsReader<Key extends string>(
         if (!ColumnReader.isEmpty(cell)) return readers[key].text(cell, maxCharacters)
         return columns[key].required ? readers[key].refuse('empty', '') : ''
       },
-      amount: (key) => readers[key].amount(filled(key)),
+      amount: (key, ignoring = /^/) => readers[key].amount(filled(key).replace(ignoring, '')),
       wholeNumber: (key, min, max, ignoring = /^/) =>
         readers[key].wholeNumber(filled(key).replace(ignoring, ''), min, max),
       day: (key) => readers[key].day(filled(key)),

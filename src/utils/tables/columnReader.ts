@@ -9,7 +9,10 @@ import { listed, shortened, unreadable, type ProblemCode, type ProblemParams } f
 import type { Choice } from './types'
 
 const NOTHING = /^(?:[-–—/\\]+|n\/?a|#n\/a|null|none|nan|无|暂无)$/i
-const PER_UNIT = /\s*(?:[/／]\s*(?:\p{sc=Han}{1,2}|[a-z]{1,6})|each|ea)$/iu
+/** The rest of "券后¥59", "12.5元/500g" and "28元每包". */
+const AROUND_AMOUNT =
+  /^(?:'|(?:券后价?|到手价|[售现单]价|价格)[\s:：]*)|(?:[/／每]|per) ?(?:\d+ ?(?:k?g|m?l|克|斤|毫升)|\p{sc=Han}{1,3}|[a-z]{1,6})(?: ?[(（]\d+ ?\p{L}{1,4}[)）])?$|(?:each|ea)$/giu
+const ALL_INCLUDED = /[(（]?(?:含税|含运费?|包邮){1,2}[)）]?$/
 const DECIMAL_DOT = /\d\.(?:\d{1,2}|\d{4,})(?!\d)|(?:\d{4}|\b0)\.\d/
 const DECIMAL_COMMA = /\d,\d{1,2}(?!\d)/
 const COUNTED_IN =
@@ -61,8 +64,9 @@ export class ColumnReader {
 
   amount(cell: string): Fen {
     if (OTHER_CURRENCY.test(this.heading)) this.refuse('other_currency', this.heading)
-    let text = withoutExponent(cell.replace(/^'/, '').replace(PER_UNIT, ''))
+    let text = withoutExponent(cell.replace(ALL_INCLUDED, '').trimEnd().replace(AROUND_AMOUNT, '').trim())
     if (/万元|[(（]万[)）]/.test(this.heading) && /\d$/.test(text)) text += '万'
+    if (this.heading.includes('千元')) text = plainDecimal(`${text.replace(/,(?=\d{3})/g, '')}e3`).replace(/e3$/, '')
     if (/[(（](?:分|fen|cents?)[)）]/i.test(this.heading)) text = plainDecimal(`${text}e-2`)
     const read = parseYuan(text, { dotIsDecimal: this.#provesDecimalDot(cell) })
     return read.ok ? read.value : this.refuse(read.cause === 'ambiguous' ? 'ambiguous_amount' : read.cause, cell)

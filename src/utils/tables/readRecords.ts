@@ -1,7 +1,7 @@
 import { tableText } from '../locales/tables'
 import type { Localized } from '../model/stored'
 import { cellsReader, type Cells } from './cells'
-import { wordKey } from './headings'
+import { isUnit } from './headingRows'
 import { missingColumns } from './mapping'
 import { listed, Unreadable, unreadable, worded, type ProblemCode } from './problem'
 import { isBlank, usualWidth } from './rows'
@@ -21,7 +21,7 @@ export interface RecordFormat<Key extends string, Row extends object> {
 const TOTAL =
   /^(?:[合总小共累]\s*计|汇总|总和|(?:grand |sub-?)?totals?|sum)(?:金额)?\s*[:：]?\s*(?:[(（].*|共?\s*[\d¥￥].*)?$|^共\s*\d+\s*[条行项]/i
 const NOTE =
-  /^(?:(?:备注|注|说明|注意|制表人?|审核人?|联系人|联系电话|报价[人日有]\S{0,2}|导出时间|notes?|remarks?)\s*[:：]|```|#\s)/i
+  /^(?:(?:备注|注|说明|注意|制表人?|审核人?|联系人|联系电话|报价[人日有]\S{0,2}|导出时间|notes?|remarks?)\s*[:：]|```|#\s|(?:以上|上述|本)(?:报价|价格)|[一二三四五六七八九十]+、)/i
 const FIGURE = /^[^\p{L}]*[元条件个项]?$/u
 
 /** Rows that people put in or under a table and that hold no record. */
@@ -31,11 +31,10 @@ function asideOf(cells: string[], headings: string[]): ProblemCode | null {
   if (NOTE.test(first) && rest.every((cell) => NOTE.test(cell))) return 'note_row'
   const isHeading = (cell: string, position: number): boolean => cell.trim() === (headings[position] ?? '')
   if (cells.every(isHeading)) return 'heading_row'
-  // A row of units under the headings, or of dashes.
-  const isUnit = (cell: string): boolean =>
-    /^[([（].{1,12}[)\]）]$/.test(cell) || ['', '元', 'cny', 'rmb'].includes(wordKey(cell))
   return [first, ...rest].every(isUnit) ? 'heading_row' : null
 }
+
+const valuesOf = (row: object): string => JSON.stringify({ ...row, row: 0 })
 
 function settleRepeats<Row extends object>(reading: Reading<Row>, format: RecordFormat<string, Row>): Reading<Row> {
   const { identityOf, conflictOf = anyDifference } = format
@@ -50,13 +49,17 @@ function settleRepeats<Row extends object>(reading: Reading<Row>, format: Record
   for (const group of groups.values()) {
     const [first, ...later] = group as [Numbered<Row>, ...Numbered<Row>[]]
     const dissenter = later.find((row) => conflictOf(first, row))
-    if (dissenter) {
-      for (const row of group)
-        settled.errors.push({ row: row.row, reason: (conflictOf(row, first) ?? conflictOf(row, dissenter))! })
-    } else {
-      settled.rows.push(first)
-      for (const { row } of later)
-        settled.skipped.push({ row, reason: worded(tableText, 'repeat', { row: first.row }) })
+    if (dissenter) settled.errors.push({ row: first.row, reason: conflictOf(first, dissenter)! })
+    else settled.rows.push(first)
+    const seen = new Map<string, Numbered<Row>>()
+    for (const row of later) {
+      const conflict = conflictOf(row, first)
+      const repeated = conflict ? seen.get(valuesOf(row)) : first
+      if (repeated) settled.skipped.push({ row: row.row, reason: worded(tableText, 'repeat', { row: repeated.row }) })
+      else {
+        seen.set(valuesOf(row), row)
+        settled.errors.push({ row: row.row, reason: conflict! })
+      }
     }
   }
   for (const notes of [settled.skipped, settled.errors]) notes.sort((a, b) => a.row - b.row)
@@ -64,8 +67,7 @@ function settleRepeats<Row extends object>(reading: Reading<Row>, format: Record
 }
 
 function anyDifference(row: object, other: Numbered<object>): Localized | null {
-  const agree = JSON.stringify({ ...row, row: 0 }) === JSON.stringify({ ...other, row: 0 })
-  return agree ? null : worded(tableText, 'conflict', { row: other.row })
+  return valuesOf(row) === valuesOf(other) ? null : worded(tableText, 'conflict', { row: other.row })
 }
 
 /** Sorts every row of a table into records, rows to skip and rows to refuse. */

@@ -55,7 +55,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
 
   const sheets = await readExcelFile(new Uint8Array(bytes).buffer, { parseNumber: plainDecimal })
   return sheets.flatMap(({ sheet, data }, index) => {
-    if (parts[index]?.hidden) return []
+    // A sheet that is only a chart has no data.
+    if (!data || parts[index]?.hidden) return []
     const rows = data.map((row) => row.map(textOfCell))
     fillMergedCells(rows, parts[index]?.xml ?? '')
     return [{ name: sheet, rows }]

@@ -1,4 +1,5 @@
 import { findHeadings, recognise } from './headings'
+import { stackHeadings, withUnits } from './headingRows'
 import { MAX_DATA_ROWS, MAX_FILE_MEGABYTES, MEGABYTE } from './limits'
 import { Unreadable, unreadable } from './problem'
 import { readDelimited } from './readDelimited'
@@ -10,6 +11,8 @@ export interface Table<Key extends string = string> {
   sheetName: string
   headingRow: number
   headings: string[]
+  /** The headings with any unit that the sheet states for them. */
+  captions: string[]
   /** The columns that were recognised. */
   mapping: Mapping<Key>
   /** Every row below the headings that is not empty. */
@@ -45,10 +48,13 @@ export function findTable<Key extends string>(sheets: Sheet[], columns: Columns<
   const tables = sheets
     .filter(({ name }) => sheetName === undefined || name === sheetName)
     .map(({ name, rows }): Table<Key> => {
-      const { index } = findHeadings(rows, columns)
-      const headings = (rows[index] ?? []).map((heading) => heading.trim())
+      const top = findHeadings(rows, columns).index
+      const upper = (rows[top] ?? []).map((heading) => heading.trim())
+      const stacked = stackHeadings(upper, rows[top + 1] ?? [])
+      const [index, headings] = stacked ? [top + 1, stacked] : [top, upper]
+      const captions = withUnits(headings, rows.slice(0, top), rows[index + 1] ?? [])
       const body = rows.flatMap((cells, at) => (at <= index || isBlank(cells) ? [] : [{ row: at + 1, cells }]))
-      return { sheetName: name, headingRow: index + 1, headings, mapping: recognise(headings, columns), body }
+      return { sheetName: name, headingRow: index + 1, headings, captions, mapping: recognise(headings, columns), body }
     })
   const fitOf = ({ mapping }: Table<Key>): number =>
     (Object.keys(mapping) as Key[]).filter((key) => columns[key].required).length

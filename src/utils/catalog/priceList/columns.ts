@@ -23,7 +23,7 @@ export const PRICE_LIST_COLUMNS = {
   name: {
     label: { en: 'Product name', zh: '商品名称' },
     aliases:
-      words(`品名 产品名称 物料名称 货品名称 物品名称 货物名称 材料名称 商品名 产品名 商品标题 宝贝标题 宝贝名称 产品标题 名称 标题
+      words(`品名 产品名称 物料名称 货品名称 物品名称 货物名称 材料名称 商品名 产品名 商品标题 宝贝标题 宝贝名称 产品标题 品名及规格 品名规格 名称及规格 商品名稱 產品名稱 名称 标题
       itemname name producttitle title goodsname product item 商品 产品 物料 货品 书名 itemdescription productdescription description 物料描述 商品描述`),
     unless:
       /店|供应|厂|公司|客户|联系|分类|类目|品牌|shop|store|seller|vendor|supplier|company|customer|contact|category|brand|file/i,
@@ -32,7 +32,7 @@ export const PRICE_LIST_COLUMNS = {
   supplierName: {
     label: { en: 'Supplier', zh: '供应商' },
     aliases:
-      words(`供应商名称 供货商 供货商名称 供货单位 店铺名称 店铺 店铺名 店名 商家 商家名称 商户名称 卖家 卖家名称 卖家昵称 掌柜 报价单位 供方 经销商
+      words(`供应商名称 供应商全称 供应商简称 供應商 供應商名稱 店鋪名稱 供货商 供货商名称 供货单位 店铺名称 店铺 店铺名 店名 商家 商家名称 商户名称 卖家 卖家名称 卖家昵称 掌柜 报价单位 供方 经销商
       suppliername vendor vendorname seller sellername shop shopname store storename merchant merchantname retailer distributor 公司名称 厂商 厂家 company`),
     required: true,
     fixable: true,
@@ -41,7 +41,7 @@ export const PRICE_LIST_COLUMNS = {
     label: { en: 'Unit price', zh: '单价' },
     aliases:
       words(`含税单价 单价含税 含税价 含税价格 协议价 合同价 供货价 采购价 采购单价 报价 售价 销售价 销售单价 商品售价 商品单价 商品价格 现价 销售价格 价格
-      一口价 折后价 折扣价 促销价 saleprice sellingprice currentprice ourprice price priceeach priceperunit unitcost 批发价 零售价 cost`),
+      單價 售價 價格 一口价 折后价 折扣价 促销价 优惠价 活动价 到手价 券后价 京东价 saleprice sellingprice currentprice finalprice discountedprice discountprice ourprice price priceeach priceperunit unitcost 批发价 零售价 cost`),
     unless: /不含税|未税|税前|原价|划线|总价|合计|excl|before tax|total|original|\bold\b|shipping/i,
     required: true,
     hint: { en: 'Yuan, with tax and delivery', zh: '单位为元，含税含运费' },

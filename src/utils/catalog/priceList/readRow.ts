@@ -1,5 +1,4 @@
 import type { SentPriceListRow } from '../../callables/catalog'
-import { MAX_QUANTITY } from '../../limits'
 import { priceListText } from '../../locales/priceList'
 import type { Localized } from '../../model/stored'
 import { formatYuan } from '../../money/fen'
@@ -8,34 +7,18 @@ import { worded } from '../../tables/problem'
 import type { Choice, Numbered } from '../../tables/types'
 import {
   MAX_CATEGORY_CHARACTERS,
-  MAX_DELIVERY_DAYS,
   MAX_PRODUCT_NAME_CHARACTERS,
   MAX_SPEC_CHARACTERS,
-  MAX_STOCK,
   MAX_URL_CHARACTERS,
 } from '../limits'
 import { SCENARIO_CHOICES, TYPE_CHOICES, type PriceListColumn } from './columns'
+import { deliveryDaysOf, minQtyOf, stockOf } from './readTerms'
 
 /** What a row says. Null is "not said": a new offer gets the default, and an existing one keeps what it has. */
 export type PriceListRow = Omit<SentPriceListRow, 'row' | 'supplierId' | 'candidateIds' | 'isSoleOfName'>
 
 const COLOUR_CHARACTERS = 100
 const YUAN: Choice[] = [{ value: 'CNY', label: { en: 'CNY', zh: '人民币' }, aliases: ['rmb', '元', 'yuan', '¥', '￥'] }]
-// Stock systems count oversold goods below zero.
-const SOLD_OUT = /^(?:暂?无货?|暂?时?缺货|已?售[罄完]|none|out of stock|sold out|-\d+)$/i
-const UNCOUNTED = /^(?:有货?|现货|(?:库存)?(?:充足|紧张)|[大少]量|不限|(?:in|low) stock|available|yes|unlimited)$/i
-const AT_ONCE = /^(?:现货|当[天日]|in stock|same day)$/i
-
-function stockOf(cells: Cells<PriceListColumn>): number | null {
-  if (cells.says('stock', SOLD_OUT)) return 0
-  return cells.has('stock') && !cells.says('stock', UNCOUNTED) ? cells.wholeNumber('stock', 0, MAX_STOCK) : null
-}
-
-/** Of "3-5天", the five days that a buyer must allow for. */
-function deliveryDaysOf(cells: Cells<PriceListColumn>): number | null {
-  if (!cells.has('deliveryDays') || cells.says('deliveryDays', AT_ONCE)) return null
-  return cells.wholeNumber('deliveryDays', 0, MAX_DELIVERY_DAYS, /^\d+\s*[-–~～至到]\s*/)
-}
 
 export function readPriceListRow(cells: Cells<PriceListColumn>): PriceListRow {
   const said = (key: PriceListColumn, max?: number): string | null => (cells.inFile(key) ? cells.text(key, max) : null)
@@ -70,7 +53,7 @@ export function readPriceListRow(cells: Cells<PriceListColumn>): PriceListRow {
     scenario: cells.has('scenario') ? cells.choice('scenario', SCENARIO_CHOICES) : null,
     procurementType: cells.has('procurementType') ? cells.choice('procurementType', TYPE_CHOICES) : null,
     stock: stockOf(cells),
-    minQty: cells.has('minQty') ? Math.max(1, cells.wholeNumber('minQty', 0, MAX_QUANTITY)) : null,
+    minQty: minQtyOf(cells),
     deliveryDays: deliveryDaysOf(cells),
   }
 }
