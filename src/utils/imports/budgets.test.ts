@@ -33,3 +33,26 @@ it('guesses neither at an ambiguous date nor between two rows for one budget', a
   )
   expect([rows, errors.map(({ row }) => row)]).toEqual([[], [2, 3, 4]])
 })
+
+it.each([
+  ['2028', '2028-01-01', '2028-12-31'],
+  ['2028年2月', '2028-02-01', '2028-02-29'],
+  ['2027 Q2', '2027-04-01', '2027-06-30'],
+  ['2027年第三季度', '2027-07-01', '2027-09-30'],
+  ['2027年下半年', '2027-07-01', '2027-12-31'],
+  ['2027-04-01至2028-03-31', '2027-04-01', '2028-03-31'],
+  ['2027/4/1-2028/3/31', '2027-04-01', '2028-03-31'],
+  ['2027-04 to 2028-03', '2027-04-01', '2028-03-31'],
+])('reads the period %s', async (period, periodStart, periodEnd) => {
+  expect((await read('部门,预算期间,预算金额', `IT,${period},1`)).rows).toMatchObject([{ periodStart, periodEnd }])
+})
+
+it('refuses a period that it cannot place, rather than change the current budget', async () => {
+  const { rows, errors } = await read('Department,Period,Allocated', 'IT,FY28,1', 'HR,03/04/2027 to 03/10/2027,1')
+  expect([rows, errors.map(({ row }) => row)]).toEqual([[], [2, 3]])
+})
+
+it('reads months as dates, and a warning level that a spreadsheet shows as 100%', async () => {
+  const { rows } = await read('Department,Start,End,Allocated,Warn %', 'IT,2027年1月,2027年6月,1,1')
+  expect(rows).toMatchObject([{ periodStart: '2027-01-01', periodEnd: '2027-06-30', warnPercent: 100 }])
+})

@@ -1,16 +1,27 @@
 import { BUDGETS_PER_CALL } from '../../budget/limits'
-import { calendarYear } from '../../budget/periods'
+import type { Period } from '../../budget/periods'
 import { nameKey } from '../../budget/settings'
 import type { BudgetRow } from '../../callables/finance'
 import { budgetFieldText } from '../../locales/budgetFields'
+import { defineText } from '../../locales/text'
 import { formatYuan } from '../../money/fen'
 import type { Cells } from '../../tables/cells'
 import { YES_OR_NO } from '../../tables/columnReader'
+import { worded } from '../../tables/problem'
 import type { Column } from '../../tables/types'
+import type { Day } from '../../time/calendar'
 import type { ImportKind } from '../kind'
+import { namedPeriod, periodIn } from '../periodIn'
 
 type Row = Omit<BudgetRow, 'row'>
 type Key = keyof Row | 'year'
+
+const problems = defineText('budgetFile', {
+  notAPeriod: {
+    en: '“{value}” is not a period. Write it like 2027, 2027 Q1 or 2027-04-01 to 2028-03-31.',
+    zh: '“{value}”不是有效的期间，请写成 2027年、2027年第一季度或 2027-04-01至2028-03-31 的形式。',
+  },
+})
 
 const labels = budgetFieldText.messages
 // An exported list also has these figures, and none of them is the allocation.
@@ -43,8 +54,11 @@ const columns: Record<Key, Column> = {
   },
   year: {
     label: { en: 'Year', zh: '年度' },
-    aliases: ['budget year', '预算年度', '年份'],
-    hint: { en: 'A calendar year, instead of the two dates', zh: '自然年度，可代替起止日期' },
+    aliases: ['budget year', '预算年度', '年份', 'period', 'budget period', '期间', '预算期间', '预算周期'],
+    hint: {
+      en: 'A calendar year or a period such as 2027 Q1, instead of the two dates',
+      zh: '自然年度或 2027年第一季度等期间，可代替起止日期',
+    },
   },
   allocated: {
     label: labels.allocated,
@@ -74,7 +88,18 @@ const columns: Record<Key, Column> = {
   },
   warnPercent: {
     label: labels.warnPercent,
-    aliases: ['warn percent', 'warning', 'warning level', '预警', '预警线', '预警阈值', '预警百分比'],
+    aliases: [
+      'warn percent',
+      'warn',
+      'warning percent',
+      'warning threshold',
+      'warning',
+      'warning level',
+      '预警',
+      '预警线',
+      '预警阈值',
+      '预警百分比',
+    ],
     hint: { en: 'Per cent. 80 if left empty', zh: '百分比，留空为 80' },
   },
   hardStop: {
@@ -92,8 +117,9 @@ const columns: Record<Key, Column> = {
   },
 }
 
-/** A cell formatted as 80% is stored as 0.8. */
+/** A cell formatted as 80% is stored as 0.8, and 100% as 1. */
 function percentIn(cells: Cells<Key>): number {
+  if (cells.says('warnPercent', /^1(?:[.,]0+)?$/)) return 100
   const share = /^0[.,](\d\d?)$/.exec(cells.text('warnPercent'))?.[1]
   return Number(share?.padEnd(2, '0')) || cells.wholeNumber('warnPercent', 1, 100)
 }
@@ -101,15 +127,18 @@ function percentIn(cells: Cells<Key>): number {
 function readRow(cells: Cells<Key>): Row {
   const given = <Value>(key: Key, read: (key: Key) => Value): Value | null => (cells.has(key) ? read(key) : null)
   const yesOrNo = (key: Key): boolean => cells.choice(key, YES_OR_NO)
-  const yearIn = (key: Key): number =>
-    Number(/^(20\d\d)\s*年度?$/.exec(cells.text(key))?.[1]) || cells.wholeNumber(key, 2000, 2099)
-  const year = cells.has('periodStart') ? null : given('year', (key) => calendarYear(yearIn(key)))
+  const periodOf = (key: Key): Period =>
+    periodIn(cells.text(key)) ?? cells.refuse(worded(problems, 'notAPeriod', { value: cells.text(key) }))
+  // "2027年3月" starts on its first day and ends on its last.
+  const edge = (key: keyof Period): Day | null =>
+    given(key, () => namedPeriod(cells.text(key))?.[key] ?? cells.day(key))
+  const year = cells.has('periodStart') ? null : given('year', periodOf)
   return {
     department: cells.text('department'),
     // Beside named rows, an empty name must not pass for one of them.
     name: cells.inFile('name') ? cells.text('name') || cells.text('department') : null,
-    periodStart: given('periodStart', cells.day) ?? year?.periodStart ?? null,
-    periodEnd: given('periodEnd', cells.day) ?? year?.periodEnd ?? null,
+    periodStart: edge('periodStart') ?? year?.periodStart ?? null,
+    periodEnd: edge('periodEnd') ?? year?.periodEnd ?? null,
     allocated: cells.amount('allocated'),
     approvalAbove: given('approvalAbove', cells.amount),
     warnPercent: given('warnPercent', () => percentIn(cells)),

@@ -12,7 +12,7 @@ import type { Choice, Column } from '../../tables/types'
 import type { ImportKind } from '../kind'
 
 type Row = Omit<PersonRow, 'row'>
-type Key = Exclude<keyof Row, 'hasLeft'> | 'status'
+type Key = Exclude<keyof Row, 'hasLeft'> | 'status' | 'familyName'
 
 const problems = defineText('peopleFile', {
   notAnEmail: { en: '“{value}” is not one email address.', zh: '“{value}”不是一个有效的邮箱地址。' },
@@ -68,9 +68,25 @@ const SOMEONE_ELSE = /manager|supervisor|上级|主管|领导|负责人|联系�
 const columns: Record<Key, Column> = {
   name: {
     label: { en: 'Name', zh: '姓名' },
-    aliases: ['full name', 'display name', 'employee name', 'employee', '员工姓名', '人员姓名', '名字', '员工'],
-    unless: /first|last|given|family|sur|user|manager|supervisor|department|supplier|上级|主管|领导|联系人/i,
+    aliases: [
+      'full name',
+      'display name',
+      'employee name',
+      'employee',
+      '员工姓名',
+      '人员姓名',
+      '名字',
+      '员工',
+      'first name',
+      'given name',
+    ],
+    unless: /last|family|sur|user|manager|supervisor|department|supplier|上级|主管|领导|联系人/i,
     required: true,
+  },
+  familyName: {
+    label: { en: 'Last name', zh: '姓氏' },
+    aliases: ['family name', 'surname'],
+    hint: { en: 'Only beside a column headed First name', zh: '仅在姓名分为 First name 和 Last name 两列时填写' },
   },
   email: {
     label: { en: 'Email', zh: '邮箱' },
@@ -121,6 +137,13 @@ const columns: Record<Key, Column> = {
   },
 }
 
+/** Directories export a name in two columns. A Chinese one has the family name first, and no space. */
+function nameIn(cells: Cells<Key>): string {
+  const name = cells.text('name')
+  const family = /first|given/i.test(cells.heading('name')) ? cells.text('familyName') : ''
+  return /^\p{sc=Han}+$/u.test(family + name) ? family + name : `${name} ${family}`.trim()
+}
+
 /** Also as a mail program copies it: "Li Na <li.na@example.com>" or "mailto:…". */
 function emailIn(cells: Cells<Key>): string {
   const value = cells.text('email', MAX_EMAIL_CHARACTERS)
@@ -142,7 +165,7 @@ function rolesIn(cells: Cells<Key>): Role[] {
 
 function readRow(cells: Cells<Key>): Row {
   return {
-    name: cells.text('name'),
+    name: nameIn(cells),
     email: emailIn(cells),
     department: cells.text('department') || null,
     roles: cells.has('roles') ? rolesIn(cells) : null,
