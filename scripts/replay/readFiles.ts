@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs'
-import { MAX_ORDER_LINES, MAX_QUANTITY } from '@/utils/limits'
-import type { Fen } from '@/utils/money/fen'
+import { MAX_PRODUCT_NAME_CHARACTERS } from '@/utils/catalog/limits'
+import { MAX_NAME_CHARACTERS, MAX_QUANTITY } from '@/utils/limits'
+import { fen, type Fen } from '@/utils/money/fen'
+import type { Cells } from '@/utils/tables/cells'
 import { YES_OR_NO } from '@/utils/tables/columnReader'
 import { readFile, type RecordFormat } from '@/utils/tables/readRecords'
 import type { Numbered } from '@/utils/tables/types'
@@ -13,6 +15,7 @@ export interface BudgetRow {
   hardStop: boolean
 }
 
+/** A refund has a negative quantity or price. */
 export interface OrderRow {
   order: string
   department: string
@@ -22,15 +25,22 @@ export interface OrderRow {
   unitPrice: Fen
 }
 
-export interface ReplayOrder {
+export interface FiledOrder {
   name: string
-  budget: BudgetRow
-  lines: Numbered<OrderRow>[]
+  /** Null if its department has none. */
+  budget: BudgetRow | null
+  lines: [Numbered<OrderRow>, ...Numbered<OrderRow>[]]
 }
 
 const SHOWN_PROBLEMS = 10
-// Names decide nothing in a replay, so a long one is no reason to refuse a file.
-const LONGEST_NAME = 2000
+/** As statements write it: "-5.00", "¥-5.00", "(5.00)", "5.00-". */
+const MINUS = /^[¥￥]?\s*[-−(]\s*(?=[¥￥]?\s*[\d.])|(?<=^\(.*\d)\)$|(?<=^[\d.,]+)-$/g
+
+const isNegative = (cells: Cells<keyof OrderRow>, key: keyof OrderRow): boolean => cells.text(key).search(MINUS) >= 0
+
+// Names decide nothing in a replay, so a long one is shortened and is no reason to refuse a file.
+const nameIn = (cells: Cells<keyof OrderRow>, key: keyof OrderRow, max: number): string =>
+  cells.text(key, Infinity).slice(0, max).toWellFormed()
 
 const budgetFormat: RecordFormat<keyof BudgetRow, BudgetRow> = {
   columns: {
@@ -40,7 +50,7 @@ const budgetFormat: RecordFormat<keyof BudgetRow, BudgetRow> = {
     hardStop: { label: { en: 'Hard stop', zh: '超支拦截' }, aliases: [], required: true },
   },
   readRow: (cells) => ({
-    department: cells.text('department'),
+    department: cells.text('department', Infinity),
     allocated: cells.amount('allocated'),
     approvalAbove: cells.amount('approvalAbove'),
     hardStop: cells.has('hardStop') ? cells.choice('hardStop', YES_OR_NO) : true,
@@ -58,16 +68,16 @@ const orderFormat: RecordFormat<keyof OrderRow, OrderRow> = {
     unitPrice: { label: { en: 'Unit price', zh: '单价' }, aliases: ['price'], required: true },
   },
   readRow: (cells) => ({
-    order: cells.text('order'),
-    department: cells.text('department'),
-    supplier: cells.text('supplier', LONGEST_NAME),
-    item: cells.text('item', LONGEST_NAME),
-    quantity: cells.wholeNumber('quantity', 1, MAX_QUANTITY),
-    unitPrice: cells.amount('unitPrice'),
+    order: cells.text('order', Infinity),
+    department: cells.text('department', Infinity),
+    supplier: nameIn(cells, 'supplier', MAX_NAME_CHARACTERS),
+    item: nameIn(cells, 'item', MAX_PRODUCT_NAME_CHARACTERS),
+    quantity: cells.wholeNumber('quantity', 0, MAX_QUANTITY, MINUS) * (isNegative(cells, 'quantity') ? -1 : 1),
+    unitPrice: fen(cells.amount('unitPrice', MINUS) * (isNegative(cells, 'unitPrice') ? -1 : 1)),
   }),
 }
 
-/** Leaving a row out would change every later decision, so one bad row refuses the file. */
+/** What an unreadable row costs is unknown, and every later decision depends on it, so it refuses the file. */
 function refuseRows(file: string, problems: { row: number; reason: string }[]): void {
   if (problems.length === 0) return
   const shown = problems.slice(0, SHOWN_PROBLEMS).map(({ row, reason }) => `${file}, row ${row}: ${reason}`)
@@ -90,29 +100,33 @@ async function readRows<Key extends string, Row extends object>(
   return rows
 }
 
-const loosely = (name: string): string => name.normalize('NFKC').toLowerCase().replace(/\.$/, '')
+const loosely = (name: string): string =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s|\.$/g, '')
 
-function budgetFor(department: string, budgets: BudgetRow[]): BudgetRow | undefined {
-  const alike = budgets.filter((budget) => loosely(budget.department) === loosely(department))
-  return alike.length === 1 ? alike[0] : alike.find((budget) => budget.department === department)
+function budgetsFor(department: string, budgets: BudgetRow[]): BudgetRow[] {
+  const exact = budgets.filter((budget) => budget.department === department)
+  return exact.length > 0 ? exact : budgets.filter((budget) => loosely(budget.department) === loosely(department))
 }
 
 /** An order takes its place from its first row, wherever its other rows are. */
 export async function readReplay(
   budgetsFile: string,
   ordersFile: string,
-): Promise<{ budgets: BudgetRow[]; orders: ReplayOrder[] }> {
+): Promise<{ budgets: BudgetRow[]; orders: FiledOrder[] }> {
   const budgets = await readRows(budgetsFile, budgetFormat)
-  const orders = new Map<string, ReplayOrder>()
+  const orders = new Map<string, FiledOrder>()
   const place = (line: Numbered<OrderRow>): string | null => {
-    const budget = budgetFor(line.department, budgets)
-    if (!budget) return `"${line.department}" has no budget in ${budgetsFile}.`
-    const order = orders.get(line.order) ?? { name: line.order, budget, lines: [] }
-    orders.set(order.name, order)
-    if (order.budget !== budget) return `Order ${order.name} already belongs to "${order.budget.department}".`
-    return order.lines.push(line) === MAX_ORDER_LINES + 1
-      ? `Order ${order.name} has more than ${MAX_ORDER_LINES} lines.`
-      : null
+    const [budget = null, another] = budgetsFor(line.department, budgets)
+    if (another) return `"${line.department}" could be "${budget?.department}" or "${another.department}".`
+    if (line.quantity < 0 && line.unitPrice < 0) return 'Quantity and price are both negative. A refund has one minus.'
+    const order = orders.get(line.order)
+    if (!order) orders.set(line.order, { name: line.order, budget, lines: [line] })
+    else if (order.budget === budget) order.lines.push(line)
+    else return `Order ${order.name} already belongs to "${order.lines[0].department}".`
+    return null
   }
   const problems = (await readRows(ordersFile, orderFormat)).flatMap((line) => {
     const reason = place(line)

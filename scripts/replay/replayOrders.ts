@@ -6,7 +6,8 @@ import type { OrderStatus } from '@/utils/model/orders'
 import type { Fen } from '@/utils/money/fen'
 import { database } from '../../functions/core/database'
 import { callAs } from '../../functions/dispatch'
-import type { BudgetRow, ReplayOrder } from './readFiles'
+import type { ReplayOrder } from './planReplay'
+import type { BudgetRow } from './readFiles'
 import { createScratchEnterprise } from './scratchEnterprise'
 
 type Verdict = OrderStatus | 'blocked'
@@ -22,7 +23,7 @@ function verdictOfRefusal(error: unknown, { name, lines }: ReplayOrder): Verdict
   if (!(error instanceof Refused)) throw error
   if (error.refusal.reason === 'over_budget') return 'blocked'
   const { reason, params } = error.refusal
-  throw new Error(`Order ${name} (row ${lines[0]?.row}) was refused: ${translate(refusalText, 'en', reason, params)}`)
+  throw new Error(`Order ${name} (row ${lines[0].row}) was refused: ${translate(refusalText, 'en', reason, params)}`)
 }
 
 /** Each department's orders go through `submitOrder` in file order. Departments share no budget, so they run side by side. */
