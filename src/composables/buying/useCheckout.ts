@@ -91,6 +91,7 @@ export function useCheckout(submittedUnseen: (order: OrderResult) => void): Chec
     const result = await sending()
     if (result?.kind === 'submitted') {
       details.forget()
+      source.forget()
       if (visible.value) await router.replace(`/orders/${result.order.orderId}`)
       else submittedUnseen(result.order)
     } else if (result?.kind === 'changed') {

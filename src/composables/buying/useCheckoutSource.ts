@@ -10,6 +10,7 @@ import { useQueryParam } from '../navigation/useQueryParam'
 import { useConnection } from '../session/useConnection'
 import { lookUpOrder } from './lookUp'
 import { useCartStore } from './useCartStore'
+import { useTypedQuantities } from './useTypedQuantities'
 
 export interface CheckoutSource {
   /** Names what is being checked out, so that each has a draft of its own. */
@@ -24,6 +25,8 @@ export interface CheckoutSource {
   setQuantity: (offerId: string, quantity: number) => void
   remove: (offerId: string) => void
   reprice: (accepted: WantedLine[]) => void
+  /** Call it once the lines are ordered. */
+  forget: () => void
 }
 
 const NOTHING: Gathered = { lines: [], leftOut: [] }
@@ -49,6 +52,14 @@ export function useCheckoutSource(): CheckoutSource {
   const direct = shallowRef(NOTHING)
   const directState = ref<LoadState>('loading')
   const attempts = ref(0)
+  const typed = useTypedQuantities(() => again.value || `${offer.value} ${quantity.value}`)
+  // In the address, so that a reload keeps a line out and a fresh Buy again brings it back.
+  const without = useQueryParam('without', '')
+  const directLines = computed(() =>
+    direct.value.lines
+      .filter(({ offerId }) => !without.value.split(',').includes(offerId))
+      .map((line) => ({ ...line, quantity: typed.byOffer.value[line.offerId] ?? line.quantity })),
+  )
 
   function buyNowLine(): Gathered {
     if (!asId(product.value) || !asId(offer.value)) return NOTHING
@@ -69,6 +80,7 @@ export function useCheckoutSource(): CheckoutSource {
       onCleanup(() => (stale = true))
       direct.value = NOTHING
       directState.value = 'loading'
+      await typed.restore()
       const gathered = asId(again.value) ? await lookUpOrder(again.value).catch(() => null) : buyNowLine()
       if (stale) return
       direct.value = gathered ?? NOTHING
@@ -78,31 +90,29 @@ export function useCheckoutSource(): CheckoutSource {
   )
   watch(online, () => directState.value === 'offline' && attempts.value++)
 
-  function change(edit: (line: WantedLine) => WantedLine | []): void {
-    direct.value = { ...direct.value, lines: direct.value.lines.flatMap(edit) }
-  }
-
   return {
     key: computed(() => again.value || product.value || procurementType.value),
     fromCart,
     origin: computed(() => (fromCart.value ? '/cart' : again.value ? '/home' : `/products/${asId(product.value)}`)),
     lines: computed(() =>
-      fromCart.value ? cart.lines.filter((line) => line.procurementType === procurementType.value) : direct.value.lines,
+      fromCart.value ? cart.lines.filter((line) => line.procurementType === procurementType.value) : directLines.value,
     ),
     leftOut: computed(() => direct.value.leftOut),
     state: computed(() => (fromCart.value ? cart.state : directState.value)),
     retry: () => (fromCart.value ? cart.retry() : attempts.value++),
     setQuantity(offerId, quantity) {
       if (fromCart.value) void cart.setQuantity(offerId, quantity)
-      else change((line) => (line.offerId === offerId ? { ...line, quantity } : line))
+      else typed.set(offerId, quantity)
     },
     remove(offerId) {
       if (fromCart.value) cart.remove(offerId)
-      else change((line) => (line.offerId === offerId ? [] : line))
+      else without.value = without.value ? `${without.value},${offerId}` : offerId
     },
     reprice(accepted) {
-      if (fromCart.value) cart.reprice(accepted)
-      else change((line) => accepted.find(({ offerId }) => offerId === line.offerId) ?? line)
+      if (fromCart.value) return cart.reprice(accepted)
+      const lines = direct.value.lines.map((line) => accepted.find(({ offerId }) => offerId === line.offerId) ?? line)
+      direct.value = { ...direct.value, lines }
     },
+    forget: typed.forget,
   }
 }
