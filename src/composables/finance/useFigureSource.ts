@@ -1,6 +1,6 @@
 import { computed, type Ref } from 'vue'
 import { BREAKDOWNS, keptAmounts, type Breakdown } from '@/utils/budget/breakdown'
-import { MAX_IN_VALUES } from '@/utils/budget/limits'
+import { MAX_IN_VALUES } from '@/utils/data/limits'
 import type { Filter, QuerySpec } from '@/utils/data/query'
 import type { Budget } from '@/utils/model/budget'
 import { NO_MONEY, type Fen } from '@/utils/money/fen'

@@ -1,5 +1,6 @@
 import { computed, type Ref } from 'vue'
-import { MAX_BUDGETS_IN_VIEW, MAX_IN_VALUES } from '@/utils/budget/limits'
+import { MAX_BUDGETS_IN_VIEW } from '@/utils/budget/limits'
+import { MAX_IN_VALUES } from '@/utils/data/limits'
 import { chunksOf } from '@/utils/data/chunks'
 import { withinEnterprise, type LoadState } from '@/utils/data/query'
 import type { Budget, BudgetTotals } from '@/utils/model/budget'

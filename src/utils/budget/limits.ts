@@ -4,4 +4,3 @@ export const ORDERS_PER_CARRY = 50
 /** The most budgets that the dashboard and year-end load for one period. */
 export const MAX_BUDGETS_IN_VIEW = 2000
 export const MAX_RETURNS_PER_ORDER = 100
-export { MAX_IN_VALUES } from '../data/limits'

@@ -23,7 +23,7 @@ export function unexpiredBudgetsQuery(departmentId: string, today: Day): QuerySp
   }
 }
 
-/** Firestore takes up to 30 ids. */
+/** Takes up to `MAX_IN_VALUES` ids. */
 export function activeOffersQuery(productIds: readonly string[]): QuerySpec {
   return {
     collection: 'offers',

@@ -8,6 +8,7 @@ import { isBlank, tooManyCells, tooManyRows, usualWidth } from './rows'
 import type { Columns } from './types'
 
 const DELIMITERS = [',', '\t', ';', '|', '，']
+const MOST_STRAY_NULS = 5
 const SAMPLE_CHARACTERS = 200_000
 
 /** The delimiter that yields known headings, or else the most even table. A title above the table misleads Papa's guess. */
@@ -23,6 +24,13 @@ function layoutOf(text: string, columns: Columns): { delimiter: string; width: n
   return layouts.sort((a, b) => b.known - a.known || b.evenRows - a.evenRows || b.width - a.width)[0]!
 }
 
+/** Counted before parsing, because the parser builds a whole row, however long, before it reports one. */
+function hasTooManyCells(text: string, delimiter: string): boolean {
+  let count = 0
+  for (let at = text.indexOf(delimiter); at >= 0 && count < MAX_CELLS; at = text.indexOf(delimiter, at + 1)) count += 1
+  return count === MAX_CELLS
+}
+
 /** The rows of a CSV or TSV file, numbered as a spreadsheet would show them. */
 export function readDelimited(bytes: Uint8Array, columns: Columns): string[][] {
   // Excel obeys a first line such as "sep=;" and does not show it.
@@ -30,8 +38,11 @@ export function readDelimited(bytes: Uint8Array, columns: Columns): string[][] {
     .replace(/\r\n?/g, '\n')
     .replace(/^"?sep=."?\n/i, '')
   if (/^(?:%PDF|.?PNG|\s*<(?:!doctype|\?xml|html|table))/i.test(text.slice(0, 100))) unreadable('unreadable')
+  // Many NULs mean that it is not text. A stray one is tidied out of its cell.
+  if (text.slice(0, 1000).split('\0').length > MOST_STRAY_NULS + 1) unreadable('unreadable')
 
   const { delimiter, width } = layoutOf(text, columns)
+  if (hasTooManyCells(text, delimiter)) tooManyCells()
   const rows: string[][] = []
   const blankRow: string[] = []
   let [filledRows, cells] = [0, 0]

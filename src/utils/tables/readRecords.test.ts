@@ -68,6 +68,13 @@ describe('CSV as people save it', () => {
     expect([rowsOf(reading.skipped), reading.errors]).toEqual([[5, 8, 10, 11], []])
   })
 
+  it.each(['Name,Supplier,Price\nPen\0,Alder,1', 'Name,Supplier,Price\nPen,Alder\0,1'])(
+    'reads past a stray NUL',
+    async (file) => {
+      expect(brief(await read(file))).toEqual([[2, 'Pen', 'Alder', 1_00]])
+    },
+  )
+
   it('takes a supplier called Total for a supplier', async () => {
     expect(brief(await read('Supplier,Name,Price\nTotal,Gear oil,80'))).toEqual([[2, 'Gear oil', 'Total', 80_00]])
   })
@@ -157,6 +164,7 @@ describe('CSV as people save it', () => {
   it.each([
     ['品名,供应商,不含税单价\n笔,甲,1', /recognised for: Unit price/],
     ['Name,Supplier,Price,Price\nPen,Alder,1,2', /recognised for: Unit price/],
+    [`GIF89a${'\0'.repeat(20)}`, /no \.xlsx or CSV/],
     ['', /is empty/],
     ['%PDF-1.7\n', /no \.xlsx or CSV/],
   ])('refuses the whole of %j', (file, message) => expect(read(file)).rejects.toThrow(message))

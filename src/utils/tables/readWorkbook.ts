@@ -6,6 +6,8 @@ import { unreadable } from './problem'
 import { columnPosition, tooManyCells, tooManyRows } from './rows'
 import type { Sheet } from './types'
 
+const LAST_EXCEL_ROW = 1_048_576
+
 const attribute = (tag: string, name: string): string => new RegExp(`[ :]${name}="([^"]*)"`).exec(tag)?.[1] ?? ''
 
 /** Each sheet's XML, in the workbook's order. The reader library tells nothing of size, hiding or merged cells. */
@@ -25,6 +27,10 @@ function unpackSheets(bytes: Uint8Array): { xml: string; hidden: boolean }[] {
 
 /** The cells that reading a sheet would lay out, found before any is. */
 function extentOf(xml: string): number {
+  // The reader library lays out every row up to the last that is named, even an empty one.
+  for (const [, row] of xml.matchAll(/<(?:\w+:)?row [^<>]*?\br=["']([^"']*)/g))
+    if (Number(row) > LAST_EXCEL_ROW) tooManyRows()
+
   let [filledRows, lastRow, width] = [0, 0, 0]
   for (const [, letters = '', row] of xml.matchAll(/<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>(?!<\/)/g)) {
     if (Number(row) > lastRow && ++filledRows > MAX_DATA_ROWS + HEADING_SEARCH_ROWS) tooManyRows()
