@@ -10,8 +10,8 @@ import type { Product, Supplier } from '@/utils/model/catalog'
 import type { ManagedOffer, ManagedProduct } from '@/utils/model/listings'
 import type { Handler, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
+import { withinCommitLimit } from '../core/withinCommitLimit'
 import { changeCatalog, readCodes } from './changeCatalog'
-import { withinCommitLimit } from './withinCommitLimit'
 
 const KNOWN_GOODS_PAGE = 3000
 const KNOWN_FIELDS = [

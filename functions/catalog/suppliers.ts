@@ -5,8 +5,8 @@ import * as plan from '@/utils/catalog/admin/suppliers'
 import type { ManagedOffer, ManagedProduct, ManagedSupplier } from '@/utils/model/listings'
 import type { Handler, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
+import { withinCommitLimit } from '../core/withinCommitLimit'
 import { changeCatalog } from './changeCatalog'
-import { withinCommitLimit } from './withinCommitLimit'
 
 async function nextOffers(
   read: Reader,

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { getAuth, type UserImportRecord } from 'firebase-admin/auth'
 import type { Write } from '@/utils/plans/plan'
 import { database } from '../../functions/core/database'
+import { withinCommitLimit } from '../../functions/core/withinCommitLimit'
 import { commitWrites } from '../../functions/core/writer'
 import { requireKnownFormat } from '../lib/formatGuard'
 import { BACKUP_KIND, decodeLine, type BackupLine, type Counts } from './format'
@@ -59,7 +60,12 @@ export async function loadBackup(file: string): Promise<void> {
   let size = 0
   const flush = async (): Promise<void> => {
     size = 0
-    await commitWrites(writes.splice(0))
+    while (writes.length > 0) {
+      await withinCommitLimit(writes.length, async (count) => {
+        await commitWrites(writes.slice(0, count))
+        writes.splice(0, count)
+      })
+    }
     await importAccounts(accounts.splice(0))
   }
   for await (const { line, characters } of linesOf(file)) {
