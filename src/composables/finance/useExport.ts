@@ -38,7 +38,12 @@ export function useExport(): Export {
     if (count > MAX_ROWS) refuse('export_too_large', { params: { count, max: MAX_ROWS } })
   }
 
-  async function build(name: SheetName, query: QuerySpec, keep: NonNullable<ExportOptions['keep']>, signal: AbortSignal): Promise<Blob> {
+  async function build(
+    name: SheetName,
+    query: QuerySpec,
+    keep: NonNullable<ExportOptions['keep']>,
+    signal: AbortSignal,
+  ): Promise<Blob> {
     const [{ countRows, readPages }, { sheetOf }, { writeWorkbook }] = await Promise.all([
       import('@/services/firebase/bulkRead'),
       import('@/utils/exports/sheets'),
@@ -82,7 +87,10 @@ export function useExport(): Export {
     const { signal } = (running = new AbortController())
     progress.value = { done: 0, total: null }
     try {
-      await saveFile(await build(name, query, keep, signal), `${exportText.messages[name][session.locale]} ${about}.xlsx`)
+      await saveFile(
+        await build(name, query, keep, signal),
+        `${exportText.messages[name][session.locale]} ${about}.xlsx`,
+      )
     } catch (error) {
       if (!signal.aborted) toast(error instanceof Refused ? error.refusal : { reason: 'retry' })
     }
