@@ -7,12 +7,18 @@ import { requireKnownStoredFormat } from './formatGuard'
 import { ownLocalData, recordWorkspace } from './local/owner'
 import { latestSnapshot, saveSnapshot } from './local/snapshots'
 
+interface Destination {
+  firebase?: boolean
+  /** Fills the local data if `npm start` has never run. */
+  whenNew?: () => Promise<void>
+}
+
 /**
  * Points the Admin SDK at the installation, for the rest of a `runCommand`: with `firebase`, the deployed project;
  * otherwise the running `npm start`, or its data, which is saved when the command ends.
  */
-export async function connectToBackend({ firebase = false }: { firebase?: boolean } = {}): Promise<void> {
-  await (firebase ? useDeployedProject() : useLocalData())
+export async function connectToBackend({ firebase = false, whenNew }: Destination = {}): Promise<void> {
+  await (firebase ? useDeployedProject() : useLocalData(whenNew))
 }
 
 async function useDeployedProject(): Promise<void> {
@@ -21,7 +27,7 @@ async function useDeployedProject(): Promise<void> {
   await requireKnownStoredFormat()
 }
 
-async function useLocalData(): Promise<void> {
+async function useLocalData(whenNew: Destination['whenNew']): Promise<void> {
   const serving = await ownLocalData()
   if (serving) return useEmulators(serving.ports)
   const { ports } = await startEmulators({
@@ -30,6 +36,7 @@ async function useLocalData(): Promise<void> {
     onWorkspace: recordWorkspace,
   })
   await requireKnownStoredFormat()
+  if (!latestSnapshot()) await whenNew?.()
   atExit(async () => {
     // An empty snapshot would keep the first `npm start` from adding the demo.
     if (!(await isDatabaseEmpty())) await saveSnapshot(ports.hub)

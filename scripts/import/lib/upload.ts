@@ -35,13 +35,18 @@ async function findActor(role: Role, email: string | undefined): Promise<User> {
   return actor
 }
 
+async function addDemo(): Promise<void> {
+  console.error('Adding the demo enterprise, as a first npm start does…')
+  await (await import('../../demo/seedDemo')).seedDemo()
+}
+
 /** Imports through the same handlers, with the same checks, as the screen. */
 export async function upload(
   kind: ImportKind,
   rows: Numbered<object>[],
   destination: Destination,
 ): Promise<RowOutcome[]> {
-  await connectToBackend(destination)
+  await connectToBackend({ firebase: destination.firebase, whenNew: destination.as ? undefined : addDemo })
   const actor = await findActor(kind.role, destination.as)
   console.error(`Importing as ${actor.name} <${actor.email}>.`)
   const ask: Ask = (name, input) => callAs(actor.id, name, input)
