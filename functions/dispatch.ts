@@ -27,6 +27,8 @@ const subjects: [object, () => Promise<{ handlers: object }>][] = [
   [sessionCallables, () => import('./session/handlers')],
   [supportCallables, () => import('./support/handlers')],
 ]
+// Even a repeated `import()` goes through the module loader.
+const loaded = new Map<object, { handlers: object }>()
 
 /** They write only through `context.transact`, and are what a buyer waits for. */
 const WITH_HEAD_START: readonly CallableName[] = ['checkBudget', 'submitOrder']
@@ -61,7 +63,8 @@ export async function dispatch(request: CallRequest, caller: Caller): Promise<un
     const input = checkInput(callables[name].input, request.input)
     if (!input.ok) throw new Refused(input.refusals[0])
 
-    const { handlers } = await subject[1]()
+    if (!loaded.has(subject)) loaded.set(subject, await subject[1]())
+    const { handlers } = loaded.get(subject)!
     return (handlers as Record<CallableName, AnyHandler>)[name](input.value, context)
   }
 
