@@ -24,8 +24,8 @@ export type SubmitResult =
   | { kind: 'refused'; refusal: Refusal }
 
 const MAX_ROUNDS = 30
-const FIRST_PAUSE_MS = 60
-const LONGEST_PAUSE_MS = 1000
+const FIRST_PAUSE_MS = 150
+const LONGEST_PAUSE_MS = 2000
 
 function flagsOf(decision: ChargeDecision): string {
   if (decision.outcome === 'blocked') return decision.outcome
