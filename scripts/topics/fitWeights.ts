@@ -3,7 +3,7 @@ import { softmax, WEIGHT_SCALE, type StoredTopicModel } from '@/utils/support/un
 import { pick } from './templates'
 import { seededRandom, type TrainingSet } from './trainingSet'
 
-const PASSES = 12
+const PASSES = 10
 const FIRST_STEP = 1.5
 /** Leaving features out at random spreads the weight over every clue, not only the handiest. */
 const DROPOUT = 0.35

@@ -9,14 +9,18 @@ describe('the topic model', () => {
     expect(trained.trainedOn).toBe(buildTrainingSet().hash)
   })
 
-  it('gets nine in ten of the held-out Chinese messages right', () => {
-    const heldOut = readExampleFile('zh-held-out').templates
-    const trainedOn = new Set(readExampleFile('zh-messages').templates.map(({ template }) => template))
+  it.each([
+    ['zh-held-out', 'zh-messages', 0.9],
+    ['zh-blind', 'zh-messages', 0.9],
+    ['en-blind', 'en-messages', 0.85],
+  ])('gets most of %s right without having trained on it', (heldOutFile, trainingFile, floor) => {
+    const heldOut = readExampleFile(heldOutFile).templates
+    const trainedOn = new Set(readExampleFile(trainingFile).templates.map(({ template }) => template))
     expect(heldOut.filter(({ template }) => trainedOn.has(template))).toEqual([])
 
     const answers = evaluateTopics(heldOut.map(({ template }) => template))
     const right = heldOut.filter(({ topic }, index) => answers[index] === topic)
-    expect(right.length / heldOut.length).toBeGreaterThanOrEqual(0.9)
+    expect(right.length / heldOut.length).toBeGreaterThanOrEqual(floor)
   })
 
   it.each([[{ questions: [] }], [['fine', 7]]])('refuses to evaluate %j', (input) => {

@@ -40,7 +40,8 @@ function drawSentences(language: Locale, random: Random): Sentence[] {
   const sometimes = (chance: number, list: string): string => (random() < chance ? `{${list}}` : '')
   return templates.flatMap(({ topic, template }) =>
     Array.from({ length: drawsOf(template) * (topic === 'unknown' ? OFF_TOPIC_WEIGHT[language] : 1) }, () => {
-      const story = isHelpTopic(topic) ? sometimes(0.15, 'story') : ''
+      // An aside names another topic, as people do on the way to their question.
+      const story = isHelpTopic(topic) ? `${sometimes(0.15, 'story')} ${sometimes(0.06, 'aside')}` : ''
       const parts = [sometimes(0.25, 'before'), story, template, sometimes(0.3, 'after')]
       return { topic, tokens: tokenize(expand(parts.join(' '), lists, random)) }
     }),

@@ -1,4 +1,4 @@
-const CLAUSE_END = /[,，.。;；!！?？\n]+|(?=而是|只是|就是想|只想|\b(?:but|i just|just|i only)\b)/i
+const CLAUSE_END = /[,，.。;；!！?？\n]+|(?=而是|我是[想要让问]|你就|只是|就是想|只想|\b(?:but|i just|just|i only)\b)/i
 
 // "I don't want it any more" is a request; "I don't want a refund" only says what the request is not.
 const DISCLAIMER = new RegExp(

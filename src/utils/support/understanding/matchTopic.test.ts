@@ -12,6 +12,8 @@ describe('matchTopic', () => {
     ['a greeting before the question', '亲你好，地址填错了咋整', 'delivery_address'],
     ['what it is not about', "I don't want to cancel, I just want to know where my parcel is", 'order_status'],
     ['what it is not about, in Chinese', '不是要退货，我想开发票', 'invoice'],
+    ['a denial with no punctuation', '我不是要取消我是想问哪天到', 'order_status'],
+    ['a pasted link', 'https://shop.example/invoice/refund?id=7 这个有货吗', 'find_product'],
     ['a negation that is itself the request', '这个我不想要了', 'cancel_order'],
   ])('sees past %s', (_, text, topic) => expect(matchTopic(text).topic).toBe(topic))
 

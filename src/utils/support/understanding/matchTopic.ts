@@ -9,7 +9,9 @@ import trained from './trained.json' with { type: 'json' }
  * Below this chance the bot would rather ask than guess. A doubtful English message is mostly off topic, while a
  * doubtful Chinese one is mostly terse, with its chance spread over neighbouring topics.
  */
-const SURE_ENOUGH = { en: 0.5, zh: 0.25 }
+const SURE_ENOUGH = { en: 0.4, zh: 0.2 }
+/** The examples cover far less of the world than of the help desk, so a topic must beat "off topic" by this factor. */
+const LEAD_OVER_OFF_TOPIC = 3
 
 const weights = unpackWeights(trained)
 const vocabulary: Vocabulary = { known: new Set(trained.known.split(' ')), spellings: trained.spellings.split(' ') }
@@ -31,8 +33,10 @@ export function matchTopic(text: string): TopicMatch {
     (a, b) => b.chance - a.chance,
   )
   const best = byChance[0]!
+  const language = tokens.some(isHan) ? 'zh' : 'en'
+  const needed = Math.max(SURE_ENOUGH[language], LEAD_OVER_OFF_TOPIC * chances[TOPICS.indexOf('unknown')]!)
   return {
-    topic: tokens.length > 0 && best.chance >= SURE_ENOUGH[tokens.some(isHan) ? 'zh' : 'en'] ? best.topic : 'unknown',
+    topic: tokens.length > 0 && best.chance >= needed ? best.topic : 'unknown',
     confidence: best.chance,
     ranked: byChance.map(({ topic }) => topic).filter(isHelpTopic),
   }

@@ -20,12 +20,13 @@ export function isHan(token: string): boolean {
   return token === STRANGE_HAN || /^\p{sc=Han}/u.test(token)
 }
 
-/** Latin words and single Chinese characters, with every number or code as "0". */
+/** Latin words and single Chinese characters, with every number, code or link as "0". */
 export function tokenize(text: string): string[] {
   const plain = text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/['’]/g, '')
+    .replace(/https?:\/\/[!-~]+/g, ' 0 ')
     .replace(TRADITIONAL, (character) => SIMPLIFIED[SIMPLIFIED.indexOf(character) + 1]!)
   const tokens = plain.match(/\p{sc=Han}|[a-z]*-?\d[a-z\d.-]*|(?:(?!\p{sc=Han})\p{L})+/gu) ?? []
   return tokens.slice(0, MAX_TOKENS).map((token) => (/\d/.test(token) ? '0' : token.slice(0, MAX_WORD_LETTERS)))
