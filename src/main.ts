@@ -2,6 +2,7 @@ import { IonicVue } from '@ionic/vue'
 import { createPinia } from 'pinia'
 import { createApp } from 'vue'
 import '@/components/theme/index.css'
+import { drawKeptRowsFirst } from '@/composables/data/keptRows'
 import { useAccount } from '@/composables/session/useAccount'
 import { useLanguage } from '@/composables/session/useLanguage'
 import { router } from '@/pages/router'
@@ -16,5 +17,6 @@ const app = createApp(App)
 app.config.errorHandler = (error) => reportError(error)
 reportUncaughtErrors()
 
-// Both read only this device's storage. Firebase and the first page's code then load side by side.
+drawKeptRowsFirst(location.pathname + location.search)
+// Both read only this device's storage.
 void Promise.all([useAccount().start(), useLanguage().start()]).then(() => app.use(router).mount('#app'))

@@ -1,8 +1,14 @@
 type Backend = typeof import('./firebase/sdk')
 
 let loading: Promise<Backend> | undefined
+let turn: Promise<unknown> = Promise.resolve()
+
+/** Has no effect once anything has asked for the backend. */
+export function putOffBackend(until: Promise<unknown>): void {
+  turn = until
+}
 
 /** Firebase is larger than the rest of the first screen together, so it loads beside it instead of before it. */
 export function backend(): Promise<Backend> {
-  return (loading ??= import('./firebase/sdk'))
+  return (loading ??= turn.then(() => import('./firebase/sdk')))
 }

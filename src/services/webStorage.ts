@@ -19,6 +19,10 @@ export function writeKept(key: string, value: unknown): void {
   withStorage((storage) => storage.setItem(PREFIX + key, JSON.stringify(value)))
 }
 
+export function keptKeys(): string[] {
+  return (withStorage(Object.keys) ?? []).flatMap((key) => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : []))
+}
+
 export function eraseKept(): void {
-  withStorage((storage) => Object.keys(storage).forEach((key) => key.startsWith(PREFIX) && storage.removeItem(key)))
+  for (const key of keptKeys()) localStorage.removeItem(PREFIX + key)
 }

@@ -1,4 +1,5 @@
-import { readKept, writeKept } from '@/services/webStorage'
+import { putOffBackend } from '@/services/backend'
+import { keptKeys, readKept, writeKept } from '@/services/webStorage'
 import type { PageRoute } from '../navigation/usePageVisible'
 import { firstDataShown } from '../shell/deviceState'
 
@@ -6,6 +7,8 @@ import { firstDataShown } from '../shell/deviceState'
 // So each tab's first rows are also kept where they can be read at once.
 
 const MOST_ROWS_KEPT = 30
+/** A page may fail to load, and a tab in the background draws no frames. */
+const LONGEST_WAIT_MS = 1500
 
 type RowsBySource = Record<string, unknown[]>
 
@@ -30,4 +33,17 @@ export function keepRows(route: PageRoute, source: string, rows: unknown[]): voi
 export function recallRows<Row>(route: PageRoute, source: string): Row[] {
   const tab = firstDataShown.value ? null : tabOf(route)
   return ((tab && readKept<RowsBySource>(tab)?.[source]) || []) as Row[]
+}
+
+/** Where the first screen can draw without Firebase, it gets the network and the processor first. */
+export function drawKeptRowsFirst(path: string): void {
+  // The bare address leads to a tab.
+  if (!keptKeys().some((tab) => path === '/' || path === tab)) return
+  putOffBackend(
+    new Promise((resolve) => {
+      setTimeout(resolve, LONGEST_WAIT_MS)
+      const afterNextFrame = (): unknown => requestAnimationFrame(() => setTimeout(resolve))
+      addEventListener('ionViewDidEnter', afterNextFrame, { capture: true, once: true })
+    }),
+  )
 }
