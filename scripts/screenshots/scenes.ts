@@ -25,12 +25,14 @@ const NOTEBOOK = `/products/${demoId('notebook-green')}`
 async function buyEighty(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Quantity' }).fill('80')
   await page.getByRole('button', { name: 'Buy now' }).click()
+  await page.getByLabel('Purpose').fill('Notebooks for the spring training days')
+  await page.getByLabel('Purpose').blur()
 }
 
 export const PICTURES: Picture[] = [
   {
     file: 'phone.png',
-    viewport: { width: 390, height: 844 },
+    viewport: { width: 402, height: 890 },
     cornerRadius: 24,
     scenes: [
       { person: 'Lin Xiao', locale: 'zh', path: '/home', shows: '待收货' },

@@ -44,9 +44,16 @@ const words = computed(() => props.verdict && wordsOf(props.verdict))
 .verdict {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 10px;
+  gap: 0 6px;
   color: var(--tone);
   line-height: 1.3;
+}
+.verdict > :has(+ :not(.soft))::after {
+  margin-left: 6px;
+  content: '·' / '';
+}
+.verdict > .soft {
+  flex-basis: 100%;
 }
 @media (min-width: 992px) {
   .summary {

@@ -1,4 +1,5 @@
 <script setup lang="ts">
+import { computed } from 'vue'
 import { RouterLink } from 'vue-router'
 import { commonText } from '@/utils/locales/common'
 import { wordingOf } from '@/utils/model/catalog'
@@ -9,12 +10,15 @@ import { useText } from '../useText'
 const props = defineProps<{ match: CatalogMatch }>()
 const { t, locale } = useText(commonText)
 
+// Both sides are shown in one language, or every word would differ.
+const language = computed(() => (props.match.source.nameEn && props.match.target.nameEn ? locale.value : 'zh'))
+
 const wordsOf = (text: string): string[] =>
   text.match(/\p{sc=Han}|(?:(?!\p{sc=Han})[\p{L}\p{N}])+|[^\p{L}\p{N}]+/gu) ?? []
-const nameOf = (side: MatchSide): string => wordingOf(side, 'name', locale.value)
+const nameOf = (side: MatchSide): string => wordingOf(side, 'name', language.value)
 
 function detailOf(side: MatchSide): string {
-  return [side.brand, side.model, wordingOf(side, 'spec', locale.value), side.barcode].filter(Boolean).join(' · ')
+  return [side.brand, side.model, wordingOf(side, 'spec', language.value), side.barcode].filter(Boolean).join(' · ')
 }
 
 /** The words that the other side lacks are marked, since the decision turns on them. */
@@ -33,7 +37,7 @@ const hasPage = (side: MatchSide): boolean =>
   <div class="sides">
     <div v-for="side in [match.source, match.target]" :key="side.productId" class="side">
       <div class="spread">
-        <span class="soft small">{{
+        <span class="grow soft small">{{
           [side.supplierNames.join(' · '), match.kind === 'link' && t(side.procurementType)].filter(Boolean).join(' · ')
         }}</span>
         <MoneyText v-if="side.unitPrice !== null" :amount="side.unitPrice" />

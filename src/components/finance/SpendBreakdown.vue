@@ -27,7 +27,7 @@ const listed = computed(() => (expanded.value ? props.slices : props.slices.slic
         <li v-for="(slice, index) in listed" :key="index">
           <RouterLink class="pressable" :to="slice.to">
             <span v-if="kind === 'doughnut'" class="key" :style="{ background: `var(${sliceToken(index)})` }" />
-            <span class="grow">{{ slice.label }}</span>
+            <span class="grow" :class="{ soft: kind === 'bar' }">{{ slice.label }}</span>
             <MoneyText :amount="slice.amount" />
           </RouterLink>
         </li>
@@ -68,6 +68,12 @@ ul {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(10rem, 100%), 1fr));
   column-gap: 1.5rem;
+}
+/* A month sits nearer its own amount than its neighbour's. */
+@media (min-width: 992px) {
+  .bar ul {
+    column-gap: 4rem;
+  }
 }
 a {
   display: flex;

@@ -7,7 +7,7 @@ export interface Slice {
   to: RouteLocationRaw
 }
 
-const TOKENS = ['--pine', '--brass-bright', '--info', '--danger', '--brass', '--ink']
+const TOKENS = ['--pine', '--brass-bright', '--info', '--danger', '--plum', '--ink']
 
 /** The theme's token for a slice. The small ones at the end share one. */
 export function sliceToken(index: number): string {

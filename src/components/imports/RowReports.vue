@@ -35,12 +35,10 @@ const rows = computed(() => props.reports.filter((report) => report.status === s
   />
   <p v-if="rows.length === 0" class="soft">{{ t('noRows') }}</p>
   <RowList v-else :label="t(status)">
-    <ListRow v-for="report in rows.slice(0, shown)" :key="report.row" :title="lineOf(report.row)">
-      <template #leading>
-        <span class="number figure soft small"
-          ><span class="visually-hidden">{{ t('row') }} </span>{{ report.row }}</span
-        >
-      </template>
+    <ListRow v-for="report in rows.slice(0, shown)" :key="report.row" :title="lineOf(report.row)" tall>
+      <template #trailing
+        ><span class="soft small">{{ t('rowNumber', { row: report.row }) }}</span></template
+      >
       <span v-if="noteOf(report)" class="small" :class="status === 'refused' ? 'text-danger' : 'soft'">{{
         noteOf(report)
       }}</span>
@@ -48,10 +46,3 @@ const rows = computed(() => props.reports.filter((report) => report.status === s
   </RowList>
   <LoadMore :has-more="rows.length > shown" @more="shown += PAGE_SIZE" />
 </template>
-
-<style scoped>
-.number {
-  min-width: 2.25rem;
-  text-align: end;
-}
-</style>

@@ -1,5 +1,6 @@
 <script setup lang="ts">
-import { nextTick, useTemplateRef } from 'vue'
+import { useTemplateRef } from 'vue'
+import { focusFirstError } from './focusFirstError'
 
 const emit = defineEmits<{ submit: [] }>()
 const form = useTemplateRef<HTMLFormElement>('form')
@@ -13,8 +14,7 @@ async function submit(): Promise<void> {
     return
   }
   emit('submit')
-  await nextTick()
-  form.value?.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus()
+  await focusFirstError(form.value)
 }
 </script>
 

@@ -1,13 +1,32 @@
 <script setup lang="ts" generic="Value">
+import { useTemplateRef, watchPostEffect } from 'vue'
 import RadioOptions from './RadioOptions.vue'
 import type { Option } from './types'
 
-defineProps<{ options: readonly Option<Value>[]; label: string; oneLine?: boolean }>()
+const props = defineProps<{ options: readonly Option<Value>[]; label: string; oneLine?: boolean }>()
 const model = defineModel<Value>({ required: true })
+
+// An address can name a chip that starts beyond the edge.
+const chips = useTemplateRef<{ $el: HTMLElement }>('chips')
+watchPostEffect(() => {
+  const index = props.options.findIndex(({ value }) => value === model.value)
+  const row = chips.value?.$el
+  const chip = row?.children[index]
+  if (!props.oneLine || index < 1 || !row || !chip) return
+  const [outer, inner] = [row.getBoundingClientRect(), chip.getBoundingClientRect()]
+  row.scrollLeft += (inner.left + inner.right - outer.left - outer.right) / 2
+})
 </script>
 
 <template>
-  <RadioOptions v-model="model" class="chips" :class="{ 'one-line': oneLine }" :options="options" :label="label" />
+  <RadioOptions
+    ref="chips"
+    v-model="model"
+    class="chips"
+    :class="{ 'one-line': oneLine }"
+    :options="options"
+    :label="label"
+  />
 </template>
 
 <style scoped>

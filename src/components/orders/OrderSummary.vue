@@ -8,14 +8,15 @@ import { useText } from '../useText'
 import OrderStatusTag from './OrderStatusTag.vue'
 
 const { order, events } = defineProps<{ order: Order; events: readonly OrderEvent[] }>()
-const { t, locale, formatTime } = useText(orderText)
+const { t, locale, dayOf, formatDay, formatTime } = useText(orderText)
 const listOf = (names: string[]): string => new Intl.ListFormat(locale.value, { type: 'disjunction' }).format(names)
 
 const next = computed(() => {
   const { route, status, inTransitAmount } = order
   if (!route) return t(status === 'shipped' && inTransitAmount === 0 ? 'next_rest' : `next_${status}`)
   if (route.deciders.length === 0) return t('next_nobody')
-  const waiting = { names: listOf(route.deciders.map((decider) => decider.name)), since: formatTime(route.since) }
+  const since = `${formatDay(dayOf(route.since))} ${formatTime(route.since).slice(-5)}`
+  const waiting = { names: listOf(route.deciders.map((decider) => decider.name)), since }
   return t(route.step === 'finance' ? 'next_finance' : 'next_pending_approval', waiting)
 })
 const rejection = computed(() => events.find((event) => event.kind === 'rejected'))

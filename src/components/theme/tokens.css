@@ -22,6 +22,8 @@
   --danger-wash: #fbeae7;
   --info: #1f5273;
   --info-wash: #e5eff5;
+  /* For charts, which need one more hue. */
+  --plum: #7a4a86;
   --scrim: rgb(8 16 13 / 55%);
 
   --font-sans:
@@ -56,6 +58,7 @@
     --danger-wash: #3a1b17;
     --info: #9ccbec;
     --info-wash: #152833;
+    --plum: #c9a2d6;
     --scrim: rgb(0 0 0 / 70%);
   }
 }

@@ -1,6 +1,7 @@
 <script setup lang="ts">
 import { useTemplateRef } from 'vue'
 import BudgetGlance from '@/components/approvals/BudgetGlance.vue'
+import { focusFirstError } from '@/components/kit/focusFirstError'
 import { showToast } from '@/components/kit/overlays'
 import PageSection from '@/components/kit/PageSection.vue'
 import TextArea from '@/components/kit/TextArea.vue'
@@ -30,7 +31,7 @@ async function decide(chosen: Approval['decision']): Promise<void> {
   decision = chosen
   const outcome = await form.submit(action)
   if (outcome.ok) showToast(t(outcome.value.status === 'pending_approval' ? 'sentToFinance' : chosen))
-  else if (form.errors.comment) comment.value?.$el.querySelector('textarea')?.focus()
+  else await focusFirstError(comment.value?.$el)
 }
 
 // The page keeps the two buttons in its foot bar, in reach however long the order is.

@@ -53,6 +53,7 @@ export const importText = defineText('imports', {
   skipped: { en: 'Skipped', zh: '跳过' },
   refused: { en: 'Refused', zh: '有误' },
   row: { en: 'Row', zh: '行号' },
+  rowNumber: { en: 'Row {row}', zh: '第 {row} 行' },
   content: { en: 'Content', zh: '内容' },
   status: { en: 'Result', zh: '结果' },
   note: { en: 'Note', zh: '说明' },
