@@ -29,7 +29,7 @@ const bars = computed(() => {
 <style scoped>
 .pace {
   display: grid;
-  grid-template-columns: auto minmax(3rem, 1fr) 4.5ch;
+  grid-template-columns: auto minmax(3rem, 1fr) minmax(5ch, max-content);
   align-items: center;
   gap: 0 6px;
 }
