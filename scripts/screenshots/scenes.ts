@@ -25,8 +25,9 @@ const NOTEBOOK = `/products/${demoId('notebook-green')}`
 async function buyEighty(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Quantity' }).fill('80')
   await page.getByRole('button', { name: 'Buy now' }).click()
-  await page.getByLabel('Purpose').fill('Notebooks for the spring training days')
-  await page.getByLabel('Purpose').blur()
+  const purpose = page.getByRole('textbox', { name: 'Purpose' })
+  await purpose.fill('Notebooks for the spring training days')
+  await purpose.blur()
 }
 
 export const PICTURES: Picture[] = [

@@ -25,7 +25,7 @@ test('Price list: a Chinese Excel file goes in, and its goods are found, compare
   const file = iconv.encode(lines.join('\r\n'), 'gb18030')
   await signIn(world.catalogAdmin, '/catalog/import')
   await choose(page, file)
-  await expect(page.getByRole('list', { name: 'Refused' })).toContainText(/Row\s*6.*“面议” is not an amount/)
+  await expect(page.getByRole('list', { name: 'Refused' })).toContainText(/“面议” is not an amount.*Row 6/)
   expect(await world.list('offers')).toEqual([])
   const [report] = await Promise.all([page.waitForEvent('download'), button(page, 'Download the report').click()])
   expect((await readSheet(await report.path())).map(([row, result]) => `${row} ${result}`).slice(-3)).toEqual([
