@@ -34,7 +34,7 @@ it(
       budgetId: world.budget.id,
       lines: [world.lineOf((await world.addProduct({ prices: [300] })).offer)],
     }
-    const request = JSON.stringify({ data: { input, attemptId: 'bundled' }, auth: { uid: world.buyer.id } })
+    const request = JSON.stringify({ data: { input, attemptId: 'bundled' }, auth: { uid: world.buyer.id, token: {} } })
     const { stdout } = await run(process.execPath, ['--input-type=module', '-e', LOAD_AND_CALL, request], {
       cwd,
       env: { ...process.env, NODE_PATH: '' },
