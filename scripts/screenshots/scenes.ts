@@ -33,7 +33,7 @@ async function buyEighty(page: Page): Promise<void> {
 export const PICTURES: Picture[] = [
   {
     file: 'phone.png',
-    viewport: { width: 402, height: 890 },
+    viewport: { width: 402, height: 868 },
     cornerRadius: 24,
     scenes: [
       { person: 'Lin Xiao', locale: 'zh', path: '/home', shows: '待收货' },
