@@ -37,6 +37,7 @@ export async function expectConsistentCatalog(world) {
     const summary = summarizeQuotes(byOffer(own.filter((offer) => offer.active).map(quoteOf)))
     expect({ ...product, quotes: byOffer(product.quotes) }).toMatchObject(summary)
     expect(own.filter((offer) => offer.productName !== product.name)).toEqual([])
+    expect(own.filter((offer) => offer.productNameEn !== product.nameEn)).toEqual([])
     expect(entries[product.id]).toBe(encodeEntry(product))
   }
   expect(new Set(products.map((product) => product.code)).size).toBe(products.length)

@@ -2,6 +2,7 @@
 import { computed } from 'vue'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
+import { wordingOf } from '@/utils/model/catalog'
 import type { ManagedOffer } from '@/utils/model/listings'
 import AppButton from '../kit/AppButton.vue'
 import DataTable from '../kit/DataTable.vue'
@@ -16,9 +17,11 @@ import { useAtDesk } from './useAtDesk'
 /** `by` is what tells these offers apart: their suppliers on a product's page, their products on a supplier's. */
 const props = defineProps<{ offers: readonly ManagedOffer[]; by: 'supplierName' | 'productName' }>()
 defineEmits<{ edit: [offer: ManagedOffer] }>()
-const { t } = useText(catalogText)
+const { t, locale } = useText(catalogText)
 const { t: common } = useText(commonText)
 const atDesk = useAtDesk()
+const titleOf = (offer: ManagedOffer): string =>
+  props.by === 'supplierName' ? offer.supplierName : wordingOf(offer, 'productName', locale.value)
 
 const columns = computed((): Column<ManagedOffer>[] => [
   { key: 'title', label: props.by === 'supplierName' ? common('supplier') : t('product') },
@@ -33,11 +36,11 @@ const columns = computed((): Column<ManagedOffer>[] => [
 <template>
   <DataTable v-if="atDesk" :label="t('offers')" :rows="offers" :columns="columns">
     <template #title="{ row }">
-      <span class="clamp strong">{{ row[by] }}</span>
+      <span class="clamp strong">{{ titleOf(row) }}</span>
       <OfferNotes :offer="row" />
     </template>
     <template #edit="{ row }">
-      <AppButton variant="quiet" small :aria-label="`${common('edit')} ${row[by]}`" @click="$emit('edit', row)">
+      <AppButton variant="quiet" small :aria-label="`${common('edit')} ${titleOf(row)}`" @click="$emit('edit', row)">
         {{ common('edit') }}
       </AppButton>
     </template>
@@ -46,7 +49,7 @@ const columns = computed((): Column<ManagedOffer>[] => [
     <ListRow
       v-for="offer in offers"
       :key="offer.id"
-      :title="offer[by]"
+      :title="titleOf(offer)"
       :subtitle="t('terms', { minQty: offer.minQty, count: offer.deliveryDays })"
       button
       @click="$emit('edit', offer)"

@@ -13,12 +13,12 @@ import { useSession } from '@/composables/session/useSession'
 import { useFeedback } from '@/composables/useFeedback'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
-import type { Offer } from '@/utils/model/catalog'
+import { wordingOf, type Offer } from '@/utils/model/catalog'
 import { formatYuan } from '@/utils/money/fen'
 
 const props = defineProps<{ offer: Offer }>()
 const emit = defineEmits<{ close: [] }>()
-const { t, dayOf } = useText(catalogText)
+const { t, dayOf, locale } = useText(catalogText)
 const { t: common } = useText(commonText)
 const { toast } = useFeedback()
 
@@ -42,7 +42,7 @@ async function toggle(): Promise<void> {
   <ActionDialog :title="t('editOffer')" :dirty="form.dirty" :action="action" @submit="save" @dismiss="$emit('close')">
     <div class="spread">
       <div class="grow">
-        <p class="strong clamp">{{ offer.productName }}</p>
+        <p class="strong clamp">{{ wordingOf(offer, 'productName', locale) }}</p>
         <p class="soft small">{{ offer.supplierName }}</p>
       </div>
       <AppButton

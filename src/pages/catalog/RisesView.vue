@@ -15,12 +15,12 @@ import { usePagedQuery } from '@/composables/data/usePagedQuery'
 import { useFeedback } from '@/composables/useFeedback'
 import { rankQuotes } from '@/utils/catalog/quotes'
 import { catalogText } from '@/utils/locales/catalogAdmin'
-import type { Offer, Product } from '@/utils/model/catalog'
+import { wordingOf, type Offer, type Product } from '@/utils/model/catalog'
 import { fen, formatYuan, type Fen } from '@/utils/money/fen'
 
 type Rise = Offer & { proposedPrice: Fen }
 
-const { t } = useText(catalogText)
+const { t, locale } = useText(catalogText)
 const { toast } = useFeedback()
 const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Rise>(() => WAITING_RISES)
 const { items: products } = useLiveDocuments<Product>(() => [
@@ -61,7 +61,7 @@ async function decide({ id, proposedPrice }: Rise, accept: boolean): Promise<voi
       :to="({ productId }) => `/catalog/products/${productId}`"
     >
       <template #product="{ row }">
-        <span class="clamp">{{ row.productName }}</span>
+        <span class="clamp">{{ wordingOf(row, 'productName', locale) }}</span>
         <span class="seller soft small">{{ row.supplierName }}</span>
       </template>
       <template #asked="{ row }">

@@ -57,11 +57,12 @@ export function buildOffer(
   now: Instant,
 ): ManagedOffer {
   const { unitPrice, deliveryDays, stock, minQty } = terms
+  const names = { productName: product.name, productNameEn: product.nameEn }
   return {
     id,
     enterpriseId: product.enterpriseId,
     productId: product.id,
-    productName: product.name,
+    ...names,
     supplierId: supplier.id,
     supplierName: supplier.name,
     unitPrice,
@@ -73,7 +74,7 @@ export function buildOffer(
     priceHistory: [{ unitPrice, at: now }],
     updatedAt: now,
     listing: null,
-    keywords: offerKeywords({ productName: product.name, listing: null }),
+    keywords: offerKeywords({ ...names, listing: null }),
     archivedWithSupplier: false,
   }
 }

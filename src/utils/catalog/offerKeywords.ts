@@ -3,8 +3,9 @@ import type { ManagedOffer } from '../model/listings'
 import { auditKeywords } from '../plans/audit'
 
 /** A supplier may not read the search index, which holds rivals' prices, so its offers carry their own words. */
-export function offerKeywords({ productName, listing }: Pick<ManagedOffer, 'productName' | 'listing'>): string[] {
-  return auditKeywords([listing?.sku, listing?.model, productName, listing?.name].join(' '))
+export function offerKeywords(offer: Pick<ManagedOffer, 'productName' | 'productNameEn' | 'listing'>): string[] {
+  const { productName, productNameEn, listing } = offer
+  return auditKeywords([listing?.sku, listing?.model, productName, productNameEn, listing?.name].join(' '))
 }
 
 /** Firestore can ask for one word. The longest is likely to be the rarest; `hasWords` checks the rest. */

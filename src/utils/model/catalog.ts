@@ -80,6 +80,7 @@ export interface PricePoint {
 export interface Offer extends Stored {
   productId: string
   productName: string
+  productNameEn: string
   supplierId: string
   supplierName: string
   unitPrice: Fen

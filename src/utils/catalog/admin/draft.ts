@@ -100,7 +100,7 @@ export class CatalogDraft {
       this.changeProduct(formerId, summarizeQuotes(staying))
     }
     this.changeProduct(product.id, summary)
-    const named = { ...offer, productName: product.name }
+    const named = { ...offer, productName: product.name, productNameEn: product.nameEn }
     this.#offers.changed.set(offer.id, { ...named, keywords: offerKeywords(named), updatedAt: this.context.now })
   }
 

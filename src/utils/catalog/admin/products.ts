@@ -36,7 +36,8 @@ export function saveProduct(
     ? { ...before, ...describedBy(enterprise.id, details), code: code || before.code }
     : buildProduct({ id: newId(), enterpriseId: enterprise.id, code: code || draft.nextProductCode() }, details)
   draft.putProduct(product)
-  for (const offer of offers) if (offer.productName !== product.name) draft.putOffer(offer)
+  const renamed = offers.filter((offer) => offer.productName !== product.name || offer.productNameEn !== product.nameEn)
+  for (const offer of renamed) draft.putOffer(offer)
   auditProduct(draft, before, product)
   return product.id
 }
