@@ -1,9 +1,7 @@
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
+import { button, shown } from './support/locators'
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
-// Pages that were left stay in the document, hidden.
-const shown = (page, text) => page.getByText(text).filter({ visible: true })
 const submit = (page) => button(page, 'Submit order')
 const onOrderPage = (page) => expect(page).toHaveURL(/\/orders\/[\w-]+$/)
 

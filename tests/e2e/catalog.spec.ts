@@ -2,8 +2,8 @@ import iconv from 'iconv-lite'
 import { readSheet } from 'read-excel-file/node'
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
+import { button } from './support/locators'
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 const choose = (page, buffer, name = 'list.csv') =>
   page.locator('input[type=file]').setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(buffer) })
 

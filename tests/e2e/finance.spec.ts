@@ -2,8 +2,7 @@ import readXlsxFile from 'read-excel-file/node'
 import { figuresOf, receivedOrder, refund } from '../support/finance'
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
+import { button } from './support/locators'
 
 test('AC12: allocated below committed + spent is a validation error', async ({ page, world, signIn }) => {
   await receivedOrder(world)

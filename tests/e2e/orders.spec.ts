@@ -1,7 +1,7 @@
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
+import { button } from './support/locators'
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 const summary = (page) => page.locator('.panel[role=status]:visible')
 const postings = async (world) => (await world.ledger()).map(({ kind, amount }) => `${kind} ${amount / 100}`)
 

@@ -3,8 +3,8 @@ import { promisify } from 'node:util'
 import { database, newId } from '../../functions/core/database'
 import { editPerson } from '../support/organisation'
 import { expect, test } from './support/fixtures'
+import { button } from './support/locators'
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first()
 const dialogOf = (page) => page.getByRole('dialog')
 

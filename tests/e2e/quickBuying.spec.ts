@@ -1,9 +1,7 @@
 import { addDays } from '@/utils/time/calendar'
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
-const shown = (page, text) => page.getByText(text).filter({ visible: true })
+import { button, shown } from './support/locators'
 
 test('Five taps: from search to a submitted order', async ({ page, world, signIn, taps }) => {
   await world.addProduct({ name: 'Whiteboard marker', prices: [12, 10, 15] })

@@ -1,7 +1,7 @@
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
+import { button } from './support/locators'
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 const quantityOf = (page, name) => page.getByRole('textbox', { name: `Quantity of ${name}` })
 
 test('Going back: what was changed on a repeated order survives, until it is submitted', async ({

@@ -1,9 +1,9 @@
 import { database } from '../../functions/core/database'
 import { chatOf } from '../support/chat'
 import { expect, readyForOffline, test } from './support/fixtures'
+import { button } from './support/locators'
 
 const transcript = (page) => page.getByRole('log')
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 
 async function send(page, text, label = 'Message') {
   await page.getByRole('textbox', { name: label }).fill(text)
