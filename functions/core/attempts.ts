@@ -8,7 +8,7 @@ import type { Planner } from './transact'
 
 const KEPT_FOR_MS = 400 * DAY_MS
 
-/** `attempts/{uid}_{attemptId}`: the result of a request that has been carried out. */
+/** `attempts/{uid}~{attemptId}`: the result of a request that has been carried out. */
 interface Attempt<Result> extends Stored {
   callable: string
   result: Result
