@@ -1,47 +1,41 @@
-export const TOPICS = [
-  'order_status',
-  'approval_delay',
-  'rejection',
-  'budget',
-  'price_changed',
-  'cancel_order',
-  'change_order',
-  'delete_order',
-  'delivery_address',
-  'goods_problem',
-  'return_refund',
-  'invoice',
-  'how_to_order',
-  'find_product',
-  'account_access',
-  'agent',
-  'smalltalk',
-  'unknown',
-] as const
-export type Topic = (typeof TOPICS)[number]
+/** What each topic is about. Training numbers the topics in this order. */
+const SUBJECTS = {
+  order_status: 'order',
+  approval_delay: 'order',
+  rejection: 'order',
+  budget: 'general',
+  price_changed: 'general',
+  cancel_order: 'order',
+  change_order: 'order',
+  delete_order: 'order',
+  delivery_address: 'order',
+  goods_problem: 'order',
+  return_refund: 'order',
+  invoice: 'order',
+  how_to_order: 'general',
+  find_product: 'general',
+  account_access: 'general',
+  agent: 'general',
+  smalltalk: 'none',
+  unknown: 'none',
+} as const
+
+export type Topic = keyof typeof SUBJECTS
+
+type TopicAbout<Subject> = { [Name in Topic]: (typeof SUBJECTS)[Name] extends Subject ? Name : never }[Topic]
 
 /** The topics that the bot has an answer for, and can offer as a choice. */
-export type HelpTopic = Exclude<Topic, 'smalltalk' | 'unknown'>
-
-export function isHelpTopic(topic: string): topic is HelpTopic {
-  return topic !== 'smalltalk' && topic !== 'unknown' && (TOPICS as readonly string[]).includes(topic)
-}
+export type HelpTopic = TopicAbout<'order' | 'general'>
 
 /** The topics whose answer depends on which order is meant. */
-const ORDER_TOPICS = [
-  'order_status',
-  'approval_delay',
-  'rejection',
-  'cancel_order',
-  'change_order',
-  'delete_order',
-  'delivery_address',
-  'goods_problem',
-  'return_refund',
-  'invoice',
-] as const satisfies Topic[]
-export type OrderTopic = (typeof ORDER_TOPICS)[number]
+export type OrderTopic = TopicAbout<'order'>
+
+export const TOPICS = Object.keys(SUBJECTS) as readonly Topic[]
 
 export function isOrderTopic(topic: string | null): topic is OrderTopic {
-  return (ORDER_TOPICS as readonly (string | null)[]).includes(topic)
+  return SUBJECTS[topic as Topic] === 'order'
+}
+
+export function isHelpTopic(topic: string): topic is HelpTopic {
+  return isOrderTopic(topic) || SUBJECTS[topic as Topic] === 'general'
 }
