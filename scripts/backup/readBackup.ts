@@ -1,4 +1,6 @@
-import { open } from 'node:fs/promises'
+import { createReadStream } from 'node:fs'
+import { createInterface } from 'node:readline'
+import { Readable } from 'node:stream'
 import { isDeepStrictEqual } from 'node:util'
 import { getAuth, type UserImportRecord } from 'firebase-admin/auth'
 import type { Write } from '@/utils/plans/plan'
@@ -12,21 +14,37 @@ const BATCH = 400
 // Well under the 10 MiB that one request may hold, even at three bytes a character.
 const BATCH_CHARACTERS = 2_000_000
 
-async function* linesOf(file: string): AsyncGenerator<{ line: BackupLine; characters: number }> {
-  let number = 0
-  for await (const text of (await open(file)).readLines()) {
-    const line = tryDecoding(text)
-    if (++number === 1 && !(line && 'kind' in line && line.kind === BACKUP_KIND))
-      throw new Error(`${file} was not written by npm run backup.`)
-    if (line) yield { line, characters: text.length }
-    else if (text !== '') throw new Error(`${file} is damaged at line ${number}. Nothing was changed.`)
+/** Strict, because a backup that an editor saved in another encoding would be restored with its names garbled. */
+async function* textOf(file: string): AsyncGenerator<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true })
+  try {
+    for await (const bytes of createReadStream(file)) yield decoder.decode(bytes, { stream: true })
+  } catch (cause) {
+    if (!(cause instanceof TypeError)) throw cause
+    throw new Error(`${file} is not UTF-8 text, as npm run backup writes it. Nothing was changed.`, { cause })
   }
 }
+
+async function* linesOf(file: string): AsyncGenerator<{ line: BackupLine; characters: number }> {
+  let [number, hasHeading] = [0, false]
+  for await (const text of createInterface({ input: Readable.from(textOf(file)), crlfDelay: Infinity })) {
+    number++
+    if (text.trim() === '') continue
+    const line = tryDecoding(text)
+    hasHeading ||= line !== null && 'kind' in line && line.kind === BACKUP_KIND
+    if (!hasHeading) break
+    if (!line) throw new Error(`${file} is damaged at line ${number}. Nothing was changed.`)
+    yield { line, characters: text.length }
+  }
+  if (!hasHeading) throw new Error(`${file} was not written by npm run backup.`)
+}
+
+const LINE_FIELDS = [['kind', 'formatVersion'], ['path', 'data'], ['account'], ['end']]
 
 function tryDecoding(text: string): BackupLine | null {
   try {
     const line = decodeLine(text)
-    return typeof line === 'object' ? line : null
+    return LINE_FIELDS.some((fields) => fields.every((field) => Reflect.get(line, field))) ? line : null
   } catch {
     return null
   }
