@@ -1,7 +1,7 @@
 import { partsOfChatSessionId, type ChatSession } from '@/utils/model/support'
+import { resumeSession } from '@/utils/support/chat/transcript'
 import type { ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
-import { resumeSession } from '@/utils/support/chat/transcript'
 import { findOwnOrder } from './ownOrders'
 
 /** The actor's own chat, begun if need be. A chat opened from someone else's order is linked to none. */

@@ -74,3 +74,8 @@ export function compareProfiles(left: Profile, right: Profile): Comparison {
 export function compareListings(left: Listing, right: Listing): Comparison {
   return compareProfiles(profileOf(left), profileOf(right))
 }
+
+/** Orders comparisons: the sure ones first, then by score. */
+export function surestFirst(one: Comparison, other: Comparison): number {
+  return Number(other.verdict === 'same') - Number(one.verdict === 'same') || other.score - one.score
+}

@@ -1,3 +1,3 @@
-export { compareListings } from './compare'
+export { compareListings, surestFirst } from './compare'
 export { ListingIndex } from './listingIndex'
 export type { Comparison, Listing, Match, MatchReason, Verdict } from './types'

@@ -1,4 +1,4 @@
-import { compareProfiles } from './compare'
+import { compareProfiles, surestFirst } from './compare'
 import { profileOf, type Profile } from './profile'
 import type { Listing, Match } from './types'
 
@@ -53,9 +53,7 @@ export class ListingIndex<Item extends Listing> {
     return this.candidatesFor(profile, accept)
       .map((candidate) => ({ ...compareProfiles(profile, candidate.profile), item: candidate.item }))
       .filter(({ verdict }) => verdict !== 'different')
-      .sort(
-        (one, other) => Number(other.verdict === 'same') - Number(one.verdict === 'same') || other.score - one.score,
-      )
+      .sort(surestFirst)
       .slice(0, limit)
   }
 

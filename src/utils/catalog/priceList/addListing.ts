@@ -12,7 +12,7 @@ import { link, pendingMatch, sideOf } from '../admin/joins'
 import { isOfferedBy } from '../admin/offers'
 import { buildOffer, buildProduct } from '../build'
 import { NO_DETAILS } from '../details'
-import { compareListings } from '../matching'
+import { compareListings, surestFirst } from '../matching'
 import type { Match } from '../matching/types'
 import { DEFAULTS } from './defaults'
 import { listingOfProduct } from './findCandidates'
@@ -40,7 +40,6 @@ function detailsOfRow(row: SentPriceListRow, supplier: Supplier): ProductDetails
   }
 }
 
-/** Sure matches first, then by score. */
 function matchesOf(draft: CatalogDraft, row: SentPriceListRow): Match<Product>[] {
   return row.candidateIds
     .flatMap((id) => draft.findProduct(id) ?? [])
@@ -50,7 +49,7 @@ function matchesOf(draft: CatalogDraft, row: SentPriceListRow): Match<Product>[]
     )
     .map((item) => ({ item, ...compareListings(row, listingOfProduct(item)) }))
     .filter(({ verdict }) => verdict !== 'different')
-    .sort((a, b) => Number(b.verdict === 'same') - Number(a.verdict === 'same') || b.score - a.score)
+    .sort(surestFirst)
 }
 
 /** Makes a row's offer: on a product that is surely the same goods, or else on a new one. Returns what it matched. */

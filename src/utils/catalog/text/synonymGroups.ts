@@ -14,7 +14,7 @@ plexiglass, acrylic sheet, plexiglas; lumber, wood; plywood, sheathing; osb, ori
 pressure treated, pt; stainless steel, ss; galvanized, galv; aluminum, aluminium; gray, grey; color, colour; fiber, fibre
 caulk, sealant; glue, adhesive; sealer, sealant; sandpaper, sanding sheet, abrasive paper; weatherstrip, weather stripping, weather seal
 polyethylene, poly; plastic sheeting, visqueen; tarp, tarpaulin; fence, fencing; poultry netting, chicken wire; paver, paving stone, patio stone
-string trimmer, weed eater, weed wacker, weed whacker,  grass trimmer; riding mower, lawn tractor, riding lawn mower
+string trimmer, weed eater, weed wacker, weed whacker, grass trimmer; riding mower, lawn tractor, riding lawn mower
 pressure washer, power washer; snow blower, snow thrower; tiller, cultivator, rototiller; weed killer, herbicide; lawn, grass
 insect, bug; mouse, mice, rodent; planter, flower pot; soil, dirt; landscape fabric, weed barrier, weed block; sprinkler, irrigation
 reciprocating saw, sawzall; circular saw, skill saw, skilsaw; miter, mitre; cut off saw, chop saw; nailer, nail gun; stapler, staple gun

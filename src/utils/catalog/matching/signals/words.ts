@@ -19,7 +19,8 @@ export type WordSignals = {
 export type BrandSignals = {
   same: number
   other: number
-  /** Neither name's first word is in the other. */ otherOpening: number
+  /** Neither name's first word is in the other. */
+  otherOpening: number
 }
 
 function contains(profile: Profile, word: string): boolean {
