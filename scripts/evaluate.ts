@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 import { setFlagsFromString } from 'node:v8'
+import { decodeText } from '@/utils/tables/decodeText'
 import { report, runCommand, userPath } from './lib/report'
 
 const USAGE = 'Usage: npm run evaluate -- topics|search|matching IN.json [--out FILE]'
@@ -15,7 +16,7 @@ const EVALUATORS = new Map<string, () => Promise<Evaluator>>([
 ])
 
 function readJson(path: string): unknown {
-  const text = new TextDecoder().decode(readFileSync(userPath(path)))
+  const text = decodeText(readFileSync(userPath(path)))
   try {
     return JSON.parse(text)
   } catch (error) {
