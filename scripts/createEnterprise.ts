@@ -3,9 +3,9 @@ import { Refused } from '@/utils/callables/refusal'
 import { signInLink } from '@/utils/people/signInLink'
 import { addAdministrator, foundEnterprise } from '../functions/organisation/founding'
 import { adminOf, codeOf, detailsOf, OPTIONS } from './createEnterprise/options'
-import { explain } from './import/lib/output'
 import { connectToBackend } from './lib/backend'
 import { requireDeployConfig } from './lib/deployConfig'
+import { explain } from './lib/explain'
 import { report, runCommand } from './lib/report'
 
 runCommand(async () => {

@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { afterAll, describe, expect, it } from 'vitest'
+import writeExcelFile from 'write-excel-file/node'
 
 const folder = mkdtempSync(join(tmpdir(), 'import-'))
 afterAll(() => rmSync(folder, { recursive: true }))
@@ -23,6 +24,16 @@ describe('npm run import', { timeout: 60_000 }, () => {
       rows: [{ row: 2, name: '笔', supplierName: '晨光', unitPrice: 2836 }],
       skipped: [{ row: 3, reason: 'Repeats row 2.' }],
       errors: [{ row: 4, reason: expect.stringContaining('面议') }],
+    })
+  })
+
+  it('lists the sheets that it did not read', async () => {
+    const headings = ['Name', 'Supplier', 'Price']
+    const sheets = ['Alder', 'Birch'].map((sheet) => ({ sheet, data: [headings, ['Pen', sheet, 2]] }))
+    expect(dryRun(await writeExcelFile(sheets).toBuffer(), '--sheet', 'Birch')).toMatchObject({
+      rows: [{ supplierName: 'Birch' }],
+      sheet: 'Birch',
+      otherSheets: [{ name: 'Alder', dataRows: 1 }],
     })
   })
 

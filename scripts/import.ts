@@ -2,16 +2,21 @@ import { readFileSync, statSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 import type { ImportKind } from '@/utils/imports/kind'
 import { missingColumns } from '@/utils/tables/mapping'
+import { otherSheetsNote } from '@/utils/tables/otherSheets'
 import { Unreadable } from '@/utils/tables/problem'
 import { readRecords } from '@/utils/tables/readRecords'
-import { checkFileSize, findTable, readSheets } from '@/utils/tables/table'
+import { checkFileSize, findTable, readSheets, type Table } from '@/utils/tables/table'
 import type { Reading } from '@/utils/tables/types'
-import { mappingFrom } from './import/lib/mapping'
-import { resultOf, summaryOf } from './import/lib/output'
+import { mappingFrom } from './import/mapping'
+import { resultOf, summaryOf } from './import/output'
 import { report, runCommand, userPath } from './lib/report'
 
-const KINDS = ['catalog', 'budgets', 'people']
-const USAGE = `Usage: npm run import -- ${KINDS.join('|')} FILE [--dry-run] [--out FILE]
+const KINDS = new Map<string, () => Promise<{ default: ImportKind }>>([
+  ['catalog', () => import('@/utils/imports/kinds/catalog')],
+  ['budgets', () => import('@/utils/imports/kinds/budgets')],
+  ['people', () => import('@/utils/imports/kinds/people')],
+])
+const USAGE = `Usage: npm run import -- ${[...KINDS.keys()].join('|')} FILE [--dry-run] [--out FILE]
   [--sheet NAME] [--map COLUMN=HEADING]... [--set COLUMN=VALUE]... [--as EMAIL] [--firebase]`
 
 function bytesOf(file: string): Uint8Array {
@@ -21,17 +26,7 @@ function bytesOf(file: string): Uint8Array {
   return readFileSync(userPath(file))
 }
 
-async function readRows(
-  kind: ImportKind,
-  file: string,
-  options: { sheet?: string; map: string[]; set: string[] },
-): Promise<Reading<object>> {
-  const sheets = await readSheets(bytesOf(file), kind.columns)
-  const table = findTable(sheets, kind.columns, options.sheet)
-  if (sheets.length > 1 && options.sheet === undefined) {
-    const others = sheets.map(({ name }) => name).filter((name) => name !== table.sheetName)
-    console.error(`Reading the sheet “${table.sheetName}”. Use --sheet for another: ${others.join(', ')}.`)
-  }
+function readRows(kind: ImportKind, table: Table, options: { map: string[]; set: string[] }): Reading<object> {
   const mapping = mappingFrom(table, kind.columns, options)
   try {
     return readRecords(table, kind, mapping)
@@ -57,14 +52,19 @@ runCommand(async () => {
     },
   })
   const [name = '', file] = positionals
-  if (!KINDS.includes(name) || !file || positionals.length > 2) throw new Error(USAGE)
-  const kind: ImportKind = (await import(`./import/${name}.ts`)).default
+  const load = KINDS.get(name)
+  if (!load || !file || positionals.length > 2) throw new Error(USAGE)
+  const { default: kind } = await load()
 
-  const reading = await readRows(kind, file, values)
+  const table = findTable(await readSheets(bytesOf(file), kind.columns), kind.columns, values.sheet)
+  const { sheetName, otherSheets } = table
+  const note = otherSheetsNote(sheetName, otherSheets)
+  if (note) console.error(`${note.en} To read another, run again with --sheet NAME.`)
+  const reading = readRows(kind, table, values)
   // A dry run needs no backend, and does not load its code.
-  const outcomes = values['dry-run']
-    ? null
-    : await (await import('./import/lib/upload')).upload(kind, reading.rows, values)
+  const outcomes = values['dry-run'] ? null : await (await import('./import/upload')).upload(kind, reading.rows, values)
   const result = resultOf(reading, outcomes)
-  report(values.out, result, () => summaryOf(result, outcomes === null))
+  report(values.out, { ...result, ...(note && { sheet: sheetName, otherSheets }) }, () =>
+    summaryOf(result, outcomes === null),
+  )
 })

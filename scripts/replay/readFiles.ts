@@ -4,8 +4,10 @@ import { MAX_NAME_CHARACTERS, MAX_QUANTITY } from '@/utils/limits'
 import { fen, type Fen } from '@/utils/money/fen'
 import type { Cells } from '@/utils/tables/cells'
 import { YES_OR_NO } from '@/utils/tables/columnReader'
-import { readFile, type RecordFormat } from '@/utils/tables/readRecords'
-import type { Numbered } from '@/utils/tables/types'
+import { otherSheetsNote } from '@/utils/tables/otherSheets'
+import { readRecords, type RecordFormat } from '@/utils/tables/readRecords'
+import { findTable, readSheets } from '@/utils/tables/table'
+import type { Numbered, Reading } from '@/utils/tables/types'
 import { userPath } from '../lib/report'
 
 export interface BudgetRow {
@@ -45,9 +47,9 @@ const nameIn = (cells: Cells<keyof OrderRow>, key: keyof OrderRow, max: number):
 const budgetFormat: RecordFormat<keyof BudgetRow, BudgetRow> = {
   columns: {
     department: { label: { en: 'Department', zh: '部门' }, aliases: ['dept'], required: true },
-    allocated: { label: { en: 'Allocated', zh: '预算金额' }, aliases: [], required: true },
-    approvalAbove: { label: { en: 'Approval above', zh: '审批起点' }, aliases: [], required: true },
-    hardStop: { label: { en: 'Hard stop', zh: '超支拦截' }, aliases: [], required: true },
+    allocated: { label: { en: 'Allocated', zh: '预算金额' }, required: true },
+    approvalAbove: { label: { en: 'Approval above', zh: '审批起点' }, required: true },
+    hardStop: { label: { en: 'Hard stop', zh: '超支拦截' }, required: true },
   },
   readRow: (cells) => ({
     department: cells.text('department', Infinity),
@@ -85,12 +87,27 @@ function refuseRows(file: string, problems: { row: number; reason: string }[]): 
   throw new Error(shown.join('\n'))
 }
 
+/** Rows on a second sheet would change every later decision too. */
+async function readOnlyTable<Key extends string, Row extends object>(
+  file: string,
+  bytes: Uint8Array,
+  format: RecordFormat<Key, Row>,
+): Promise<Reading<Row>> {
+  const table = findTable(await readSheets(bytes, format.columns), format.columns)
+  const second = table.otherSheets.find(({ hidden, dataRows }) => dataRows > 0 && !hidden)
+  if (second)
+    throw new Error(`The sheets “${table.sheetName}” and “${second.name}” both hold rows. Put them on one sheet.`)
+  const note = otherSheetsNote(table.sheetName, table.otherSheets)
+  if (note) console.error(`${file}: ${note.en}`)
+  return readRecords(table, format)
+}
+
 async function readRows<Key extends string, Row extends object>(
   file: string,
   format: RecordFormat<Key, Row>,
 ): Promise<Numbered<Row>[]> {
-  const { rows, skipped, errors } = await readFile(readFileSync(userPath(file)), format).catch((error: Error) =>
-    Promise.reject(new Error(`${file}: ${error.message}`)),
+  const { rows, skipped, errors } = await readOnlyTable(file, readFileSync(userPath(file)), format).catch(
+    (error: Error) => Promise.reject(new Error(`${file}: ${error.message}`)),
   )
   refuseRows(
     file,

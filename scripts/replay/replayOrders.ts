@@ -1,11 +1,10 @@
 import pLimit from 'p-limit'
 import { Refused } from '@/utils/callables/refusal'
-import { refusalText } from '@/utils/locales/refusals'
-import { translate } from '@/utils/locales/translate'
 import type { OrderStatus } from '@/utils/model/orders'
 import type { Fen } from '@/utils/money/fen'
 import { database } from '../../functions/core/database'
 import { callAs } from '../../functions/dispatch'
+import { explain } from '../lib/explain'
 import type { ReplayOrder } from './planReplay'
 import type { BudgetRow } from './readFiles'
 import { createScratchEnterprise } from './scratchEnterprise'
@@ -22,8 +21,7 @@ const DEPARTMENTS_AT_ONCE = 6
 function verdictOfRefusal(error: unknown, { name, lines }: ReplayOrder): Verdict {
   if (!(error instanceof Refused)) throw error
   if (error.refusal.reason === 'over_budget') return 'blocked'
-  const { reason, params } = error.refusal
-  throw new Error(`Order ${name} (row ${lines[0].row}) was refused: ${translate(refusalText, 'en', reason, params)}`)
+  throw new Error(`Order ${name} (row ${lines[0].row}) was refused: ${explain(error.refusal)}`)
 }
 
 /** Each department's orders go through `submitOrder` in file order. Departments share no budget, so they run side by side. */

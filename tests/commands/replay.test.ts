@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { expect, it } from 'vitest'
+import writeExcelFile from 'write-excel-file/node'
 import { planReplay } from '../../scripts/replay/planReplay'
 import { readReplay } from '../../scripts/replay/readFiles'
 import { replayOrders } from '../../scripts/replay/replayOrders'
@@ -68,6 +69,16 @@ it.each([
   ],
 ])('names the row with %s', async (_, rows, message) => {
   await expect(readReplay(...files(...rows))).rejects.toThrow(message)
+})
+
+it('does not start on a workbook whose orders go on in another sheet', async () => {
+  const [budgets, orders] = files()
+  const data = (order) => [
+    ['order', 'department', 'quantity', 'unitPrice'],
+    [order, 'IT', 1, 5],
+  ]
+  await writeExcelFile(['May', 'June'].map((sheet) => ({ sheet, data: data(sheet) }))).toFile(orders)
+  await expect(readReplay(budgets, orders)).rejects.toThrow(/“May” and “June”/)
 })
 
 it('runs as a command, with emulators of its own', async () => {

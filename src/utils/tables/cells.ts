@@ -57,14 +57,14 @@ export function cellsReader<Key extends string>(
   }
 
   return (row) => {
-    const filled = (key: Key): string => cellOf(row, key) || readers[key].refuse('empty', '')
+    const filled = (key: Key): string => readers[key].calculated(cellOf(row, key)) || readers[key].refuse('empty', '')
     return {
       inFile: (key) => mapping[key] !== undefined,
       heading,
       has: (key) => !ColumnReader.isEmpty(cellOf(row, key)),
       says: (key, word) => word.test(cellOf(row, key)),
       text(key, maxCharacters = MAX_TEXT_CHARACTERS) {
-        const cell = cellOf(row, key)
+        const cell = readers[key].calculated(cellOf(row, key))
         if (!ColumnReader.isEmpty(cell)) return readers[key].text(cell, maxCharacters)
         return columns[key].required ? readers[key].refuse('empty', '') : ''
       },

@@ -3,9 +3,11 @@ import type { Fen } from '../money/fen'
 import { parseYuan } from '../money/parseYuan'
 import type { Day } from '../time/calendar'
 import { parseDay, type DayOrder } from '../time/parseDay'
+import { exponentOf, inYuan } from './amountScale'
 import { findChoice } from './choices'
 import { plainDecimal } from './decimal'
-import { listed, shortened, unreadable, type ProblemCode, type ProblemParams } from './problem'
+import { formulaFault, formulaText } from './formulas'
+import { listed, shortened, Unreadable, unreadable, worded, type ProblemCode, type ProblemParams } from './problem'
 import type { Choice } from './types'
 
 const NOTHING = /^(?:[-–—/\\]+|n\/?a|#n\/a|null|none|nan|无|暂无)$/i
@@ -40,6 +42,7 @@ const withoutExponent = (text: string): string => (/\de[+-]?\d+$|\.\d{12}/i.test
 /** Reads one column's cells. What one cell leaves open, such as "1.200" or "03/04/2027", the others may settle. */
 export class ColumnReader {
   #dotIsDecimal?: boolean
+  #exponent?: number
 
   constructor(
     private readonly label: Localized,
@@ -57,6 +60,13 @@ export class ColumnReader {
     return cell === '' || NOTHING.test(cell)
   }
 
+  /** The cell, unless it is a formula that gave no value. */
+  calculated(cell: string): string {
+    const fault = formulaFault(cell)
+    if (fault) throw new Unreadable(worded(formulaText, fault, { column: this.label, value: cell }))
+    return cell
+  }
+
   text(cell: string, max: number): string {
     if (cell.length > max && [...cell].length > max) this.refuse('too_long', cell, { max })
     return /\ufffd{3}/.test(cell) ? this.refuse('garbled', cell) : cell
@@ -64,11 +74,9 @@ export class ColumnReader {
 
   amount(cell: string): Fen {
     if (OTHER_CURRENCY.test(this.heading)) this.refuse('other_currency', this.heading)
-    let text = withoutExponent(cell.replace(ALL_INCLUDED, '').trimEnd().replace(AROUND_AMOUNT, '').trim())
-    if (/万元|[(（]万[)）]/.test(this.heading) && /\d$/.test(text)) text += '万'
-    if (this.heading.includes('千元')) text = plainDecimal(`${text.replace(/,(?=\d{3})/g, '')}e3`).replace(/e3$/, '')
-    if (/[(（](?:分|fen|cents?)[)）]/i.test(this.heading)) text = plainDecimal(`${text}e-2`)
-    const read = parseYuan(text, { dotIsDecimal: this.#provesDecimalDot(cell) })
+    const text = withoutExponent(cell.replace(ALL_INCLUDED, '').trimEnd().replace(AROUND_AMOUNT, '').trim())
+    this.#exponent ??= exponentOf(this.heading)
+    const read = parseYuan(inYuan(text, this.#exponent), { dotIsDecimal: this.#provesDecimalDot(cell) })
     return read.ok ? read.value : this.refuse(read.cause === 'ambiguous' ? 'ambiguous_amount' : read.cause, cell)
   }
 

@@ -2,11 +2,12 @@ import { wordKey } from './headings'
 import { isBlank } from './rows'
 
 const SAYS_YUAN = /元|[¥￥]|cny|rmb|yuan/i
-const UNIT_NOTE = /(?:单位|币种)[\s:：]*(?:人民币)?\s*([万千美欧港日]元|港币)|^\S+[(（]([万千]元)[)）]$/
+const UNIT_NOTE =
+  /(?:单位|币种)[\s:：]*(?:人民币)?\s*((?:[百千]万|[亿万千美欧港日])元|港币)|^\S+[(（]((?:[百千]万|[亿万千])元)[)）]$/
 
 /** "(元)" or a dash, as in a row of units under the headings. */
 export function isUnit(cell: string): boolean {
-  return /^[([（].{1,12}[)\]）]$/.test(cell.trim()) || /^(?:[万千]?元|cny|rmb)?$/.test(wordKey(cell))
+  return /^[([（].{1,12}[)\]）]$/.test(cell.trim()) || /^(?:[百千]?[亿万]?元|cny|rmb)?$/.test(wordKey(cell))
 }
 
 /**

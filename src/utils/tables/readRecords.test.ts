@@ -145,10 +145,28 @@ describe('CSV as people save it', () => {
   it.each([
     ['a note above', '单位：万元\n品名,供应商,单价\n车床,甲,1.2'],
     ['a note beside the title', '设备报价,,金额单位：千元\n品名,供应商,单价\n车床,甲,12'],
+    ['a note in millions', '单位：百万元\n品名,供应商,单价\n车床,甲,0.012'],
     ['a row below', '品名,供应商,单价\n,,（万元）\n车床,甲,1.2'],
     ['the heading, whatever a note says', '单位：万元\n品名,供应商,单价（元）\n车床,甲,12000'],
   ])('takes the unit of amounts from %s', async (_, file) => {
     expect(brief(await read(file))).toEqual([[3, '车床', '甲', 12_000_00]])
+  })
+
+  it.each([
+    ['单价（千元）', '¥12', 12_000_00],
+    ['单价（千元）', '１２．５', 12_500_00],
+    ['单价（千元）', '"1,200"', 1_200_000_00],
+    ['单价（千元）', '"12,5"', 12_500_00],
+    ['单价（千元）', '800元', 800_00],
+    ['单价（百万元）', '1.2', 1_200_000_00],
+    ['单价（亿元）', '0.012', 1_200_000_00],
+    ['单价（分）', '"1,250"', 12_50],
+    ['Price (CNY thousands)', '12', 12_000_00],
+    ["Price (¥'000)", '12', 12_000_00],
+    ['Price (in millions)', '1.2', 1_200_000_00],
+    ['Price (per thousand)', '12', 12_00],
+  ])('reads under %s %s as %i fen', async (heading, cell, amount) => {
+    expect((await read(`品名,供应商,${heading}\n车床,甲,${cell}`)).rows[0]?.unitPrice).toBe(amount)
   })
 
   it('takes the price with tax from headings on two levels', async () => {
@@ -197,6 +215,59 @@ describe('workbooks', () => {
     const both = await workbook({ Old: [...table, ['胶带', '得力', 1]], New: table })
     const file = edited(both, 'xl/workbook.xml', (xml) => xml.replace('name="Old"', 'name="Old" state="hidden"'))
     expect(rowsOf((await read(file)).rows)).toEqual([4])
+  })
+
+  const withCell = async (rows, address, attributes, content) =>
+    edited(await workbook({ Prices: [['Name', 'Supplier', 'Price', 'Stock', 'Picture'], ...rows] }), SHEET, (xml) =>
+      xml.replace(new RegExp(`<c r="${address}".*?</c>`), `<c r="${address}"${attributes}>${content}</c>`),
+    )
+  const pen = ['Pen', 'Alder', 2, 5, 'x']
+
+  it.each([
+    ['C2', '', '<f>1+1</f>', /Unit price is a formula with no saved result/],
+    ['C2', '', '<f>1+1</f><v></v>', /Unit price is a formula with no saved result/],
+    ['D2', '', '<f t="shared" si="0"/><v/>', /Stock is a formula with no saved result/],
+    ['A2', ' t="str"', '<f>B9</f>', /Product name is a formula with no saved result/],
+    ['C2', ' t="e"', '<f>1/0</f><v>#DIV/0!</v>', /Unit price shows the spreadsheet error #DIV\/0!/],
+    ['D2', ' t="e"', '<v>#REF!</v>', /Stock shows the spreadsheet error #REF!/],
+    ['C2', ' t="e"', '<f>NA()</f><v>#N/A</v>', /“#N\/A” is not an amount/],
+  ])('names the cause where %s%s holds %s', async (address, attributes, content, reason) => {
+    const { rows, errors } = await read(await withCell([pen], address, attributes, content))
+    expect([rows, errors]).toMatchObject([[], [{ row: 2, reason: { en: expect.stringMatching(reason) } }]])
+  })
+
+  it.each([
+    ['a saved result', 'D2', '', '<f>3+4</f><v>7</v>', 7],
+    ['a saved 0', 'D2', '', '<f>3-3</f><v>0</v>', 0],
+    ['a formula that gives no text', 'D2', ' t="str"', '<f>""</f><v></v>', null],
+    ['a picture placed in its cell', 'E2', ' t="e" vm="1"', '<v>#VALUE!</v>', 5],
+  ])('reads a row with %s', async (_, address, attributes, content, stock) => {
+    expect((await read(await withCell([pen], address, attributes, content))).rows).toMatchObject([{ stock }])
+  })
+
+  it('takes 0 for no result in a workbook that was never calculated', async () => {
+    const file = edited(await withCell([pen], 'D2', '', '<f>3+4</f><v>0</v>'), 'xl/workbook.xml', (xml) =>
+      xml.replace('</workbook>', '<calcPr fullCalcOnLoad="1"/></workbook>'),
+    )
+    expect((await read(file)).errors[0].reason.en).toMatch(/Stock is a formula/)
+  })
+
+  it('skips a total that has no saved result, and lists a row of nothing but such formulas', async () => {
+    const total = await read(await withCell([pen, ['Total', null, 2]], 'C3', '', '<f>SUM(C2:C2)</f>'))
+    expect([total.rows, total.skipped, total.errors].map(rowsOf)).toEqual([[2], [3], []])
+    expect(rowsOf((await read(await withCell([pen, ['x']], 'A3', '', '<f>A2</f>'))).errors)).toEqual([3])
+  })
+
+  it('names every sheet that it does not read, and counts the rows of those that hold a price list', async () => {
+    const all = await workbook({ Notes: [['Valid until May']], North: table, South: table.slice(0, 4), Old: table })
+    const file = edited(all, 'xl/workbook.xml', (xml) => xml.replace('name="Old"', 'name="Old" state="hidden"'))
+    const sheets = await readSheets(file, priceList.columns)
+    expect(findTable(sheets, priceList.columns).otherSheets).toEqual([
+      { name: 'Notes', hidden: false, dataRows: 0 },
+      { name: 'South', hidden: false, dataRows: 1 },
+      { name: 'Old', hidden: true, dataRows: 2 },
+    ])
+    expect(findTable(sheets, priceList.columns, 'Old').body).toHaveLength(2)
   })
 
   it('passes over a sheet that is only a chart', async () => {

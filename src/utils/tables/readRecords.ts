@@ -1,6 +1,7 @@
 import { tableText } from '../locales/tables'
 import type { Localized } from '../model/stored'
 import { cellsReader, type Cells } from './cells'
+import { formulaFault } from './formulas'
 import { isUnit } from './headingRows'
 import { missingColumns } from './mapping'
 import { listed, Unreadable, unreadable, worded, type ProblemCode } from './problem'
@@ -22,12 +23,12 @@ const TOTAL =
   /^(?:[合总小共累]\s*计|汇总|总和|(?:grand |sub-?)?totals?|sum)(?:金额)?\s*[:：]?\s*(?:[(（].*|共?\s*[\d¥￥].*)?$|^共\s*\d+\s*[条行项]/i
 const NOTE =
   /^(?:(?:备注|注|说明|注意|制表人?|审核人?|联系人|联系电话|报价[人日有]\S{0,2}|导出时间|notes?|remarks?)\s*[:：]|```|#\s|(?:以上|上述|本)(?:报价|价格)|[一二三四五六七八九十]+、)/i
-const FIGURE = /^[^\p{L}]*[元条件个项]?$/u
+const FIGURE = /^(?:[^\p{L}]*[元条件个项]?|#N\/A)$/u
 
 /** Rows that people put in or under a table and that hold no record. */
 function asideOf(cells: string[], headings: string[]): ProblemCode | null {
   const [first = '', ...rest] = cells.map((cell) => cell.trim()).filter(Boolean)
-  if (TOTAL.test(first) && rest.every((cell) => FIGURE.test(cell))) return 'total_row'
+  if (TOTAL.test(first) && rest.every((cell) => FIGURE.test(cell) || formulaFault(cell))) return 'total_row'
   if (NOTE.test(first) && rest.every((cell) => NOTE.test(cell))) return 'note_row'
   const isHeading = (cell: string, position: number): boolean => cell.trim() === (headings[position] ?? '')
   if (cells.every(isHeading)) return 'heading_row'

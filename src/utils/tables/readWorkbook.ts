@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate'
 import readExcelFile from 'read-excel-file/universal'
 import { plainDecimal } from './decimal'
+import { markFormulaFaults } from './formulas'
 import { HEADING_SEARCH_ROWS, MAX_CELLS, MAX_DATA_ROWS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits'
 import { unreadable } from './problem'
 import { columnPosition, tooManyCells, tooManyRows } from './rows'
@@ -10,19 +11,21 @@ const LAST_EXCEL_ROW = 1_048_576
 
 const attribute = (tag: string, name: string): string => new RegExp(`[ :]${name}="([^"]*)"`).exec(tag)?.[1] ?? ''
 
-/** Each sheet's XML, in the workbook's order. The reader library tells nothing of size, hiding or merged cells. */
-function unpackSheets(bytes: Uint8Array): { xml: string; hidden: boolean }[] {
+/** Each sheet's XML, in the workbook's order. The reader library tells nothing of size, hiding, formulas or merging. */
+function unpack(bytes: Uint8Array): { parts: { xml: string; hidden: boolean }[]; neverCalculated: boolean } {
   let unpacked = 0
   unzipSync(bytes, { filter: ({ originalSize }) => ((unpacked += originalSize), false) })
   if (unpacked > MAX_UNPACKED_MEGABYTES * MEGABYTE) unreadable('unpacks_too_large', { max: MAX_UNPACKED_MEGABYTES })
 
-  const parts = unzipSync(bytes, { filter: ({ name }) => /workbook\.xml|worksheets\//.test(name) })
-  const textOf = (path: string): string => strFromU8(parts[`xl/${path.replace(/^\/?xl\//, '')}`] ?? new Uint8Array())
+  const files = unzipSync(bytes, { filter: ({ name }) => /workbook\.xml|worksheets\//.test(name) })
+  const textOf = (path: string): string => strFromU8(files[`xl/${path.replace(/^\/?xl\//, '')}`] ?? new Uint8Array())
   const links = textOf('_rels/workbook.xml.rels').match(/<(?:\w+:)?Relationship [^<>]*>/g) ?? []
-  return (textOf('workbook.xml').match(/<(?:\w+:)?sheet [^<]*>/g) ?? []).map((tag) => ({
+  const workbook = textOf('workbook.xml')
+  const parts = (workbook.match(/<(?:\w+:)?sheet [^<]*>/g) ?? []).map((tag) => ({
     xml: textOf(attribute(links.find((link) => attribute(link, 'Id') === attribute(tag, 'id')) ?? '', 'Target')),
     hidden: /hidden/i.test(attribute(tag, 'state')),
   }))
+  return { parts, neverCalculated: /fullCalcOnLoad="(?:1|true)"/.test(workbook) }
 }
 
 /** The cells that reading a sheet would lay out, found before any is. */
@@ -53,18 +56,20 @@ function textOfCell(cell: unknown): string {
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '')
 }
 
-/** The visible sheets of an .xlsx file, with every cell as text. */
+/** The sheets of an .xlsx file, with every cell as text. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  const parts = unpackSheets(bytes)
+  const { parts, neverCalculated } = unpack(bytes)
   const cells = parts.reduce((sum, { xml }) => sum + extentOf(xml), 0)
   if (cells > MAX_CELLS) tooManyCells()
 
   const sheets = await readExcelFile(new Uint8Array(bytes).buffer, { parseNumber: plainDecimal })
   return sheets.flatMap(({ sheet, data }, index) => {
     // A sheet that is only a chart has no data.
-    if (!data || parts[index]?.hidden) return []
+    if (!data) return []
+    const { xml = '', hidden = false } = parts[index] ?? {}
     const rows = data.map((row) => row.map(textOfCell))
-    fillMergedCells(rows, parts[index]?.xml ?? '')
-    return [{ name: sheet, rows }]
+    markFormulaFaults(rows, xml, neverCalculated)
+    fillMergedCells(rows, xml)
+    return [{ name: sheet, hidden, rows }]
   })
 }

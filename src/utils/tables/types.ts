@@ -26,6 +26,7 @@ export type Columns<Key extends string = string> = Record<Key, Column>
 /** `rows[0]` is the spreadsheet's row 1. Empty rows are kept, so that positions stay row numbers. */
 export interface Sheet {
   name: string
+  hidden: boolean
   rows: string[][]
 }
 

@@ -34,10 +34,9 @@ export function readPriceListRow(cells: Cells<PriceListColumn>): PriceListRow {
     said('barcode')
       ?.normalize('NFKC')
       .replace(/[\s'-]/g, '') ?? null
-  const imageUrl = cells
-    .text('imageUrl', Infinity)
-    .split(/[\s;|]|,(?=http|\/\/)/)[0]!
-    .replace(/^\/\//, 'https://')
+  // A picture that was placed in its cell is saved as an error, so only an address is looked at.
+  const addresses = cells.says('imageUrl', /^(?:https:)?\/\//) ? cells.text('imageUrl', Infinity) : ''
+  const imageUrl = addresses.split(/[\s;|]|,(?=http|\/\/)/)[0]!.replace(/^\/\//, 'https://')
   return {
     name,
     supplierName,

@@ -1,9 +1,7 @@
 import type { RowOutcome } from '@/utils/imports/kind'
 import { reportRows, type RowStatus } from '@/utils/imports/summary'
-import { refusalText } from '@/utils/locales/refusals'
-import { translate } from '@/utils/locales/translate'
-import type { Refusal } from '@/utils/callables/refusal'
 import type { Numbered, Reading } from '@/utils/tables/types'
+import { explain } from '../lib/explain'
 
 const NOTES_SHOWN = 20
 
@@ -14,10 +12,6 @@ interface ImportResult {
   rows: Numbered<{ status?: RowStatus }>[]
   skipped: Note[]
   errors: Note[]
-}
-
-export function explain({ reason, params }: Refusal): string {
-  return translate(refusalText, 'en', reason, params)
 }
 
 /** `outcomes` is null after a dry run. */

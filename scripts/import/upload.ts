@@ -3,11 +3,11 @@ import type { Ask, ImportKind, RowOutcome } from '@/utils/imports/kind'
 import { sendRows } from '@/utils/imports/sendRows'
 import { hasRole, type Role, type User } from '@/utils/model/people'
 import type { Numbered } from '@/utils/tables/types'
-import { database } from '../../../functions/core/database'
-import { callAs } from '../../../functions/dispatch'
-import { DEMO_ENTERPRISE_ID } from '../../demo/ids'
-import { connectToBackend } from '../../lib/backend'
-import { explain } from './output'
+import { database } from '../../functions/core/database'
+import { callAs } from '../../functions/dispatch'
+import { DEMO_ENTERPRISE_ID } from '../demo/ids'
+import { connectToBackend } from '../lib/backend'
+import { explain } from '../lib/explain'
 
 interface Destination {
   /** The e-mail address of the administrator whom the audit trail will name. */
@@ -37,7 +37,7 @@ async function findActor(role: Role, email: string | undefined): Promise<User> {
 
 async function addDemo(): Promise<void> {
   console.error('Adding the demo enterprise, as a first npm start does…')
-  await (await import('../../demo/seedDemo')).seedDemo()
+  await (await import('../demo/seedDemo')).seedDemo()
 }
 
 /** Imports through the same handlers, with the same checks, as the screen. */
