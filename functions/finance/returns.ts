@@ -6,13 +6,12 @@ import {
 } from '@/utils/budget/planReturn'
 import type { Budget, SpendLine } from '@/utils/model/budget'
 import type { GoodsReturn } from '@/utils/model/finance'
-import type { Order } from '@/utils/model/orders'
 import type { Stored } from '@/utils/model/stored'
 import type { OrderFacts } from '@/utils/orders/orderPlan'
 import type { Plan } from '@/utils/plans/plan'
 import type { Handler, ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
-import { locksOf, readOrderFacts } from '../orders/changeOrder'
+import { holdOrder } from '../orders/changeOrder'
 
 /** Whatever writes an order's returns or spend lines writes the order too. So while it is held, these cannot change. */
 function ofHeldOrder<Row extends Stored>(
@@ -21,16 +20,6 @@ function ofHeldOrder<Row extends Stored>(
   { order }: OrderFacts,
 ): Promise<Row[]> {
   return context.read.query<Row>(collection, (rows) => rows.where('orderId', '==', order.id))
-}
-
-/** Like `changeOrder`, but with a result of its own: a supplier must not be told the order's status. */
-async function holdOrder<Result>(
-  context: ServerContext,
-  orderId: string,
-  planner: (facts: OrderFacts, read: Reader) => Promise<Plan<Result>>,
-): Promise<Result> {
-  const locks = locksOf(await context.read.get<Order>('orders', orderId))
-  return context.transact(locks, async (read) => planner(await readOrderFacts(read, orderId), read))
 }
 
 async function changeReturn(

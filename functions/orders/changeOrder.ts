@@ -4,12 +4,12 @@ import type { Offer, Product } from '@/utils/model/catalog'
 import { lineIdsOf, partIdsOf, type Fulfilment, type Order, type OrderLine } from '@/utils/model/orders'
 import type { OrderFacts, OrderPlan } from '@/utils/orders/orderPlan'
 import { productsAffectedBy, stockWrites, type StockMoves } from '@/utils/orders/stock'
-import { withWrites, type Write } from '@/utils/plans/plan'
+import { withWrites, type Plan, type Write } from '@/utils/plans/plan'
 import type { ServerContext } from '../core/context'
 import type { Reader } from '../core/reader'
 
 /** By id throughout: a query inside a transaction locks more than it returns. */
-export async function readOrderFacts(read: Reader, orderId: string): Promise<OrderFacts> {
+async function readOrderFacts(read: Reader, orderId: string): Promise<OrderFacts> {
   const order = await read.get<Order>('orders', orderId)
   const [budget, lines, parts] = await Promise.all([
     read.get<Budget>('budgets', order.budgetId),
@@ -20,7 +20,7 @@ export async function readOrderFacts(read: Reader, orderId: string): Promise<Ord
 }
 
 /** Everything that a change to this order may write and that other requests write too. */
-export function locksOf(order: Order): string[] {
+function locksOf(order: Order): string[] {
   return [
     `budgets/${order.budgetId}`,
     ...order.offerIds.map((id) => `offers/${id}`),
@@ -35,19 +35,26 @@ async function restockWrites(read: Reader, moves: StockMoves): Promise<Write[]> 
   return stockWrites(offers, await read.findAll<Product>('products', productsAffectedBy(offers, moves)), moves)
 }
 
-/** Read, plan, write, for one existing order. */
-export async function changeOrder(
+/** Read, plan, write, for one existing order. A request that holds several names each as its own `step`. */
+export async function holdOrder<Result>(
+  context: ServerContext,
+  orderId: string,
+  planner: (facts: OrderFacts, read: Reader) => Promise<Plan<Result>>,
+  step?: string,
+): Promise<Result> {
+  const locks = locksOf(await context.read.get<Order>('orders', orderId))
+  return context.transact(locks, async (read) => planner(await readOrderFacts(read, orderId), read), step)
+}
+
+/** For a change that may give stock back, and answers with the order's status. */
+export function changeOrder(
   context: ServerContext,
   orderId: string,
   planner: (facts: OrderFacts, read: Reader) => OrderPlan | Promise<OrderPlan>,
 ): Promise<OrderResult> {
-  const locks = locksOf(await context.read.get<Order>('orders', orderId))
-  return context.transact(
-    locks,
-    async (read) => {
-      const { restock, ...plan } = await planner(await readOrderFacts(read, orderId), read)
-      return restock ? withWrites(plan, await restockWrites(read, restock)) : plan
-    },
-    orderId,
-  )
+  async function withRestocking(facts: OrderFacts, read: Reader): Promise<Plan<OrderResult>> {
+    const { restock, ...plan } = await planner(facts, read)
+    return restock ? withWrites(plan, await restockWrites(read, restock)) : plan
+  }
+  return holdOrder(context, orderId, withRestocking, orderId)
 }

@@ -44,8 +44,7 @@ export function planDecision(context: PlanContext, facts: DecisionFacts, { decis
   const details = { note: comment, onBehalfOfName: principal?.name ?? null }
 
   if (decision === 'rejected') {
-    const plan = planWithdrawal(context, { ...facts, order }, 'rejected', details)
-    return { ...plan, ...withWrites(plan, [approval]) }
+    return withWrites(planWithdrawal(context, { ...facts, order }, 'rejected', details), [approval])
   }
   if (financeDeciders) {
     if (financeDeciders.length === 0) refuse('no_approver')

@@ -55,6 +55,6 @@ export function stampOf({ actor, now }: PlanContext): Stamp {
   return { actorId: actor.id, actorName: actor.name, at: now }
 }
 
-export function withWrites<Result>(plan: Plan<Result>, ...more: (readonly Write[])[]): Plan<Result> {
+export function withWrites<Planned extends Plan<unknown>>(plan: Planned, ...more: (readonly Write[])[]): Planned {
   return { ...plan, writes: [...plan.writes, ...more.flat()] }
 }
