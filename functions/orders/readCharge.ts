@@ -5,7 +5,7 @@ import type { Budget } from '@/utils/model/budget'
 import type { Offer, Product } from '@/utils/model/catalog'
 import { requireChargeable, type Charge } from '@/utils/orders/planSubmit'
 import { priceLines } from '@/utils/orders/priceLines'
-import { needsFinanceStep } from '@/utils/orders/routing'
+import { areIndependent, needsFinanceStep } from '@/utils/orders/routing'
 import type { PlanContext } from '@/utils/plans/plan'
 import type { Reader } from '../core/reader'
 import { findDeciders } from './findDeciders'
@@ -41,8 +41,7 @@ export async function readCharge(read: Reader, context: PlanContext, input: Char
   if (deciders.length === 0) refuse('no_approver')
   if (needsFinanceStep(enterprise.approval, { total: priced.total, overspend: decision.overspend })) {
     const finance = await findDeciders(read, context, order, 'finance')
-    const twoPeople = finance.some((second) => deciders.some((first) => first.userId !== second.userId))
-    if (!twoPeople) refuse('no_approver')
+    if (!finance.some((second) => deciders.some((first) => areIndependent(first, second)))) refuse('no_approver')
   }
   return { ...priced, budget, decision, deciders }
 }

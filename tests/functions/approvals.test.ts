@@ -123,6 +123,20 @@ describe('routing', () => {
     expect((await world.read(`orders/${order.id}/approvals/department`)).onBehalfOf.userId).toBe(world.approver.id)
   })
 
+  it('refuses an order whose two steps would both rest on one person and their stand-in', async () => {
+    const world = await createWorld({ approval: { financeStepAbove: yuan(700) } })
+    const standIn = await world.addUser({ roles: ['approver'] })
+    const delegation = { toUserId: standIn.id, toName: standIn.name, from: world.today, to: addDays(world.today, 1) }
+    await world.patch(`users/${world.approver.id}`, { roles: ['approver', 'budget_admin'], delegation })
+    await world.patch(`users/${world.finance.id}`, { active: false })
+    expect(await reasonOf(world.submit(800))).toBe('no_approver')
+
+    await world.patch(`users/${standIn.id}`, { roles: ['approver', 'budget_admin'] })
+    const order = await world.submit(800)
+    await decide(world, world.approver, order)
+    expect((await decide(world, standIn, order)).status).toBe('approved')
+  })
+
   it('asks a different person in finance for the second step', async () => {
     const world = await createWorld({ approval: { financeStepAbove: yuan(700) } })
     await world.patch(`users/${world.approver.id}`, { roles: ['approver', 'budget_admin'] })

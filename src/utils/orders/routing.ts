@@ -32,6 +32,12 @@ export function distinctDeciders(deciders: readonly Decider[]): Decider[] {
   return ownRightFirst.filter((one, index) => ownRightFirst.findIndex(({ userId }) => userId === one.userId) === index)
 }
 
+/** A stand-in decides for their principal too, so the two cannot take one step each. */
+export function areIndependent(first: Decider, second: Decider): boolean {
+  const peopleOf = ({ userId, onBehalfOf }: Decider): string[] => [userId, onBehalfOf?.userId ?? userId]
+  return !peopleOf(first).some((id) => peopleOf(second).includes(id))
+}
+
 export function needsFinanceStep(settings: ApprovalSettings, order: Pick<Order, 'total' | 'overspend'>): boolean {
   const isLarge = settings.financeStepAbove !== null && order.total > settings.financeStepAbove
   return isLarge || (settings.financeStepOnOverspend && order.overspend)
