@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest'
+import { set } from '@/utils/plans/plan'
 import { DAY_MS } from '@/utils/time/calendar'
 import { systemContext } from '../../functions/core/context'
 import { database } from '../../functions/core/database'
+import { commitWrites } from '../../functions/core/writer'
 import { reconcileAll } from '../../functions/finance/reconcile'
 import { flagSplitOrders } from '../../functions/finance/splitOrders'
 import { receivedOrder, reconcile } from '../support/finance'
@@ -124,6 +126,36 @@ describe('split orders', () => {
     ['a cancelled order', { price: 300, cancelled: true }, false],
   ])('¥300 and %s', async (_, second, flagged) => {
     expect(await flagsAfter([{ price: 300 }, second])).toEqual(flagged ? [[2], [1]] : [[], []])
+  })
+
+  it('finds a split behind a hundred orders that have nothing in common with it', async () => {
+    const world = await createWorld()
+    const [first, second] = [await world.submit(300, {}, { now: Date.now() - DAY_MS }), await world.submit(300)]
+    const other = { ...first, supplierIds: ['another'], categories: ['Pens'], total: 1, createdAt: first.createdAt + 1 }
+    await commitWrites(Array.from({ length: 100 }, (_, n) => set('orders', { ...other, id: `${first.id}-${n}` })))
+    await flagSplitOrders(second, Date.now())
+    expect((await world.list('splitOrders')).map(({ id }) => id).sort()).toEqual([first.id, second.id].sort())
+  })
+
+  it('compares every category of a wide order', async () => {
+    const world = await createWorld()
+    const goods = await Promise.all(
+      Array.from({ length: 40 }, (_, n) => world.addProduct({ prices: [10], category: `Category ${n}` })),
+    )
+    const seller = [{ supplier: world.suppliers[1] }]
+    const { offer } = await world.addProduct({ prices: [200], category: 'Category 39', offers: seller })
+    const earlier = await world.submit([world.lineOf(offer)])
+    const wide = await world.submit(goods.map((one) => world.lineOf(one.offer)))
+    await flagSplitOrders(wide, Date.now())
+    expect((await world.read(`orders/${wide.id}`)).splitWith).toEqual([earlier.number])
+  })
+
+  it('names the first ten partners of each order', async () => {
+    const flags = await flagsAfter(Array(13).fill({ price: 50 }), [12])
+    expect([flags[0], flags[12]]).toEqual([
+      [2, 3, 4, 5, 6, 7, 8, 9, 10, 11],
+      [1, 2, 3, 4, 5, 6, 7, 8, 9, 10],
+    ])
   })
 
   it('ends the same whatever the order of the triggers, and however often they fire', async () => {

@@ -14,7 +14,7 @@ function traitsOf(order: Order): string[] {
 }
 
 /**
- * For each order's id, the numbers of those with which it passes the approval limit, among one buyer's `orders`.
+ * For each order's id, the first numbers of those with which it passes the approval limit, among one buyer's `orders`.
  * A group shares a supplier or a category with `order`, lies within seven days, and is held to the limit of its
  * latest order's budget. So the answer does not depend on which order is looked at first.
  */
@@ -33,8 +33,13 @@ export function findSplits(
       )
       if (group.length < 2 || !group.some(({ id }) => id === order.id)) continue
       if (sumFen(group, (one) => one.total) <= limitOf(last)) continue
+      // No order names more than the first few, itself left out.
+      const first = group
+        .map(({ number }) => number)
+        .sort()
+        .slice(0, MAX_NAMED + 1)
       for (const member of group) {
-        const numbers = group.filter((other) => other !== member).map((other) => other.number)
+        const numbers = first.filter((number) => number !== member.number)
         partners.set(member.id, new Set([...(partners.get(member.id) ?? []), ...numbers]))
       }
     }
