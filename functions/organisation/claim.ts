@@ -19,7 +19,7 @@ async function invitationsTo(email: string): Promise<Offered[]> {
   )
 }
 
-export const claimInvitation: Handler<'claimInvitation'> = async (_, { auth, now }) => {
+export const claimInvitation: Handler<'claimInvitation'> = async ({ locale }, { auth, now }) => {
   const { uid, token } = auth ?? refuse('signed_out')
   const email = plainEmail(token.email ?? '')
   const offers = await invitationsTo(email)
@@ -36,6 +36,7 @@ export const claimInvitation: Handler<'claimInvitation'> = async (_, { auth, now
     const current = directory.users.get(invitation.id)
     const stillOffered = current?.email === email ? [{ invitation: current, enterprise }] : []
     claim(directory, chooseInvitation(stillOffered, signIn).invitation, uid)
+    if (locale) directory.amendUser(uid, { locale })
     return only(null)
   })
   return null

@@ -1,11 +1,10 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
-import { database, newId } from '../../functions/core/database'
+import { newId } from '../../functions/core/database'
 import { editPerson } from '../support/organisation'
 import { expect, test } from './support/fixtures'
-import { button } from './support/locators'
+import { button, shown } from './support/locators'
 
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first()
 const dialogOf = (page) => page.getByRole('dialog')
 
 async function fillDialog(page, fields, submit = 'Save') {
@@ -50,9 +49,6 @@ test('New company: from the command to a received order, with no demo data', asy
     await dialogOf(page).getByLabel('Email').fill(addressOf(name))
     await button(dialogOf(page), 'Sign in').click()
     await expect(page.getByRole('navigation', { name: 'Main' })).toBeVisible()
-    // The browser's language reaches the new profile a moment later, and a reload before that would lose it.
-    const profile = database().collection('users').where('email', '==', addressOf(name))
-    await expect.poll(async () => (await profile.get()).docs[0].get('locale')).toBe('en')
     return page
   }
 

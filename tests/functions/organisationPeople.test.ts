@@ -5,6 +5,14 @@ import { editPerson, firstSignIn, invite } from '../support/organisation'
 import { createWorld, reasonOf, refusalOf } from '../support/world'
 
 describe('invitations', () => {
+  it('starts the profile in the language of the first sign-in, and of no later one', async () => {
+    const world = await createWorld()
+    const { email } = await invite(world)
+    const uid = `${world.enterprise.id}-new`
+    for (const locale of ['en', 'zh']) await firstSignIn(uid, email, world.enterprise.providerId, {}, { locale })
+    expect((await world.read(`users/${uid}`)).locale).toBe('en')
+  })
+
   it('gives the first sign-in its profile and its posts, once', async () => {
     const world = await createWorld()
     const invited = await invite(world, { roles: ['approver'], approvesFor: [world.headOffice.id] })

@@ -14,7 +14,7 @@ export function editPerson(world, user, changes, by = world.orgAdmin) {
   return world.call(by, 'savePerson', { userId, name, email, departmentId, supplierId, roles, approvesFor, ...changes })
 }
 
-export function firstSignIn(uid, email, provider, claims = {}) {
+export function firstSignIn(uid, email, provider, claims = {}, input = {}) {
   const token = { email, email_verified: true, firebase: { sign_in_provider: provider, identities: {} }, ...claims }
-  return callAs(uid, 'claimInvitation', {}, { token })
+  return callAs(uid, 'claimInvitation', input, { token })
 }

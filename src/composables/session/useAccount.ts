@@ -5,6 +5,7 @@ import { call } from '@/services/callables'
 import { backendConfig } from '@/services/config'
 import type { Identity } from '@/services/firebase/auth'
 import type { Refusal } from '@/utils/callables/refusal'
+import { languageOfDevice } from './languageOfDevice'
 import { forgetSession, recallSession, rememberSession, type Profile } from './rememberedSession'
 import { startConnection } from './useConnection'
 import { watchProfile, type ProfileProblem } from './watchProfile'
@@ -18,7 +19,7 @@ export const useAccount = defineStore('account', () => {
   const profile = shallowRef<Profile | null>(null)
   /** Why an invitation could not be claimed, when there is more to say than that there is none. */
   const claimRefusal = shallowRef<Refusal | null>(null)
-  /** A profile's language is only a default until its owner has been here. */
+  /** Set when a demo account is picked: its profile then takes the language of the sign-in screen. */
   const isNewcomer = ref(false)
   let ownerOfData: string | undefined
   let stopProfile: (() => void) | undefined
@@ -40,9 +41,9 @@ export const useAccount = defineStore('account', () => {
   }
 
   async function claimInvitation(): Promise<void> {
-    claimTried = isNewcomer.value = true
+    claimTried = true
     status.value = 'loading'
-    const outcome = await call('claimInvitation', {})
+    const outcome = await call('claimInvitation', { locale: await languageOfDevice() })
     // On success the profile's listener takes over.
     if (outcome.ok || status.value !== 'loading') return
     claimRefusal.value = outcome.refusal.reason === 'no_profile' ? null : outcome.refusal

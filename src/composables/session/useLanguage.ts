@@ -1,9 +1,9 @@
 import { defineStore } from 'pinia'
 import { ref, watch } from 'vue'
 import { updateDocument } from '@/services/database'
-import { deviceLocale } from '@/services/device'
-import { DEVICE_PREFERENCES, readPreference, writePreference } from '@/services/preferences'
+import { DEVICE_PREFERENCES, writePreference } from '@/services/preferences'
 import type { Locale } from '@/utils/model/stored'
+import { languageOfDevice } from './languageOfDevice'
 import { useAccount } from './useAccount'
 
 /** The profile's language once someone is signed in; before that the one last used here, or else the device's. */
@@ -23,7 +23,7 @@ export const useLanguage = defineStore('language', () => {
   }
 
   async function start(): Promise<void> {
-    locale.value = (await readPreference<Locale>(DEVICE_PREFERENCES.locale)) ?? (await deviceLocale())
+    locale.value = await languageOfDevice()
     watch(
       () => account.profile?.user.locale,
       (saved, before) => {

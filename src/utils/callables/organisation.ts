@@ -3,6 +3,7 @@ import type { RowOutcome } from '../imports/kind'
 import { MAX_NAME_CHARACTERS } from '../limits'
 import { ROLES, type User } from '../model/people'
 import { isEmail, plainEmail } from '../people/email'
+import { LOCALES } from '../model/stored'
 import {
   MAX_ADDRESS_CHARACTERS,
   MAX_APPROVERS_PER_DEPARTMENT,
@@ -72,7 +73,8 @@ const personRow = z.strictObject({
 export type PersonRow = z.output<typeof personRow>
 
 export const organisationCallables = {
-  claimInvitation: callable()('signed_in', z.strictObject({})),
+  /** `locale` becomes the new profile's language. */
+  claimInvitation: callable()('signed_in', z.strictObject({ locale: z.optional(z.enum(LOCALES)) })),
   readSetup: callable<Setup>()(ADMIN, z.strictObject({})),
 
   saveDepartment: callable<Saved>()(
