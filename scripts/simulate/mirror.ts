@@ -11,6 +11,10 @@ export class Mirror {
     if (nested) return op === 'create'
     const documents = this.collections.get(collection) ?? new Map<string, DocumentData>()
     this.collections.set(collection, documents)
+    if (op === 'delete') {
+      documents.delete(id)
+      return false
+    }
     const before = documents.get(id)
     documents.set(id, op === 'update' ? { ...before, ...data } : data)
     return !before

@@ -85,7 +85,7 @@ export async function simulate(seed: number, steps: number): Promise<SimulationR
   }
   const [mirror, network, triggers] = [new Mirror(), new Network(random, tally), new Triggers(random, tally)]
   const untap = tapTransactions((write) => {
-    if (write.data.enterpriseId !== id && write.op !== 'update') return
+    if (write.data.enterpriseId !== id && write.op !== 'update' && write.op !== 'delete') return
     if (mirror.apply(write)) triggers.notice(write)
     if (write.path.startsWith('budgets/'))
       journal.budgetRules[`${write.data.id}@${write.data.version}`] ??= write.data as Budget

@@ -20,7 +20,7 @@ export interface Breakage {
 }
 
 export interface CommittedWrite {
-  op: 'create' | 'set' | 'update'
+  op: 'create' | 'set' | 'update' | 'delete'
   path: string
   data: DocumentData
 }
@@ -35,6 +35,11 @@ function recordWrites(transaction: Transaction, writes: CommittedWrite[]): void 
       if (merge.length === 0) writes.push({ op, path: reference.path, data })
       return write(reference, data, ...merge)
     }) as never
+  }
+  const remove = Object.getPrototypeOf(transaction).delete.bind(transaction)
+  transaction.delete = (reference) => {
+    writes.push({ op: 'delete', path: reference.path, data: {} })
+    return remove(reference)
   }
 }
 

@@ -1,13 +1,15 @@
 import type { BudgetAlert } from '@/utils/model/budget'
+import type { StaleSearchEntry } from '@/utils/model/catalog'
 import type { Order, OrderEvent } from '@/utils/model/orders'
 import type { Instant } from '@/utils/time/calendar'
 import { flagSplitOrders } from '../../functions/finance/splitOrders'
 import { notifyOfBudgetAlert, notifyOfOrderEvent } from '../../functions/notifications/notify'
+import { refreshSearchEntry } from '../../functions/orders/staleEntries'
 import type { Random } from '../lib/random'
 import type { Tally } from './network'
 import { untilThrough, type CommittedWrite } from './tap'
 
-type Firing = (now: Instant) => Promise<void>
+type Firing = (now: Instant) => Promise<unknown>
 
 const REPEATED_PERCENT = 8
 
@@ -24,6 +26,7 @@ export class Triggers {
   notice({ path, data }: CommittedWrite): void {
     if (/^orders\/[^/]+\/events\//.test(path)) this.add(() => notifyOfOrderEvent(data as OrderEvent))
     else if (path.startsWith('budgetAlerts/')) this.add(() => notifyOfBudgetAlert(data as BudgetAlert))
+    else if (path.startsWith('staleSearchEntries/')) this.add(() => refreshSearchEntry(data as StaleSearchEntry))
     else if (/^orders\/[^/]+$/.test(path) && data.autoApproved) this.add((now) => flagSplitOrders(data as Order, now))
   }
 

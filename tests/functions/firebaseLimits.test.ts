@@ -5,6 +5,7 @@ import { detailsOf } from '@/utils/catalog/details'
 import { finishSupplierChanges } from '../../functions/catalog/jobs'
 import { systemContext } from '../../functions/core/context'
 import { onCreated } from '../../functions/core/onCreated'
+import { refreshSearchEntries, refreshSearchEntry } from '../../functions/orders/staleEntries'
 import { expectConsistentCatalog, importLines } from '../support/catalog'
 import { createWorld, reasonOf } from '../support/world'
 
@@ -74,6 +75,51 @@ it('says that the catalogue is full when a search shard reaches 1 MiB', async ()
     nameEn: 'paper '.repeat(30),
   }
   expect(await reasonOf(world.call(world.catalogAdmin, 'saveProduct', renamed))).toBe('catalog_full')
+})
+
+describe('an order that sells products out', () => {
+  it('keeps the search shards out of its transaction, and search follows by trigger', async () => {
+    const world = await createWorld()
+    const goods = await Promise.all(
+      Array.from({ length: 30 }, () => world.addProduct({ prices: [1, 2], offers: [{ stock: 1 }] })),
+    )
+    const shards = await world.list('searchShards')
+    const order = await world.submit(goods.map(({ offer }) => world.lineOf(offer)))
+    expect(await world.list('searchShards')).toEqual(shards)
+
+    const stale = await world.list('staleSearchEntries')
+    await Promise.all(stale.slice(0, 20).map(refreshSearchEntry))
+    expect(await world.list('staleSearchEntries')).toHaveLength(10)
+    await world.advance(order, 'cancelled')
+    await Promise.all(stale.map(refreshSearchEntry))
+    expect(await world.list('staleSearchEntries')).toEqual([])
+    await expectConsistentCatalog(world)
+  })
+
+  it('can be cancelled while a shard has no room for the price, which the hourly job adds later', async () => {
+    const world = await createWorld()
+    const hourly = () => refreshSearchEntries(systemContext(world.enterprise, Date.now()))
+    const { offer } = await world.addProduct({ prices: [100], offers: [{ stock: 1 }] })
+    const order = await world.submit([world.lineOf(offer)])
+    await hourly()
+    const [{ id }] = await world.list('searchShards')
+    const pad = (bytes) => world.patch(`searchShards/${id}`, { 'entries.others': 'x'.repeat(bytes) })
+    for (let fitting = 1_048_576 - 1024, step = 512; step >= 1; step /= 2) {
+      await pad(fitting + step).then(
+        () => (fitting += step),
+        () => null,
+      )
+    }
+
+    await world.advance(order, 'cancelled')
+    expect((await world.readBudget()).committed).toBe(0)
+    await hourly()
+    expect(await world.list('staleSearchEntries')).toHaveLength(1)
+    await pad(0)
+    await hourly()
+    expect(await world.list('staleSearchEntries')).toEqual([])
+    await expectConsistentCatalog(world)
+  })
 })
 
 describe('a trigger that fails', () => {

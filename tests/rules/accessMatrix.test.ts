@@ -92,6 +92,7 @@ const MATRIX = {
   attempts: { as: { expireAt: null } },
   budgetAlerts: {},
   budgetCounters: {},
+  staleSearchEntries: {},
   invoiceNumbers: {},
   productCodes: {},
   organisationTurns: {},

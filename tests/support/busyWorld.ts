@@ -41,6 +41,8 @@ async function addOrders(world) {
   })) {
     orders[key] = await at(status)
   }
+  const { offer: lastOne } = await world.addProduct({ prices: [600], offers: [{ stock: 1 }] })
+  await world.submit([world.lineOf(lastOne)])
   orders.received = await receivedOrder(world)
   orders.split = await receivedOrder(world)
   await flagSplitOrders(orders.split, Date.now())

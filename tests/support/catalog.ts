@@ -4,6 +4,7 @@ import { encodeEntry } from '@/utils/catalog/search/entries'
 import priceList from '@/utils/imports/kinds/catalog'
 import { sendRows } from '@/utils/imports/sendRows'
 import { readFile } from '@/utils/tables/readRecords'
+import { refreshSearchEntry } from '../../functions/orders/staleEntries'
 
 /** Imports CSV lines as the screen does. `chunks` stops it early, as a lost connection would. */
 export async function importLines(
@@ -25,8 +26,9 @@ export async function importLines(
   return outcomes
 }
 
-/** Whatever is derived from offers must equal what the offers say. */
+/** Once the triggers have run, whatever is derived from offers must equal what the offers say. */
 export async function expectConsistentCatalog(world) {
+  await Promise.all((await world.list('staleSearchEntries')).map(refreshSearchEntry))
   const [products, offers, shards] = await Promise.all(
     ['products', 'offers', 'searchShards'].map((name) => world.list(name)),
   )

@@ -71,6 +71,9 @@ export interface Product extends Stored, QuoteSummary {
   lastPaid: { unitPrice: Fen; supplierName: string; at: Instant } | null
 }
 
+/** `staleSearchEntries/{productId}`: an order has changed the product's lowest price, and search has yet to follow. */
+export type StaleSearchEntry = Stored
+
 export interface PricePoint {
   unitPrice: Fen
   at: Instant

@@ -1,6 +1,5 @@
 import { quoteOf, withOffers } from '../catalog/quotes'
-import { searchEntryWrites } from '../catalog/search/shards'
-import type { Offer, Product } from '../model/catalog'
+import type { Offer, Product, StaleSearchEntry } from '../model/catalog'
 import { set, update, type Write } from '../plans/plan'
 
 /** Units going back to each offer's stock, by offer id. Negative to reserve. */
@@ -18,15 +17,24 @@ export function productsAffectedBy(offers: readonly Offer[], moves: StockMoves):
     .map((offer) => offer.productId)
 }
 
+/**
+ * Search follows by trigger. Its shards hold up to 1 MiB each, so a dozen would pass a transaction's limit, and a full
+ * one would block a release.
+ */
+function productWrites(before: Product, offers: Offer[]): Write[] {
+  const { id, enterpriseId } = before
+  const after = { ...before, ...withOffers(before, offers) }
+  if (after.lowestPrice === before.lowestPrice) return [set('products', after)]
+  return [set('products', after), set<StaleSearchEntry>('staleSearchEntries', { id, enterpriseId })]
+}
+
 export function stockWrites(offers: readonly Offer[], products: readonly Product[], moves: StockMoves): Write[] {
   const after = moved(offers, moves)
   const affectedIds = productsAffectedBy(offers, moves)
   const affected = products.filter((product) => affectedIds.includes(product.id))
   const offersOf = (product: Product): Offer[] => after.filter((offer) => offer.productId === product.id)
-  const revised = affected.map((product) => ({ ...product, ...withOffers(product, offersOf(product)) }))
   return [
     ...after.map(({ id, stock }) => update<Offer>('offers', id, { stock })),
-    ...revised.map((product) => set('products', product)),
-    ...searchEntryWrites(revised, affected),
+    ...affected.flatMap((product) => productWrites(product, offersOf(product))),
   ]
 }
