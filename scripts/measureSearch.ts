@@ -48,7 +48,7 @@ function heapMegabytes(): number {
 
 runCommand(() => {
   const { positionals, values } = parseArgs({ allowPositionals: true, options: { products: { type: 'string' } } })
-  if (!positionals[0]) throw new Error(USAGE)
+  if (!positionals[0] || !/^[1-9]\d*$/.test(values.products ?? '1')) throw new Error(USAGE)
   const lines = [...new Set(readFileSync(userPath(positionals[0]), 'utf8').trim().split(/\r?\n/))]
   const names = stretch(lines, Number(values.products ?? lines.length))
 

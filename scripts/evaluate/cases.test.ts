@@ -18,6 +18,11 @@ it('reads listings with null fields and a model that is a number', () => {
   ).toEqual(['same', 'different'])
 })
 
+it('reads a price that is written as text', () => {
+  const pairAt = (unitPrice) => ({ left: { name: 'Gel pen', unitPrice: 200 }, right: { name: 'Gel pen', unitPrice } })
+  expect(evaluateMatching([pairAt('200'), pairAt('2000')])).toEqual(['same', 'likely'])
+})
+
 it('names the place where the input is wrong', () => {
   expect(() => evaluateMatching([{ left: { name: 'a' }, right: {} }])).toThrow('[0].right.name')
 })

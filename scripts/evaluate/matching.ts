@@ -4,6 +4,7 @@ import { parseCases } from './parseCases'
 
 // A model or barcode that is all digits is often exported as a number.
 const text = z.nullish(z.pipe(z.union([z.string(), z.number()]), z.transform(String)))
+const numberAsText = z.pipe(z.string().check(z.regex(/^\d+(?:\.\d+)?$/)), z.transform(Number))
 const listing = z.object({
   name: z.string(),
   brand: text,
@@ -12,7 +13,7 @@ const listing = z.object({
   category: text,
   barcode: text,
   unit: text,
-  unitPrice: z.nullish(z.number()),
+  unitPrice: z.nullish(z.union([z.number(), numberAsText])),
 })
 
 export function evaluateMatching(input: unknown): Verdict[] {

@@ -13,8 +13,8 @@ export const formulaText = defineText('formulas', {
     zh: '“{column}”是公式，但文件中没有保存计算结果。请用表格软件打开，计算后重新保存。',
   },
   failed: {
-    en: '{column} shows the spreadsheet error {value}. Mend the formula, or type the value.',
-    zh: '“{column}”显示表格错误 {value}，请修正公式或直接填写。',
+    en: '{column} shows the spreadsheet error “{value}”. Mend the formula, or type the value.',
+    zh: '“{column}”显示表格错误“{value}”，请修正公式或直接填写。',
   },
 })
 
@@ -24,7 +24,7 @@ export function formulaFault(cell: string): keyof typeof formulaText.messages | 
 
 const FORMULA = /<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?/.source
 const FORMULA_OR_ERROR_CELL = new RegExp(
-  `<(?:\\w+:)?c (?=[^<>]*(?:\\bt="e"|>\\s*<(?:\\w+:)?f\\b))([^<>]*)>\\s*(?:${FORMULA})?\\s*(<(?:\\w+:)?v\\b[^<>]*>([^<]*))?`,
+  `<(?:\\w+:)?c (?=[^<>]*(?:\\bt="e"|>\\s*<(?:\\w+:)?f\\b))([^<>]*)(?<!/)>(?!</)\\s*(?:${FORMULA})?\\s*(<(?:\\w+:)?v\\b[^<>]*>([^<]*))?`,
   'g',
 )
 

@@ -3,7 +3,7 @@ import { isBlank } from './rows'
 
 const SAYS_YUAN = /元|[¥￥]|cny|rmb|yuan/i
 const UNIT_NOTE =
-  /(?:单位|币种)[\s:：]*(?:人民币)?\s*((?:[百千]万|[亿万千美欧港日])元|港币)|^\S+[(（]((?:[百千]万|[亿万千])元)[)）]$/
+  /(?:单位|币种)[\s:：]*(?:人民币)?\s*((?:[百千]万|[亿万千美欧港日])元|港币)|^\S+[(（]((?:[百千]万|[亿万千])元)[)）]$|\bin (thousands|millions)\b/i
 
 /** "(元)" or a dash, as in a row of units under the headings. */
 export function isUnit(cell: string): boolean {
@@ -31,7 +31,7 @@ export function stackHeadings(upper: readonly string[], lower: readonly string[]
 /** Each heading with the unit that the sheet gives it elsewhere: in the row below, or in a note such as "单位：万元" above. */
 export function withUnits(headings: readonly string[], above: readonly string[][], below: readonly string[]): string[] {
   const notes = above.filter((row) => !isBlank(row)).map((row) => UNIT_NOTE.exec(row.join(' ').trim()))
-  const stated = notes.map((note) => note?.[1] ?? note?.[2]).find(Boolean) ?? ''
+  const stated = notes.map((note) => note?.slice(1).find(Boolean)).find(Boolean) ?? ''
   const units = below.every(isUnit) ? below : []
   return headings.map((heading, position) => {
     const own = heading + (units[position]?.trim() ?? '')

@@ -146,6 +146,7 @@ describe('CSV as people save it', () => {
     ['a note above', '单位：万元\n品名,供应商,单价\n车床,甲,1.2'],
     ['a note beside the title', '设备报价,,金额单位：千元\n品名,供应商,单价\n车床,甲,12'],
     ['a note in millions', '单位：百万元\n品名,供应商,单价\n车床,甲,0.012'],
+    ['a note in English', 'Machines (in thousands)\n品名,供应商,单价\n车床,甲,12'],
     ['a row below', '品名,供应商,单价\n,,（万元）\n车床,甲,1.2'],
     ['the heading, whatever a note says', '单位：万元\n品名,供应商,单价（元）\n车床,甲,12000'],
   ])('takes the unit of amounts from %s', async (_, file) => {
@@ -228,8 +229,8 @@ describe('workbooks', () => {
     ['C2', '', '<f>1+1</f><v></v>', /Unit price is a formula with no saved result/],
     ['D2', '', '<f t="shared" si="0"/><v/>', /Stock is a formula with no saved result/],
     ['A2', ' t="str"', '<f>B9</f>', /Product name is a formula with no saved result/],
-    ['C2', ' t="e"', '<f>1/0</f><v>#DIV/0!</v>', /Unit price shows the spreadsheet error #DIV\/0!/],
-    ['D2', ' t="e"', '<v>#REF!</v>', /Stock shows the spreadsheet error #REF!/],
+    ['C2', ' t="e"', '<f>1/0</f><v>#DIV/0!</v>', /Unit price shows the spreadsheet error “#DIV\/0!”/],
+    ['D2', ' t="e"', '<v>#REF!</v>', /Stock shows the spreadsheet error “#REF!”/],
     ['C2', ' t="e"', '<f>NA()</f><v>#N/A</v>', /“#N\/A” is not an amount/],
   ])('names the cause where %s%s holds %s', async (address, attributes, content, reason) => {
     const { rows, errors } = await read(await withCell([pen], address, attributes, content))
@@ -240,6 +241,7 @@ describe('workbooks', () => {
     ['a saved result', 'D2', '', '<f>3+4</f><v>7</v>', 7],
     ['a saved 0', 'D2', '', '<f>3-3</f><v>0</v>', 0],
     ['a formula that gives no text', 'D2', ' t="str"', '<f>""</f><v></v>', null],
+    ['an error cell that holds nothing', 'D2', ' t="e"', '', null],
     ['a picture placed in its cell', 'E2', ' t="e" vm="1"', '<v>#VALUE!</v>', 5],
   ])('reads a row with %s', async (_, address, attributes, content, stock) => {
     expect((await read(await withCell([pen], address, attributes, content))).rows).toMatchObject([{ stock }])

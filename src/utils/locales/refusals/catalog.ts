@@ -23,7 +23,7 @@ export const catalogRefusals = {
   },
   catalog_full: {
     en: 'The catalogue is full. Archive products that are no longer needed, then try again.',
-    zh: '商品目录已满，请先归档不再需要的商品，再重试。',
+    zh: '商品目录已满，请先下架不再需要的商品，再重试。',
   },
   product_has_too_many_offers: {
     en: 'A product can have {max} offers at most. Archive one first.',
