@@ -15,6 +15,7 @@ const SPELLINGS = [
   /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d+))?$/,
   /^(\d+),(\d{1,2})$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+),(\d+)$/,
+  /^([1-9]\d{0,2}(?:\.\d{3}){2,})$/,
 ]
 
 function causeOfUnreadable(text: string): AmountCause {
