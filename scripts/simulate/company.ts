@@ -1,5 +1,6 @@
 import { buildOffer, buildProduct, buildSupplier } from '@/utils/catalog/build'
 import { withOffers } from '@/utils/catalog/quotes'
+import { searchEntryWrites } from '@/utils/catalog/search/shards'
 import { SCENARIO_CODES } from '@/utils/model/catalog'
 import type { DeliverySite, Department, Enterprise, Role, User } from '@/utils/model/people'
 import { fen } from '@/utils/money/fen'
@@ -80,10 +81,8 @@ export function companyWrites(enterprise: Enterprise, random: Random, now: Insta
       }
       return buildOffer(`${product.id}-offer${place}`, product, supplier, terms, now)
     })
-    return [
-      set('products', { ...product, ...withOffers(product, offers) }),
-      ...offers.map((offer) => set('offers', offer)),
-    ]
+    const listed = { ...product, ...withOffers(product, offers) }
+    return [set('products', listed), ...offers.map((offer) => set('offers', offer)), ...searchEntryWrites([listed])]
   })
 
   return [

@@ -136,6 +136,7 @@ export async function simulate(seed: number, steps: number): Promise<SimulationR
 
   const end = START + LENGTH_MS
   await triggers.fire(end, 0).catch(crashed)
+  await jobs.hourly(end).catch(crashed)
   await jobs.nightly(end).catch(crashed)
   untap()
   const violations = [...tally.violations, ...(await audit(database(), journal))]

@@ -25,6 +25,7 @@ const COLLECTIONS = [
     'returns',
     'offers',
     'products',
+    'searchShards',
     'suppliers',
     'users',
     'messages',

@@ -26,6 +26,7 @@ export function auditStock(books: Books): void {
     )
     books.require(offer.stock >= 0, `${offer.id} is oversold`)
   }
+  const entries = Object.assign({}, ...books.all('searchShards').map((shard) => shard.entries))
   for (const product of books.all('products').filter(({ active }) => active)) {
     const onSale = books
       .where('offers', 'productId', product.id)
@@ -34,6 +35,11 @@ export function auditStock(books: Books): void {
       `Lowest price of ${product.id}`,
       product.lowestPrice,
       onSale.length > 0 ? Math.min(...onSale.map((offer) => offer.unitPrice)) : null,
+    )
+    books.equal(
+      `Price in search of ${product.id}`,
+      entries[product.id]?.split('\t')[3],
+      `${product.lowestPrice ?? '-'}`,
     )
     books.equal(
       `Offer count of ${product.id}`,
