@@ -29,7 +29,7 @@ export function valueOf(parts: readonly Fulfilment[], quantityOf: (item: Fulfilm
   return sumFen(items, (item) => quantityOf(item) * item.unitPrice)
 }
 
-export const SUPPLIER_STEPS = {
+const SUPPLIER_STEPS = {
   accept: ['to_accept'],
   ship: ['to_ship'],
   decline: ['to_accept', 'to_ship'],
