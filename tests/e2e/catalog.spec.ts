@@ -2,7 +2,7 @@ import iconv from 'iconv-lite'
 import { readSheet } from 'read-excel-file/node'
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
-import { button } from './support/locators'
+import { button, shown } from './support/locators'
 
 const choose = (page, buffer, name = 'list.csv') =>
   page.locator('input[type=file]').setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(buffer) })
@@ -124,6 +124,7 @@ test('Catalogue: a product is made by hand, joined to its twin and separated aga
   await button(dialog, 'Desk lamp, white').click()
   await button(page.getByRole('alertdialog'), 'Same goods').click()
   await expect(page.getByRole('heading', { name: 'Desk lamp, white' })).toBeVisible()
+  await expect(shown(page, 'Undo')).toBeVisible()
   await expect(offers).toContainText(/Birch Trading.*Alder Office/)
   await button(page, 'Undo').click()
   await expect(offers).not.toContainText('Birch Trading')

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures'
+import { button } from './support/locators'
 
 test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false })
 
@@ -38,8 +39,37 @@ test('Long day: old pages are let go, and going back still finds them', async ({
     await menu(page).getByRole('link', { name: 'Home' }).click()
     await page.getByRole('link', { name: 'Office supplies' }).click()
   }
-  expect(await page.locator('ion-router-outlet > .ion-page').count()).toBeLessThanOrEqual(8)
+  await expect.poll(() => page.locator('ion-router-outlet > .ion-page').count()).toBeLessThanOrEqual(8)
 
   await page.evaluate((steps) => history.go(-steps), names.length * 3 - 1)
   await expect(heading(names[0])).toBeVisible()
+})
+
+test('An order that is opened from Approvals keeps Approvals marked', async ({ page, world, signIn }) => {
+  const order = await world.submit(800)
+  await signIn(world.approver, '/approvals')
+  const marked = menu(page).locator('[aria-current=page]')
+
+  await page.getByRole('link', { name: 'Bella Buyer' }).click()
+  await expect(page.getByRole('heading', { name: order.number })).toBeVisible()
+  await expect(marked).toContainText('Approvals')
+
+  await page.reload()
+  await expect(marked).toContainText('Approvals')
+})
+
+test('A department that was added by mistake is deleted from its dialog', async ({ page, world, signIn }) => {
+  await world.call(world.orgAdmin, 'saveDepartment', {
+    departmentId: null,
+    name: 'Typo',
+    parentId: null,
+    approverUserIds: [],
+  })
+  await signIn(world.orgAdmin, '/admin/departments')
+
+  await button(page, 'Typo').click()
+  await button(page.getByRole('dialog'), 'Delete').click()
+  await button(page.getByRole('alertdialog'), 'Delete').click()
+
+  await expect.poll(() => world.list('departments', { name: 'Typo' })).toEqual([])
 })

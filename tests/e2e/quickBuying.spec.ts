@@ -57,6 +57,26 @@ test('Two taps: a delivery is received from Home', async ({ page, world, signIn,
   expect(await world.readBudget()).toMatchObject({ committed: 0, spent: yuan(300) })
 })
 
+test('A shipment that is recorded while Home asks is not received unseen', async ({ page, world, signIn }) => {
+  const { offer } = await world.addProduct({ prices: [30] })
+  const order = await world.advance(await world.submit([world.lineOf(offer, 10)]), 'placed')
+  const [{ id: lineId }] = await world.list(`orders/${order.id}/lines`)
+  const shipment = { orderId: order.id, supplierId: offer.supplierId, carrier: 'SF Express', trackingNumber: 'SF1' }
+  const ship = (quantity) => world.call(world.supplier, 'shipOrder', { ...shipment, lines: [{ lineId, quantity }] })
+  await ship(7)
+  await signIn(world.buyer, '/home')
+  const question = page.getByRole('alertdialog')
+
+  await button(page, `Receive ${order.number}`).click()
+  await expect(question).toContainText('¥210')
+  await ship(3)
+  await expect(page.getByRole('region', { name: 'Waiting for you' })).toContainText('¥300')
+  await button(question, 'Confirm receipt').click()
+
+  await expect(question).toContainText('¥300')
+  expect(await world.readBudget()).toMatchObject({ spent: 0 })
+})
+
 test('A pasted list adds the good lines and names the rest; a colleague orders from the shared list', async ({
   page,
   world,

@@ -29,6 +29,7 @@ const blocked = computed(() => !busy.value && (props.disabled || props.action?.e
   <AppDialog open :title="title" :dirty="dirty" @update:open="$emit('dismiss')">
     <AppForm :id="formId" @submit="$emit('submit')"><slot /></AppForm>
     <template #footer>
+      <slot name="other-action" />
       <AppButton :variant="danger ? 'danger' : 'primary'" type="submit" :form="formId" :busy="busy" :disabled="blocked">
         {{ submitLabel ?? t('save') }}
       </AppButton>

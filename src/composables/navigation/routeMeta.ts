@@ -24,6 +24,8 @@ declare module 'vue-router' {
     nav?: NavEntry
     /** For a page with its own bar at the foot of a phone's screen. */
     hideTabs?: boolean
+    /** For a page that many lists lead to: the one that it was opened from stays marked in the menu. */
+    marksOrigin?: boolean
   }
 }
 

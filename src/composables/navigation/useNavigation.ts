@@ -2,7 +2,7 @@ import { useMediaQuery } from '@vueuse/core'
 import { defineStore } from 'pinia'
 import { computed, effectScope, shallowReactive, watch, type EffectScope, type Ref } from 'vue'
 import { useRouter } from 'vue-router'
-import { chooseTabs, destinationAt, PROFILE_PATH, type Destination } from '@/utils/navigation/destinations'
+import { chooseTabs, destinationAt, originOf, PROFILE_PATH, type Destination } from '@/utils/navigation/destinations'
 import { useSession } from '../session/useSession'
 import { destinationsOf } from './routeMeta'
 
@@ -15,10 +15,12 @@ export const useNavigation = defineStore('navigation', () => {
   const tabs = computed(() => chooseTabs(destinations.value))
   const workbenches = computed(() => destinations.value.filter((destination) => !tabs.value.includes(destination)))
 
-  // A page under no destination, such as a product, belongs to the one that it was opened from.
-  const current = computed<Destination | undefined>(
-    (previous) => destinationAt(destinations.value, router.currentRoute.value.path) ?? previous,
-  )
+  const current = computed<Destination | undefined>((previous) => {
+    const { path, meta } = router.currentRoute.value
+    const origin = meta.marksOrigin ? originOf(router.options.history.state.back) : ''
+    // A page under no destination, such as a product, belongs to the one that was marked before it.
+    return destinationAt(destinations.value, origin) ?? destinationAt(destinations.value, path) ?? previous
+  })
   const currentTabPath = computed(() => {
     const path = current.value?.path
     return !path || tabs.value.some((tab) => tab.path === path) ? path : PROFILE_PATH

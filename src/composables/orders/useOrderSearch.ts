@@ -4,14 +4,13 @@ import type { Order } from '@/utils/model/orders'
 import type { Department } from '@/utils/model/people'
 import { filteredOrders } from '@/utils/orders/orderQueries'
 import { ORDER_FILTERS, type OrderFilter } from '@/utils/orders/transitions'
+import { MAX_DEPARTMENTS } from '@/utils/people/limits'
 import { useLiveDocuments } from '../data/useLiveDocuments'
 import { useLiveQuery } from '../data/useLiveQuery'
 import { usePagedQuery } from '../data/usePagedQuery'
 import { useChoiceParam } from '../navigation/useChoiceParam'
 import { useQueryParam } from '../navigation/useQueryParam'
 import { useSession } from '../session/useSession'
-
-const MOST_DEPARTMENTS_LISTED = 500
 
 export interface OrderSearch extends ReturnType<typeof usePagedQuery<Order>> {
   filter: WritableComputedRef<OrderFilter>
@@ -31,7 +30,7 @@ export function useOrderSearch(): OrderSearch {
   const departmentId = useQueryParam('department', seesEveryDepartment.value ? '' : (session.user.approvesFor[0] ?? ''))
 
   const every = useLiveQuery<Department>(() =>
-    seesEveryDepartment.value ? { collection: 'departments', limit: MOST_DEPARTMENTS_LISTED } : null,
+    seesEveryDepartment.value ? { collection: 'departments', limit: MAX_DEPARTMENTS } : null,
   )
   const own = useLiveDocuments<Department>(() =>
     seesEveryDepartment.value ? null : session.user.approvesFor.map((id) => `departments/${id}`),

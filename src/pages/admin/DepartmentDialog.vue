@@ -95,9 +95,13 @@ async function askToDelete({ id, name }: Department): Promise<void> {
       with-invited
     />
     <template v-if="department" #other-action>
-      <AppButton :busy="remove.busy.value" :disabled="!save.enabled.value" @click="askToDelete(department)">{{
-        common('delete')
-      }}</AppButton>
+      <AppButton
+        variant="danger"
+        :busy="remove.busy.value"
+        :disabled="!save.enabled.value"
+        @click="askToDelete(department)"
+        >{{ common('delete') }}</AppButton
+      >
     </template>
   </ActionDialog>
 </template>

@@ -37,6 +37,9 @@ async function receive(order: Order): Promise<void> {
   })
   if (!(await askToConfirm({ title: t('receiveQuestion', { number }), message, confirmLabel: t('confirmReceipt') })))
     return
+  // The call receives all that is on its way, so a shipment recorded meanwhile has to be shown first.
+  const latest = deliveries.value.find(({ id }) => id === orderId)
+  if (latest && latest.inTransitAmount !== inTransitAmount) return receive(latest)
   if ((await receipt.run({ orderId })).ok) showToast(t('received', { number }))
 }
 </script>

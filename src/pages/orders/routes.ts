@@ -19,6 +19,7 @@ export const routes: RouteRecordRaw[] = [
       title: { en: 'Order', zh: '订单详情' },
       roles: ['buyer', 'approver', 'budget_admin', 'auditor', 'agent'],
       hideTabs: true,
+      marksOrigin: true,
     },
   },
   {

@@ -1,8 +1,7 @@
 <script setup lang="ts">
 import { computed } from 'vue'
+import ActionDialog from '@/components/kit/ActionDialog.vue'
 import AppButton from '@/components/kit/AppButton.vue'
-import AppDialog from '@/components/kit/AppDialog.vue'
-import AppForm from '@/components/kit/AppForm.vue'
 import { askToConfirm, showToast } from '@/components/kit/overlays'
 import TextArea from '@/components/kit/TextArea.vue'
 import { useText } from '@/components/useText'
@@ -54,36 +53,31 @@ async function deleteEntry({ id, questions }: FaqEntry): Promise<void> {
 </script>
 
 <template>
-  <AppDialog open :title="t(entry ? 'editEntry' : 'addEntry')" :dirty="form.dirty" @update:open="emit('close')">
-    <AppForm id="faq-entry" @submit="submit">
-      <TextArea
-        v-model="form.values.questions"
-        :label="t('questions')"
-        :hint="t('questionsHint')"
-        :error="explain(questionsError)"
-      />
-      <TextArea
-        v-for="field in ['answerZh', 'answerEn'] as const"
-        :key="field"
-        v-model="form.values[field]"
-        :label="t(field)"
-        :max="MAX_FAQ_ANSWER_CHARACTERS"
-        :error="explain(form.errors[field])"
-      />
-    </AppForm>
-    <template #footer>
-      <AppButton v-if="entry" variant="danger" :disabled="!remove.enabled.value" @click="deleteEntry(entry)">
+  <ActionDialog
+    :title="t(entry ? 'editEntry' : 'addEntry')"
+    :dirty="form.dirty"
+    :action="save"
+    @submit="submit"
+    @dismiss="emit('close')"
+  >
+    <TextArea
+      v-model="form.values.questions"
+      :label="t('questions')"
+      :hint="t('questionsHint')"
+      :error="explain(questionsError)"
+    />
+    <TextArea
+      v-for="field in ['answerZh', 'answerEn'] as const"
+      :key="field"
+      v-model="form.values[field]"
+      :label="t(field)"
+      :max="MAX_FAQ_ANSWER_CHARACTERS"
+      :error="explain(form.errors[field])"
+    />
+    <template v-if="entry" #other-action>
+      <AppButton variant="danger" :disabled="!remove.enabled.value" @click="deleteEntry(entry)">
         {{ common('delete') }}
       </AppButton>
-      <AppButton
-        variant="primary"
-        type="submit"
-        form="faq-entry"
-        :busy="save.busy.value"
-        :disabled="!save.enabled.value"
-      >
-        {{ common('save') }}
-      </AppButton>
     </template>
-  </AppDialog>
+  </ActionDialog>
 </template>

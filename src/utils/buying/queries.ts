@@ -1,9 +1,9 @@
 import type { QuerySpec } from '../data/query'
 import { MAX_OFFERS_PER_PRODUCT } from '../limits'
+import { MAX_SITES } from '../people/limits'
 import type { Day } from '../time/calendar'
 
 const MAX_OPEN_BUDGETS = 50
-const MAX_SITES = 500
 
 export const activeSitesQuery: QuerySpec = {
   collection: 'deliverySites',

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { chooseTabs, destinationAt } from './destinations'
+import { chooseTabs, destinationAt, originOf } from './destinations'
 
 const places = { desk: 'main', inbox: 'main', lists: 'workbench' }
 const destinations = (names) => names.split(' ').map((name) => ({ path: `/${name}`, place: places[name] ?? 'tab' }))
@@ -21,3 +21,11 @@ it.each([
 ])('%s lies under %s', (path, expected) => {
   expect(destinationAt(destinations('supplier supplier/returns'), path)?.path).toBe(expected)
 })
+
+it.each([
+  ['/all-orders?filter=inProgress', '/all-orders'],
+  ['/cart', ''],
+  [null, ''],
+])('a page that follows %s in history was opened from "%s"', (earlier, origin) =>
+  expect(originOf(earlier)).toBe(origin),
+)

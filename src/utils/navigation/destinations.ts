@@ -1,7 +1,7 @@
 import { hasRole, type Role, type User } from '../model/people'
 import type { Localized } from '../model/stored'
 
-export const NAV_GROUPS = ['buy', 'work', 'finance', 'manage', 'me'] as const
+const NAV_GROUPS = ['buy', 'work', 'finance', 'manage', 'me'] as const
 export type NavGroup = (typeof NAV_GROUPS)[number]
 
 export const PROFILE_PATH = '/profile'
@@ -35,6 +35,13 @@ export function destinationAt(destinations: readonly Destination[], path: string
   return destinations
     .filter((destination) => `${path}/`.startsWith(`${destination.path}/`))
     .sort((a, b) => b.path.length - a.path.length)[0]
+}
+
+/** The path that a page was opened from, given the address before it in history, or '' for none. */
+export function originOf(earlierAddress: unknown): string {
+  const [path = ''] = typeof earlierAddress === 'string' ? earlierAddress.split(/[?#]/) : []
+  // A new order takes Checkout's place in history, but is not something that the cart holds.
+  return path === '/cart' ? '' : path
 }
 
 export function inGroups(destinations: readonly Destination[]): { group: NavGroup; destinations: Destination[] }[] {

@@ -19,7 +19,7 @@ export const inApp = (page, work, argument?) =>
   )
 
 /** Until one page is in view, nothing in it is loading or moving, and its words have stopped changing. */
-export async function settle(page) {
+async function settle(page) {
   const restingText = () =>
     page.evaluate(async () => {
       await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))
