@@ -1,12 +1,15 @@
 <script setup lang="ts">
 import { available } from '@/utils/budget/decideCharge'
+import { commonText } from '@/utils/locales/common'
 import { homeText } from '@/utils/locales/home'
 import type { Budget } from '@/utils/model/budget'
 import { formatYuan } from '@/utils/money/fen'
 import { useText } from '../useText'
 
-defineProps<{ budget: Budget | null; none: boolean; loading: boolean }>()
+defineProps<{ budget: Budget | null; none: boolean; loading: boolean; failed: boolean }>()
+defineEmits<{ retry: [] }>()
 const { t } = useText(homeText)
+const { t: common } = useText(commonText)
 </script>
 
 <template>
@@ -25,7 +28,10 @@ const { t } = useText(homeText)
       <span class="blank" />
       <span class="track" />
     </template>
-    <span v-else class="name">{{ t(none ? 'noBudget' : 'budgetUnknown') }}</span>
+    <p v-else class="spread">
+      <span class="name">{{ t(none ? 'noBudget' : 'budgetUnknown') }}</span>
+      <button v-if="failed" class="retry strong" type="button" @click="$emit('retry')">{{ common('retry') }}</button>
+    </p>
   </div>
 </template>
 
@@ -57,5 +63,10 @@ const { t } = useText(homeText)
 }
 .left {
   background: var(--brass-bright);
+}
+.retry {
+  min-width: 44px;
+  min-height: 44px;
+  color: var(--brass-bright);
 }
 </style>

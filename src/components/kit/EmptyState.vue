@@ -2,11 +2,11 @@
 import { fileTrayOutline } from 'ionicons/icons'
 import AppIcon from './AppIcon.vue'
 
-defineProps<{ title: string; text?: string; icon?: string }>()
+defineProps<{ title: string; text?: string; icon?: string; failed?: boolean }>()
 </script>
 
 <template>
-  <div class="empty">
+  <div class="empty" :role="failed ? 'alert' : undefined">
     <span class="mark"><AppIcon :icon="icon ?? fileTrayOutline" /></span>
     <p class="title serif">{{ title }}</p>
     <p v-if="text" class="soft">{{ text }}</p>
@@ -36,6 +36,10 @@ defineProps<{ title: string; text?: string; icon?: string }>()
   background: var(--wash);
   color: var(--pine);
   font-size: 24px;
+}
+[role='alert'] .mark {
+  background: var(--danger-wash);
+  color: var(--danger);
 }
 .title {
   max-width: 100%;

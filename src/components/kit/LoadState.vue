@@ -32,7 +32,7 @@ const { t: common } = useText(commonText)
     :text="t('offlineText')"
     :icon="cloudOfflineOutline"
   />
-  <EmptyState v-else role="alert" :title="t('errorTitle')" :text="t('errorText')" :icon="alertCircleOutline">
+  <EmptyState v-else failed :title="t('errorTitle')" :text="t('errorText')" :icon="alertCircleOutline">
     <AppButton @click="$emit('retry')">{{ common('retry') }}</AppButton>
   </EmptyState>
 </template>

@@ -55,6 +55,8 @@ const closeKeyboard = (): void => void (navigation.atDesk || (document.activeEle
       :budget="budgets.preferred"
       :none="budgets.none"
       :loading="budgets.state === 'loading'"
+      :failed="budgets.state === 'error'"
+      @retry="budgets.retry"
     />
   </div>
 </template>

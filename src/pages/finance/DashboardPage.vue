@@ -106,7 +106,7 @@ function slicesOf(breakdown: Breakdown): Slice[] {
         <SpendBreakdown :title="t('supplier')" kind="doughnut" :slices="slicesOf('supplier')" />
       </div>
     </LoadState>
-    <WatchLists v-if="scope.where" :where="scope.where" />
+    <WatchLists v-if="scope.where && state !== 'error'" :where="scope.where" />
   </PageFrame>
 </template>
 
