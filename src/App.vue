@@ -2,7 +2,7 @@
 import { IonApp } from '@ionic/vue'
 import { defineAsyncComponent, watchEffect } from 'vue'
 import KitOverlays from '@/components/kit/KitOverlays.vue'
-import { askToConfirm, showToast } from '@/components/kit/overlays'
+import { showToast } from '@/components/kit/overlays'
 import StartScreen from '@/components/shell/StartScreen.vue'
 import { loadRefusalText, setTextSettings, useText } from '@/components/useText'
 import { useAccount } from '@/composables/session/useAccount'
@@ -26,7 +26,6 @@ useNativeShell()
 watchEffect(() => setTextSettings({ locale: language.locale, timeZone: account.profile?.enterprise.timeZone }))
 
 presentFeedbackWith({
-  confirm: askToConfirm,
   toast(message, options) {
     if (typeof message === 'string') return showToast(message, options)
     void loadRefusalText().then(() => showToast(explain(message) || t('offline'), { tone: 'danger', ...options }))

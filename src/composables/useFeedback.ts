@@ -1,15 +1,7 @@
 import type { Refusal } from '@/utils/callables/refusal'
 
-export interface Question {
-  title: string
-  message?: string
-  confirmLabel: string
-  danger?: boolean
-}
-
 export interface Feedback {
   toast: (message: string | Refusal, options?: { action?: { label: string; to: string } }) => void
-  confirm: (question: Question) => Promise<boolean>
 }
 
 let presenter: Feedback
@@ -20,8 +12,5 @@ export function presentFeedbackWith(next: Feedback): void {
 }
 
 export function useFeedback(): Feedback {
-  return {
-    toast: (message, options) => presenter.toast(message, options),
-    confirm: (question) => presenter.confirm(question),
-  }
+  return { toast: (message, options) => presenter.toast(message, options) }
 }

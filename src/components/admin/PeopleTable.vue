@@ -8,6 +8,7 @@ import DataTable from '../kit/DataTable.vue'
 import ListRow from '../kit/ListRow.vue'
 import RowList from '../kit/RowList.vue'
 import type { Column } from '../kit/types'
+import { useAtDesk } from '../kit/useAtDesk'
 import { useText } from '../useText'
 import StandingTag from './StandingTag.vue'
 
@@ -15,12 +16,12 @@ const props = defineProps<{
   label: string
   people: readonly User[]
   affiliationOf: (person: User) => string
-  asTable: boolean
   /** Shows when each was invited, in place of the account's state. */
   dated?: boolean
 }>()
 const { t, locale, dayOf } = useText(peopleText)
 const { t: field } = useText(auditFieldText)
+const atDesk = useAtDesk()
 
 const pathOf = ({ id }: User): string => `/admin/people/${id}`
 const rolesOf = ({ roles }: User): string => auditValueText('roles', roles.join(), locale.value)
@@ -37,7 +38,7 @@ const columns = computed((): Column<User>[] => [
 </script>
 
 <template>
-  <DataTable v-if="asTable" :label="label" :rows="people" :columns="columns" :to="pathOf">
+  <DataTable v-if="atDesk" :label="label" :rows="people" :columns="columns" :to="pathOf">
     <template #standing="{ row }"><StandingTag :person="row" /></template>
   </DataTable>
   <RowList v-else :label="label">

@@ -12,7 +12,7 @@ import RowList from '../kit/RowList.vue'
 import type { Column } from '../kit/types'
 import { useText } from '../useText'
 import OfferNotes from './OfferNotes.vue'
-import { useAtDesk } from './useAtDesk'
+import { useAtDesk } from '../kit/useAtDesk'
 
 /** `by` is what tells these offers apart: their suppliers on a product's page, their products on a supplier's. */
 const props = defineProps<{ offers: readonly ManagedOffer[]; by: 'supplierName' | 'productName' }>()

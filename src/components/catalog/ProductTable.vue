@@ -11,7 +11,7 @@ import RowList from '../kit/RowList.vue'
 import StatusTag from '../kit/StatusTag.vue'
 import type { Column } from '../kit/types'
 import { useText } from '../useText'
-import { useAtDesk } from './useAtDesk'
+import { useAtDesk } from '../kit/useAtDesk'
 
 defineProps<{ products: readonly Product[] }>()
 const { t, locale } = useText(catalogText)

@@ -1,18 +1,13 @@
 <script setup lang="ts">
+import { parseAmount } from '@/utils/buying/parseAmount'
 import { kitText } from '@/utils/locales/kit'
 import { plainYuan, type Fen } from '@/utils/money/fen'
-import { parseYuan } from '@/utils/money/parseYuan'
 import { useText } from '../useText'
 import TypedNumberField from './TypedNumberField.vue'
 import type { FieldProps } from './types'
 
 const props = defineProps<FieldProps & { hideLabel?: boolean }>()
 const model = defineModel<Fen | null>({ required: true })
-
-function readAmount(typed: string): Fen | null {
-  const parsed = parseYuan(typed)
-  return parsed.ok ? parsed.value : null
-}
 
 const { t } = useText(kitText)
 </script>
@@ -23,7 +18,7 @@ const { t } = useText(kitText)
     v-bind="props"
     prefix="¥"
     inputmode="decimal"
-    :read="readAmount"
+    :read="parseAmount"
     :write="plainYuan"
     :unreadable-error="t('unreadableAmount')"
   />

@@ -30,11 +30,6 @@ function actorOf({ kind, actorId, actorName, onBehalfOfName, supplierName }: Ord
 </template>
 
 <style scoped>
-ol {
-  margin: 0;
-  padding: 0;
-  list-style: none;
-}
 li {
   position: relative;
   margin-left: 4px;

@@ -45,11 +45,6 @@ function opensDay(message: ChatMessage, index: number): boolean {
 </template>
 
 <style scoped>
-ol {
-  margin: 0;
-  padding: 0;
-  list-style: none;
-}
 .day {
   display: flex;
   align-items: center;

@@ -8,6 +8,8 @@ import { useSession } from '../session/useSession'
 import { useFeedback } from '../useFeedback'
 import { unreadNoticesOf } from './useUnreadCount'
 
+const MARKED_AT_ONCE = 100
+
 export interface Inbox extends PagedQuery<Notice> {
   markRead: (notice: Notice) => void
   markAllRead: () => void
@@ -23,10 +25,9 @@ export function useInbox(): Inbox {
     writeDocuments(notices.map(({ id }) => update<Notice>(collection, id, { read: true })))
 
   async function markAll(): Promise<void> {
-    const query = unreadNoticesOf(session.user.id)
-    const unread = await readQuery<Notice>(query)
+    const unread = await readQuery<Notice>({ ...unreadNoticesOf(session.user.id), limit: MARKED_AT_ONCE })
     if (unread.length > 0) await mark(unread)
-    if (unread.length === query.limit && online.value) await markAll()
+    if (unread.length === MARKED_AT_ONCE && online.value) await markAll()
   }
 
   return {

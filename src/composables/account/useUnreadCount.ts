@@ -1,17 +1,13 @@
-import { computed, type Ref } from 'vue'
+import type { Ref } from 'vue'
 import type { QuerySpec } from '@/utils/data/query'
-import { useLiveQuery } from '../data/useLiveQuery'
+import { useBadgeCount } from '../navigation/useBadgeCount'
 import { useSession } from '../session/useSession'
 
-/** A badge shows no more than "99+". */
-const MAX_COUNTED = 100
-
 export function unreadNoticesOf(userId: string): QuerySpec {
-  return { collection: `users/${userId}/inbox`, where: [['read', '==', false]], limit: MAX_COUNTED }
+  return { collection: `users/${userId}/inbox`, where: [['read', '==', false]] }
 }
 
 export function useUnreadCount(): Readonly<Ref<number>> {
   const session = useSession()
-  const { items } = useLiveQuery(() => unreadNoticesOf(session.user.id))
-  return computed(() => items.value.length)
+  return useBadgeCount(() => unreadNoticesOf(session.user.id))
 }

@@ -1,8 +1,6 @@
-import { computed, type Ref } from 'vue'
+import type { Ref } from 'vue'
 import type { QuerySpec } from '@/utils/data/query'
-import { useLiveQuery } from '../data/useLiveQuery'
-
-const MAX_COUNTED = 100
+import { useBadgeCount } from '../navigation/useBadgeCount'
 
 export const WAITING_RISES: QuerySpec = {
   collection: 'offers',
@@ -10,7 +8,6 @@ export const WAITING_RISES: QuerySpec = {
   orderBy: [['proposedPrice', 'asc']],
 }
 
-export function useWaitingRises(): Ref<number> {
-  const { items } = useLiveQuery(() => ({ ...WAITING_RISES, limit: MAX_COUNTED }))
-  return computed(() => items.value.length)
+export function useWaitingRises(): Readonly<Ref<number>> {
+  return useBadgeCount(() => WAITING_RISES)
 }

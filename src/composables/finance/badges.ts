@@ -1,11 +1,8 @@
-import { computed, type Ref } from 'vue'
+import type { Ref } from 'vue'
 import type { Filter, QuerySpec } from '@/utils/data/query'
 import type { FundsRequest, ReturnStatus } from '@/utils/model/finance'
-import { useLiveQuery } from '../data/useLiveQuery'
+import { useBadgeCount } from '../navigation/useBadgeCount'
 import { useSession } from '../session/useSession'
-
-/** A badge shows "99+" beyond this. */
-const BADGE_LIMIT = 100
 
 export function fundsRequestsQuery(status: FundsRequest['status']): QuerySpec {
   return { collection: 'fundsRequests', where: [['status', '==', status]], orderBy: [['at', 'desc']] }
@@ -18,15 +15,10 @@ export function sellerReturnsQuery(statuses: readonly ReturnStatus[]): QuerySpec
   return { collection: 'returns', where: [...own, ['status', 'in', statuses]], orderBy: [['createdAt', 'desc']] }
 }
 
-function useCount(query: () => QuerySpec): Readonly<Ref<number>> {
-  const { items } = useLiveQuery(() => ({ ...query(), limit: BADGE_LIMIT }))
-  return computed(() => items.value.length)
-}
-
 export function useFundsRequestsBadge(): Readonly<Ref<number>> {
-  return useCount(() => fundsRequestsQuery('pending'))
+  return useBadgeCount(() => fundsRequestsQuery('pending'))
 }
 
 export function useReturnsBadge(): Readonly<Ref<number>> {
-  return useCount(() => sellerReturnsQuery(['requested']))
+  return useBadgeCount(() => sellerReturnsQuery(['requested']))
 }

@@ -1,5 +1,6 @@
 import { computed, ref, shallowRef, type ComputedRef, type Ref, type WritableComputedRef } from 'vue'
 import type { Refusal } from '@/utils/callables/refusal'
+import { chunksOf } from '@/utils/data/chunks'
 import { MAX_BATCH_APPROVALS } from '@/utils/limits'
 import type { Order } from '@/utils/model/orders'
 import { flagsOf } from '@/utils/orders/transitions'
@@ -33,8 +34,7 @@ export function useBatchApproval(waiting: Readonly<Ref<Order[]>>): BatchApproval
   async function approve(orders: readonly Order[]): Promise<number> {
     failures.value = []
     let approved = 0
-    for (let start = 0; start < orders.length; start += MAX_BATCH_APPROVALS) {
-      const batch = orders.slice(start, start + MAX_BATCH_APPROVALS)
+    for (const batch of chunksOf(orders, MAX_BATCH_APPROVALS)) {
       const outcome = await run({ orderIds: batch.map((order) => order.id) })
       if (!outcome.ok) break
       for (const order of batch) {

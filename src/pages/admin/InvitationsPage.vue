@@ -9,7 +9,6 @@ import PageFrame from '@/components/kit/PageFrame.vue'
 import { useText } from '@/components/useText'
 import { useDepartments } from '@/composables/admin/useOrganisation'
 import { useAffiliations, useInvitations } from '@/composables/admin/usePeople'
-import { useNavigation } from '@/composables/navigation/useNavigation'
 import { adminText } from '@/utils/locales/admin'
 import { peopleText } from '@/utils/locales/people'
 import PersonDialog from './PersonDialog.vue'
@@ -17,7 +16,6 @@ import SignInLinkSection from './SignInLinkSection.vue'
 
 const { t } = useText(peopleText)
 const { t: admin } = useText(adminText)
-const navigation = useNavigation()
 const { items, state, retry, hasMore, loadingMore, loadMore } = useInvitations()
 const departments = useDepartments()
 const affiliationOf = useAffiliations(() => items.value, departments)
@@ -31,13 +29,7 @@ const inviting = ref(false)
     </template>
     <SignInLinkSection />
     <LoadState :state="state" :empty-title="t('noInvitations')" :empty-icon="mailOutline" @retry="retry">
-      <PeopleTable
-        :label="admin('invitations')"
-        :people="items"
-        :affiliation-of="affiliationOf"
-        :as-table="navigation.atDesk"
-        dated
-      />
+      <PeopleTable :label="admin('invitations')" :people="items" :affiliation-of="affiliationOf" dated />
       <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
     </LoadState>
     <PersonDialog v-if="inviting" :person="null" :tree="departments.tree.value" @close="inviting = false" />

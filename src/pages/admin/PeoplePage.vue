@@ -15,7 +15,6 @@ import SelectField from '@/components/kit/SelectField.vue'
 import { useText } from '@/components/useText'
 import { useDepartments } from '@/composables/admin/useOrganisation'
 import { useAffiliations, usePeopleSearch } from '@/composables/admin/usePeople'
-import { useNavigation } from '@/composables/navigation/useNavigation'
 import { useQueryParam } from '@/composables/navigation/useQueryParam'
 import { adminText } from '@/utils/locales/admin'
 import { auditFieldText } from '@/utils/locales/auditFields'
@@ -28,7 +27,6 @@ const { t } = useText(peopleText)
 const { t: admin } = useText(adminText)
 const { t: common } = useText(commonText)
 const { t: field } = useText(auditFieldText)
-const navigation = useNavigation()
 const departments = useDepartments()
 const { items, state, retry, hasMore, loadingMore, loadMore, text, standing, departmentId, role, searching } =
   usePeopleSearch()
@@ -66,12 +64,7 @@ const roles = computed(() => [
       </FilterPair>
     </div>
     <LoadState :state="state" :empty-title="admin('noMatch')" :empty-text="admin('noMatchHint')" @retry="retry">
-      <PeopleTable
-        :label="admin('people')"
-        :people="items"
-        :affiliation-of="affiliationOf"
-        :as-table="navigation.atDesk"
-      />
+      <PeopleTable :label="admin('people')" :people="items" :affiliation-of="affiliationOf" />
       <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
     </LoadState>
     <PersonDialog

@@ -10,8 +10,8 @@ import { budgetText } from '@/utils/locales/budgets'
 import { commonText } from '@/utils/locales/common'
 import type { Budget } from '@/utils/model/budget'
 import type { Fen } from '@/utils/money/fen'
-import CallableDialog from '../finance/CallableDialog.vue'
-import ReasonField from '../finance/ReasonField.vue'
+import CallableDialog from '../dialogs/CallableDialog.vue'
+import ReasonField from '../dialogs/ReasonField.vue'
 
 const props = defineProps<{ budget: Budget }>()
 const { t, explain } = useText(budgetText)

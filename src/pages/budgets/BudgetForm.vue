@@ -17,7 +17,7 @@ import { budgetFieldText } from '@/utils/locales/budgetFields'
 import { budgetText } from '@/utils/locales/budgets'
 import type { Budget } from '@/utils/model/budget'
 import { formatYuan } from '@/utils/money/fen'
-import ReasonField from '../finance/ReasonField.vue'
+import ReasonField from '../dialogs/ReasonField.vue'
 
 const props = defineProps<{ budget: Budget | null }>()
 const emit = defineEmits<{ saved: [budgetId: string] }>()

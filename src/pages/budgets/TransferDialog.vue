@@ -12,8 +12,8 @@ import { commonText } from '@/utils/locales/common'
 import type { Budget } from '@/utils/model/budget'
 import { formatYuan, NO_MONEY, type Fen } from '@/utils/money/fen'
 import BudgetSelect from '../finance/BudgetSelect.vue'
-import CallableDialog from '../finance/CallableDialog.vue'
-import ReasonField from '../finance/ReasonField.vue'
+import CallableDialog from '../dialogs/CallableDialog.vue'
+import ReasonField from '../dialogs/ReasonField.vue'
 
 const props = defineProps<{ budget: Budget }>()
 const { t, explain } = useText(budgetText)

@@ -4,13 +4,13 @@ import AppButton from '@/components/kit/AppButton.vue'
 import FactList from '@/components/kit/FactList.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
+import { askToConfirm, showToast } from '@/components/kit/overlays'
 import PageFrame from '@/components/kit/PageFrame.vue'
 import PageSection from '@/components/kit/PageSection.vue'
 import ProductPlate from '@/components/kit/ProductPlate.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
 import { useLiveDocument } from '@/composables/data/useLiveDocument'
-import { useFeedback } from '@/composables/useFeedback'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import { scenarioCodeOf, wordingOf, type Product } from '@/utils/model/catalog'
@@ -22,7 +22,6 @@ import SameGoodsSection from './SameGoodsSection.vue'
 const props = defineProps<{ id: string }>()
 const { t, locale } = useText(catalogText)
 const { t: common } = useText(commonText)
-const { toast, confirm } = useFeedback()
 const { data: product, state, retry } = useLiveDocument<ManagedProduct>(() => `products/${props.id}`)
 const { run, busy, enabled } = useAction('setProductActive')
 const editing = ref(false)
@@ -44,7 +43,7 @@ async function toggle({ id, active }: Product): Promise<void> {
     confirmLabel: t('archive'),
     danger: true,
   }
-  if (!active || (await confirm(question))) await run({ productId: id, active: !active })
+  if (!active || (await askToConfirm(question))) await run({ productId: id, active: !active })
 }
 </script>
 
@@ -66,7 +65,7 @@ async function toggle({ id, active }: Product): Promise<void> {
         <ProductOffersSection v-if="!product.joinedInto" :product="product" />
         <SameGoodsSection :product="product" />
         <PageSection :title="t('details')"><FactList :facts="factsOf(product)" /></PageSection>
-        <ProductDialog v-if="editing" :product="product" @close="editing = false" @saved="toast(common('saved'))" />
+        <ProductDialog v-if="editing" :product="product" @close="editing = false" @saved="showToast(common('saved'))" />
       </template>
     </LoadState>
 

@@ -3,13 +3,13 @@ import { ref } from 'vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
+import { askToConfirm } from '@/components/kit/overlays'
 import PageFrame from '@/components/kit/PageFrame.vue'
 import PageSection from '@/components/kit/PageSection.vue'
 import StatusTag from '@/components/kit/StatusTag.vue'
 import { useText } from '@/components/useText'
 import { useSupplierChange } from '@/composables/catalog/useSupplierChange'
 import { useLiveDocument } from '@/composables/data/useLiveDocument'
-import { useFeedback } from '@/composables/useFeedback'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { commonText } from '@/utils/locales/common'
 import type { ManagedSupplier } from '@/utils/model/listings'
@@ -19,7 +19,6 @@ import SupplierOffers from './SupplierOffers.vue'
 const props = defineProps<{ id: string }>()
 const { t } = useText(catalogText)
 const { t: common } = useText(commonText)
-const { confirm } = useFeedback()
 const { data: supplier, state, retry } = useLiveDocument<ManagedSupplier>(() => `suppliers/${props.id}`)
 const { run, finish, busy, enabled } = useSupplierChange()
 const editing = ref(false)
@@ -31,7 +30,7 @@ async function toggle({ id, name, kind, active }: ManagedSupplier): Promise<void
     confirmLabel: t('archiveSupplier'),
     danger: true,
   }
-  if (!active || (await confirm(question))) await run({ supplierId: id, name, kind, active: !active })
+  if (!active || (await askToConfirm(question))) await run({ supplierId: id, name, kind, active: !active })
 }
 </script>
 

@@ -60,12 +60,6 @@ async function submit(): Promise<void> {
       :hint="state !== 'loading' && options.length === 0 ? t('noFurtherSupplier') : undefined"
       :error="explain(form.errors.supplierId)"
     />
-    <OfferFields
-      v-model:unit-price="form.values.unitPrice"
-      v-model:stock="form.values.stock"
-      v-model:min-qty="form.values.minQty"
-      v-model:delivery-days="form.values.deliveryDays"
-      :errors="form.errors"
-    />
+    <OfferFields :model-value="form.values" :errors="form.errors" />
   </ActionDialog>
 </template>

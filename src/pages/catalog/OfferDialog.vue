@@ -55,13 +55,7 @@ async function toggle(): Promise<void> {
         {{ t(offer.active ? 'archive' : 'restore') }}
       </AppButton>
     </div>
-    <OfferFields
-      v-model:unit-price="form.values.unitPrice"
-      v-model:stock="form.values.stock"
-      v-model:min-qty="form.values.minQty"
-      v-model:delivery-days="form.values.deliveryDays"
-      :errors="form.errors"
-    />
+    <OfferFields :model-value="form.values" :errors="form.errors" />
     <NoticeBar v-if="asSupplier && (form.values.unitPrice ?? 0) > offer.unitPrice" tone="warn">
       {{ t('riseWillWait', { price: formatYuan(offer.unitPrice) }) }}
     </NoticeBar>

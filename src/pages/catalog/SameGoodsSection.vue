@@ -5,13 +5,13 @@ import AppButton from '@/components/kit/AppButton.vue'
 import AppDialog from '@/components/kit/AppDialog.vue'
 import ListRow from '@/components/kit/ListRow.vue'
 import MoneyText from '@/components/kit/MoneyText.vue'
+import { askToConfirm, showToast } from '@/components/kit/overlays'
 import PageSection from '@/components/kit/PageSection.vue'
 import RowList from '@/components/kit/RowList.vue'
 import SearchBox from '@/components/kit/SearchBox.vue'
 import { useText } from '@/components/useText'
 import { useAction } from '@/composables/data/useAction'
 import { useLiveQuery } from '@/composables/data/useLiveQuery'
-import { useFeedback } from '@/composables/useFeedback'
 import { MAX_OFFERS_PER_PRODUCT } from '@/utils/limits'
 import { catalogText } from '@/utils/locales/catalogAdmin'
 import { matchText } from '@/utils/locales/matches'
@@ -23,7 +23,6 @@ import MatchList from './MatchList.vue'
 const props = defineProps<{ product: Product }>()
 const { t, locale } = useText(matchText)
 const { t: catalog } = useText(catalogText)
-const { toast, confirm } = useFeedback()
 const router = useRouter()
 const { run, enabled } = useAction('joinProducts')
 const choosing = ref(false)
@@ -49,10 +48,10 @@ async function joinInto(target: Product): Promise<void> {
   const message = joins
     ? t('confirmJoinHint', { source: nameOf(props.product), target: nameOf(target) })
     : t('linkHint')
-  if (!(await confirm({ title: t('confirmJoin'), message, confirmLabel: t('same') }))) return
+  if (!(await askToConfirm({ title: t('confirmJoin'), message, confirmLabel: t('same') }))) return
   if (!(await run({ productId: props.product.id, intoProductId: target.id })).ok) return
   choosing.value = false
-  toast(t(joins ? 'didJoin' : 'didLink'))
+  showToast(t(joins ? 'didJoin' : 'didLink'))
   if (joins) await router.replace(`/catalog/products/${target.id}`)
 }
 </script>

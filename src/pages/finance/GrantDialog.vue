@@ -12,8 +12,8 @@ import { fundsText } from '@/utils/locales/funds'
 import type { FundsRequest } from '@/utils/model/finance'
 import type { Fen } from '@/utils/money/fen'
 import BudgetSelect from './BudgetSelect.vue'
-import CallableDialog from './CallableDialog.vue'
-import ReasonField from './ReasonField.vue'
+import CallableDialog from '../dialogs/CallableDialog.vue'
+import ReasonField from '../dialogs/ReasonField.vue'
 
 const props = defineProps<{ request: FundsRequest }>()
 const { t, explain } = useText(fundsText)

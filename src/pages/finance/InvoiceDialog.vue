@@ -11,7 +11,7 @@ import { financeCallables } from '@/utils/callables/finance'
 import { statementText } from '@/utils/locales/statements'
 import type { Statement } from '@/utils/model/budget'
 import { fen, formatYuan, type Fen } from '@/utils/money/fen'
-import CallableDialog from './CallableDialog.vue'
+import CallableDialog from '../dialogs/CallableDialog.vue'
 
 const props = defineProps<{ statement: Statement }>()
 const { t, explain } = useText(statementText)

@@ -1,8 +1,8 @@
 <script setup lang="ts">
 import { useForm } from '@/composables/data/useForm'
 import { financeCallables } from '@/utils/callables/finance'
-import CallableDialog from './CallableDialog.vue'
-import ReasonField from './ReasonField.vue'
+import CallableDialog from '../dialogs/CallableDialog.vue'
+import ReasonField from '../dialogs/ReasonField.vue'
 
 const TEXT_FIELDS = { declineFunds: 'comment', acceptReturn: 'answer', refuseReturn: 'answer', voidInvoice: 'reason' }
 

@@ -12,8 +12,8 @@ import { returnText } from '@/utils/locales/returns'
 import type { GoodsReturn } from '@/utils/model/finance'
 import type { Fulfilment, FulfilmentItem } from '@/utils/model/orders'
 import { sumFen } from '@/utils/money/fen'
-import CallableDialog from '../finance/CallableDialog.vue'
-import ReasonField from '../finance/ReasonField.vue'
+import CallableDialog from '../dialogs/CallableDialog.vue'
+import ReasonField from '../dialogs/ReasonField.vue'
 
 const props = defineProps<{ parts: readonly Fulfilment[]; returns: readonly GoodsReturn[] }>()
 const { t, explain } = useText(returnText)

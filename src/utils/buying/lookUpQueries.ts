@@ -1,3 +1,4 @@
+import { chunksOf } from '../data/chunks'
 import { MAX_IN_VALUES } from '../data/limits'
 import type { QuerySpec } from '../data/query'
 
@@ -5,10 +6,7 @@ import type { QuerySpec } from '../data/query'
 const MOST_READ_SINGLY = 12
 
 export function queriesAmong(values: readonly string[], queryOf: (some: string[]) => QuerySpec): QuerySpec[] {
-  const distinct = [...new Set(values)]
-  return Array.from({ length: Math.ceil(distinct.length / MAX_IN_VALUES) }, (_, index) =>
-    queryOf(distinct.slice(index * MAX_IN_VALUES, (index + 1) * MAX_IN_VALUES)),
-  )
+  return chunksOf([...new Set(values)], MAX_IN_VALUES).map(queryOf)
 }
 
 /** The paths of a few documents, or queries for many. */
