@@ -3,6 +3,7 @@ import type { Gathered } from '@/utils/buying/leftOut'
 import { queriesAmong, sourcesById } from '@/utils/buying/lookUpQueries'
 import type { PastedList } from '@/utils/buying/pastedList'
 import { activeOffersQuery } from '@/utils/buying/queries'
+import { rankQuotes } from '@/utils/catalog/quotes'
 import type { QuerySpec } from '@/utils/data/query'
 import { MAX_ORDER_LINES } from '@/utils/limits'
 import type { Offer, Product } from '@/utils/model/catalog'
@@ -43,7 +44,10 @@ export async function lookUpCodes(pasted: PastedList): Promise<Gathered> {
     queriesAmong(codes, (some) => ({ collection: 'products', where: [['code', 'in', some]], limit: some.length })),
   )
   const byCode = new Map(await Promise.all(found.map(async (one) => [one.code, await survivorOf(one)] as const)))
-  const productIds = [...byCode.values()].map(({ id }) => id)
-  const offers = await readAll<Offer>(queriesAmong(productIds, activeOffersQuery))
-  return gatherPasted(pasted, byCode, offers)
+  // The lowest offer nearly always serves, so its rivals are read only where it does not.
+  const lowestIds = [...byCode.values()].flatMap(({ quotes }) => rankQuotes(quotes)[0]?.offerId ?? [])
+  const lowest = await readAll<Offer>(sourcesById('offers', lowestIds))
+  const unmetIds = gatherPasted(pasted, byCode, lowest).leftOut.flatMap(({ productId }) => productId ?? [])
+  const rivals = await readAll<Offer>(queriesAmong(unmetIds, activeOffersQuery))
+  return gatherPasted(pasted, byCode, [...lowest.filter(({ productId }) => !unmetIds.includes(productId)), ...rivals])
 }

@@ -1,8 +1,10 @@
+import { computed } from 'vue'
 import { sourcesById } from '@/utils/buying/lookUpQueries'
 import { withinEnterprise } from '@/utils/data/query'
 import type { Offer, Product } from '@/utils/model/catalog'
 import { useListeners, type LiveRows } from '../data/useListeners'
 import { useSession } from '../session/useSession'
+import { useHandOver } from './useHandOver'
 
 interface Documents {
   offers: Offer
@@ -15,11 +17,14 @@ export function useCatalogDocuments<Collection extends keyof Documents>(
   ids: () => readonly string[],
 ): LiveRows<Documents[Collection]> {
   const session = useSession()
+  const sources = computed(() =>
+    sourcesById(collection, ids()).map((source) =>
+      typeof source === 'string' ? source : withinEnterprise(source, session.enterprise.id),
+    ),
+  )
+  useHandOver(() => sources.value.filter((source) => typeof source !== 'string'))
   return useListeners(
-    () =>
-      sourcesById(collection, ids()).map((source) =>
-        typeof source === 'string' ? source : withinEnterprise(source, session.enterprise.id),
-      ),
+    () => sources.value,
     () => collection,
   )
 }

@@ -49,7 +49,6 @@ export function useCheckout(submittedUnseen: (order: OrderResult) => void): Chec
   const visible = usePageVisible()
   const submission = useSubmission()
   const source = useCheckoutSource()
-  const review = useReviewedLines(() => source.lines.value)
 
   const busy = ref(false)
   const verdictChanged = ref(false)
@@ -57,6 +56,8 @@ export function useCheckout(submittedUnseen: (order: OrderResult) => void): Chec
 
   /** An order empties the cart and moves the budget before its reply arrives, so the screen holds still meanwhile. */
   const held = <Value>(read: () => Value) => computed<Value>((last) => (busy.value && last ? last : read()))
+  const wanted = held(() => source.lines.value)
+  const review = useReviewedLines(() => wanted.value)
   const lines = held(() => review.lines.value)
   const state = held(() => (source.state.value === 'ready' ? review.state.value : source.state.value))
   const details = useCheckoutDetails(
