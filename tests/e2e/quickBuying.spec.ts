@@ -106,6 +106,23 @@ test('A pasted list adds the good lines and names the rest; a colleague orders f
     .toMatchObject([{ quantity: 20, unitPrice: yuan(2) }])
 })
 
+test('A pasted code goes to a rival when the lowest offer cannot supply its quantity', async ({
+  page,
+  world,
+  signIn,
+}) => {
+  const scarce = await world.addProduct({ prices: [2, 3], offers: [{ stock: 5 }] })
+  const ample = await world.addProduct({ prices: [4, 5] })
+  await signIn(world.buyer, '/cart')
+  await button(page, 'Paste codes').click()
+  await page.getByLabel('Codes and quantities').fill(`${scarce.product.code}\t6\n${ample.product.code}\t6`)
+  await button(page, 'Add to cart').click()
+
+  await expect
+    .poll(async () => (await world.list('cartLines')).map(({ unitPrice }) => unitPrice).sort())
+    .toEqual([yuan(3), yuan(4)])
+})
+
 test('The cart checks each group alone, and offers a cheaper supplier and the internal store', async ({
   page,
   world,

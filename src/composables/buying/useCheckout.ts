@@ -11,6 +11,7 @@ import { usePageVisible } from '../navigation/usePageVisible'
 import { useConnection } from '../session/useConnection'
 import { useSession } from '../session/useSession'
 import { useFeedback } from '../useFeedback'
+import { useCartStore } from './useCartStore'
 import { useCheckoutDetails, type CheckoutDetails } from './useCheckoutDetails'
 import { useCheckoutSource, type CheckoutSource } from './useCheckoutSource'
 import { useReviewedLines } from './useReviewedLines'
@@ -48,6 +49,7 @@ export function useCheckout(submittedUnseen: (order: OrderResult) => void): Chec
   const { toast } = useFeedback()
   const visible = usePageVisible()
   const submission = useSubmission()
+  const cart = useCartStore()
   const source = useCheckoutSource()
 
   const busy = ref(false)
@@ -112,7 +114,13 @@ export function useCheckout(submittedUnseen: (order: OrderResult) => void): Chec
       return
     }
     const attempt = { submission: checked.value, seen, goods: goodsOf(lines.value), draftKey: details.draftKey }
-    await follow(() => submission.submit(attempt))
+    await follow(async () => {
+      const result = await submission.submit(attempt)
+      // The server has removed them too, but its listener can take seconds to say so for a hundred lines.
+      if (result?.kind === 'submitted' && form.fromCart && visible.value)
+        cart.remove(...checked.value.lines.map(({ offerId }) => offerId))
+      return result
+    })
   }
 
   return reactive({

@@ -5,8 +5,9 @@ import type { QuerySpec } from '../data/query'
 /** Documents asked for one by one come soonest when they are few, but hundreds of listeners take many seconds. */
 const MOST_READ_SINGLY = 12
 
+/** The same values in any order give the same queries, which Firestore can then share or resume. */
 export function queriesAmong(values: readonly string[], queryOf: (some: string[]) => QuerySpec): QuerySpec[] {
-  return chunksOf([...new Set(values)], MAX_IN_VALUES).map(queryOf)
+  return chunksOf([...new Set(values)].sort(), MAX_IN_VALUES).map(queryOf)
 }
 
 /** The paths of a few documents, or queries for many. */
