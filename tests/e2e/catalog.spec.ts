@@ -1,5 +1,6 @@
 import iconv from 'iconv-lite'
 import { readSheet } from 'read-excel-file/node'
+import writeExcelFile from 'write-excel-file/node'
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
 import { button, shown } from './support/locators'
@@ -44,6 +45,22 @@ test('Price list: a Chinese Excel file goes in, and its goods are found, compare
   await button(shop, 'Buy now').click()
   await shop.getByRole('button', { name: /^Submit/ }).click()
   await expect.poll(() => world.list('orders')).toMatchObject([{ total: yuan(280) }])
+})
+
+test('Price list: a second sheet is named, and offered after the first', async ({ page, world, signIn }) => {
+  const headings = ['Name', 'Supplier', 'Price']
+  const sheets = ['Alder', 'Birch'].map((sheet) => ({ sheet, data: [headings, ['Desk lamp', sheet, 20]] }))
+  await signIn(world.catalogAdmin, '/catalog/import')
+  await choose(page, await writeExcelFile(sheets).toBuffer(), 'list.xlsx')
+  await button(page, 'Import 1 row').click()
+  await expect(page.getByText('1 new, 0 changed')).toBeVisible()
+  await expect(page.getByText('Not read: “Birch” (1 row of data)')).toBeVisible()
+
+  await button(page, 'Read “Birch”').click()
+  await button(page, 'Preview').click()
+  await button(page, 'Import 1 row').click()
+  await expect.poll(() => world.list('offers')).toHaveLength(2)
+  await expect(page.getByText('Not read:')).toBeHidden()
 })
 
 test('Price list: unknown headings are mapped by hand, and a lost connection loses nothing', async ({

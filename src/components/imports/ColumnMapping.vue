@@ -71,9 +71,6 @@ function inWords({ label, fixable }: Column, source: NonNullable<Mapping[string]
         </template>
       </div>
       <p v-if="unused.length > 0" class="soft small">{{ t('unused', { headings: unused.join(' · ') }) }}</p>
-      <NoticeBar v-if="overview.sheetNames.length > 1 && editable">{{
-        t('otherSheets', { name: overview.sheetName })
-      }}</NoticeBar>
     </template>
   </PageSection>
 </template>

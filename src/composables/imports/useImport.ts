@@ -1,4 +1,4 @@
-import { onScopeDispose, ref, shallowRef, type Ref } from 'vue'
+import { computed, onScopeDispose, ref, shallowReactive, shallowRef, type Ref } from 'vue'
 import { startFileReader, type BackgroundReader } from '@/services/imports/fileReader'
 import type { ReadFile, TableOverview } from '@/utils/imports/fileReader'
 import type { ImportKind, RowOutcome } from '@/utils/imports/kind'
@@ -6,6 +6,7 @@ import { reportRows, type RowReport } from '@/utils/imports/summary'
 import { tableText } from '@/utils/locales/tables'
 import type { Localized } from '@/utils/model/stored'
 import { missingColumns } from '@/utils/tables/mapping'
+import type { OtherSheet } from '@/utils/tables/otherSheets'
 import type { Mapping } from '@/utils/tables/types'
 import { useRowSender, type RowSender } from './useRowSender'
 
@@ -18,6 +19,8 @@ export interface Import extends Pick<RowSender, 'refusal' | 'done' | 'total' | '
   /** Why the file as a whole cannot be read. */
   problem: Readonly<Ref<Localized | null>>
   overview: Readonly<Ref<TableOverview | null>>
+  /** The workbook's other sheets, less those that have been imported. */
+  sheetsLeft: Readonly<Ref<OtherSheet[]>>
   mapping: Ref<Mapping>
   reports: Readonly<Ref<RowReport[]>>
   lineOf: (row: number) => string
@@ -36,6 +39,8 @@ export function useImport(kind: ImportKind): Import {
   const overview = shallowRef<TableOverview | null>(null)
   const mapping = shallowRef<Mapping>({})
   const reports = shallowRef<RowReport[]>([])
+  const importedSheets = shallowReactive(new Set<string>())
+  const sheetsLeft = computed(() => overview.value?.otherSheets.filter(({ name }) => !importedSheets.has(name)) ?? [])
   let chosen: { file: File; reader: BackgroundReader } | undefined
   let read: ReadFile
   let unchanged: RowOutcome[] = []
@@ -54,6 +59,7 @@ export function useImport(kind: ImportKind): Import {
     chosen?.reader.close()
     chosen = { file, reader: startFileReader() }
     fileName.value = file.name
+    importedSheets.clear()
     progress.refusal.value = problem.value = overview.value = null
     stage.value = 'reading'
     await open()
@@ -96,6 +102,7 @@ export function useImport(kind: ImportKind): Import {
           false,
         ))
     if (outcomes) reports.value = reportRows(read, [...unchanged, ...outcomes])
+    if (outcomes) importedSheets.add(overview.value!.sheetName)
     stage.value = outcomes ? 'finished' : 'stopped'
   }
 
@@ -106,6 +113,7 @@ export function useImport(kind: ImportKind): Import {
     fileName,
     problem,
     overview,
+    sheetsLeft,
     mapping,
     reports,
     lineOf,

@@ -2,6 +2,7 @@
 import { downloadOutline } from 'ionicons/icons'
 import { computed } from 'vue'
 import ColumnMapping from '@/components/imports/ColumnMapping.vue'
+import OtherSheets from '@/components/imports/OtherSheets.vue'
 import RowReports from '@/components/imports/RowReports.vue'
 import AppButton from '@/components/kit/AppButton.vue'
 import FilePicker from '@/components/kit/FilePicker.vue'
@@ -32,6 +33,7 @@ const {
   problem,
   refusal,
   overview,
+  sheetsLeft,
   mapping,
   reports,
   done,
@@ -102,6 +104,13 @@ async function saveReport(): Promise<void> {
       <slot name="finished" />
     </template>
 
+    <OtherSheets
+      v-if="overview"
+      :sheet-name="overview.sheetName"
+      :others="sheetsLeft"
+      :choosable="stage === 'preview' || stage === 'finished'"
+      @choose="chooseSheet"
+    />
     <ColumnMapping
       v-if="overview && stage !== 'finished'"
       v-model="mapping"

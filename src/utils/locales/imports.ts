@@ -15,10 +15,7 @@ export const importText = defineText('imports', {
   columns: { en: 'Columns', zh: '列对应关系' },
   changeColumns: { en: 'Change', zh: '修改' },
   sheet: { en: 'Sheet', zh: '工作表' },
-  otherSheets: {
-    en: 'Only the sheet “{name}” is read. Choose Change to read another.',
-    zh: '仅读取工作表“{name}”，点击“修改”可换用其他工作表。',
-  },
+  readSheet: { en: 'Read “{name}”', zh: '读取“{name}”' },
   unused: { en: 'Not used: {headings}', zh: '未使用的列：{headings}' },
   missing: { en: 'Say where to find: {columns}.', zh: '请指定以下内容所在的列：{columns}。' },
   notInFile: { en: 'Not in the file', zh: '文件中没有' },

@@ -28,10 +28,20 @@ export function translate<Key extends string>(
   return format(context, key as string, params, { locale }) as string
 }
 
+export type LocalizedParams = Record<string, TextParams[string] | Localized>
+
+/** A value may itself differ by language. */
 export function inBothLanguages<Key extends string>(
   area: TextArea<Key>,
   key: NoInfer<Key>,
-  params: TextParams = {},
+  params: LocalizedParams = {},
 ): Localized {
-  return { zh: translate(area, 'zh', key, params), en: translate(area, 'en', key, params) }
+  const wordedIn = (locale: Locale): string => {
+    const values = Object.entries(params).map(([name, value]) => [
+      name,
+      value instanceof Object ? value[locale] : value,
+    ])
+    return translate(area, locale, key, Object.fromEntries(values))
+  }
+  return { zh: wordedIn('zh'), en: wordedIn('en') }
 }
