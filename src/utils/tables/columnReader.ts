@@ -1,3 +1,4 @@
+import { inBothLanguages, type LocalizedParams } from '../locales/translate'
 import type { Localized } from '../model/stored'
 import type { Fen } from '../money/fen'
 import { parseYuan } from '../money/parseYuan'
@@ -7,7 +8,7 @@ import { exponentOf, inYuan } from './amountScale'
 import { findChoice } from './choices'
 import { plainDecimal } from './decimal'
 import { formulaFault, formulaText } from './formulas'
-import { listed, shortened, Unreadable, unreadable, worded, type ProblemCode, type ProblemParams } from './problem'
+import { listed, shortened, Unreadable, unreadable, type ProblemCode } from './problem'
 import type { Choice } from './types'
 
 const NOTHING = /^(?:[-–—/\\]+|n\/?a|#n\/a|null|none|nan|无|暂无)$/i
@@ -51,7 +52,7 @@ export class ColumnReader {
     private readonly dayOrder: () => DayOrder | null,
   ) {}
 
-  refuse(code: ProblemCode, cell: string, params: ProblemParams = {}): never {
+  refuse(code: ProblemCode, cell: string, params: LocalizedParams = {}): never {
     unreadable(code, { column: this.label, value: shortened(cell), ...params })
   }
 
@@ -63,7 +64,7 @@ export class ColumnReader {
   /** The cell, unless it is a formula that gave no value. */
   calculated(cell: string): string {
     const fault = formulaFault(cell)
-    if (fault) throw new Unreadable(worded(formulaText, fault, { column: this.label, value: cell }))
+    if (fault) throw new Unreadable(inBothLanguages(formulaText, fault, { column: this.label, value: cell }))
     return cell
   }
 

@@ -1,6 +1,7 @@
 import { defineText } from '../locales/text'
+import { inBothLanguages } from '../locales/translate'
 import type { Localized } from '../model/stored'
-import { listed, worded } from './problem'
+import { listed } from './problem'
 
 /** A sheet that holds something, and is not the one being read. */
 export interface OtherSheet {
@@ -23,13 +24,15 @@ const text = defineText('otherSheets', {
 
 function describe({ name, hidden, dataRows }: OtherSheet): Localized {
   const details = [
-    ...(hidden ? [worded(text, 'hidden')] : []),
-    ...(dataRows > 0 ? [worded(text, 'rows', { count: dataRows })] : []),
+    ...(hidden ? [inBothLanguages(text, 'hidden')] : []),
+    ...(dataRows > 0 ? [inBothLanguages(text, 'rows', { count: dataRows })] : []),
   ]
-  return worded(text, details.length > 0 ? 'detailed' : 'name', { name, details: listed(details) })
+  return inBothLanguages(text, details.length > 0 ? 'detailed' : 'name', { name, details: listed(details) })
 }
 
 /** Null for a file with one sheet. */
 export function otherSheetsNote(sheetName: string, others: readonly OtherSheet[]): Localized | null {
-  return others.length > 0 ? worded(text, 'note', { name: sheetName, others: listed(others.map(describe)) }) : null
+  return others.length > 0
+    ? inBothLanguages(text, 'note', { name: sheetName, others: listed(others.map(describe)) })
+    : null
 }

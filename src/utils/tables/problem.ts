@@ -1,26 +1,8 @@
 import { tableText } from '../locales/tables'
-import type { TextArea } from '../locales/text'
-import { translate } from '../locales/translate'
-import type { Locale, Localized } from '../model/stored'
+import { inBothLanguages, type LocalizedParams } from '../locales/translate'
+import type { Localized } from '../model/stored'
 
 export type ProblemCode = keyof typeof tableText.messages
-export type ProblemParams = Record<string, string | number | Localized>
-
-/** A message in both languages, whose values may themselves differ by language. */
-export function worded<Key extends string>(
-  area: TextArea<Key>,
-  key: NoInfer<Key>,
-  params: ProblemParams = {},
-): Localized {
-  const wordedIn = (locale: Locale): string => {
-    const values = Object.entries(params).map(([name, value]) => [
-      name,
-      typeof value === 'object' ? value[locale] : value,
-    ])
-    return translate(area, locale, key, Object.fromEntries(values))
-  }
-  return { zh: wordedIn('zh'), en: wordedIn('en') }
-}
 
 const QUOTED_CHARACTERS = 60
 
@@ -40,6 +22,6 @@ export class Unreadable extends Error {
   }
 }
 
-export function unreadable(code: ProblemCode, params: ProblemParams = {}): never {
-  throw new Unreadable(worded(tableText, code, params))
+export function unreadable(code: ProblemCode, params: LocalizedParams = {}): never {
+  throw new Unreadable(inBothLanguages(tableText, code, params))
 }

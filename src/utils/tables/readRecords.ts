@@ -1,10 +1,11 @@
 import { tableText } from '../locales/tables'
+import { inBothLanguages } from '../locales/translate'
 import type { Localized } from '../model/stored'
 import { cellsReader, type Cells } from './cells'
 import { formulaFault } from './formulas'
 import { isUnit } from './headingRows'
 import { missingColumns } from './mapping'
-import { listed, Unreadable, unreadable, worded, type ProblemCode } from './problem'
+import { listed, Unreadable, unreadable, type ProblemCode } from './problem'
 import { isBlank, usualWidth } from './rows'
 import { findTable, readSheets, type Table } from './table'
 import type { Columns, Mapping, Numbered, Reading } from './types'
@@ -56,7 +57,8 @@ function settleRepeats<Row extends object>(reading: Reading<Row>, format: Record
     for (const row of later) {
       const conflict = conflictOf(row, first)
       const repeated = conflict ? seen.get(valuesOf(row)) : first
-      if (repeated) settled.skipped.push({ row: row.row, reason: worded(tableText, 'repeat', { row: repeated.row }) })
+      if (repeated)
+        settled.skipped.push({ row: row.row, reason: inBothLanguages(tableText, 'repeat', { row: repeated.row }) })
       else {
         seen.set(valuesOf(row), row)
         settled.errors.push({ row: row.row, reason: conflict! })
@@ -68,7 +70,7 @@ function settleRepeats<Row extends object>(reading: Reading<Row>, format: Record
 }
 
 function anyDifference(row: object, other: Numbered<object>): Localized | null {
-  return valuesOf(row) === valuesOf(other) ? null : worded(tableText, 'conflict', { row: other.row })
+  return valuesOf(row) === valuesOf(other) ? null : inBothLanguages(tableText, 'conflict', { row: other.row })
 }
 
 /** Sorts every row of a table into records, rows to skip and rows to refuse. */
@@ -90,7 +92,7 @@ export function readRecords<Key extends string, Row extends object>(
   for (const { row, cells } of body) {
     try {
       const aside = asideOf(cells, headings)
-      if (aside) reading.skipped.push({ row, reason: worded(tableText, aside) })
+      if (aside) reading.skipped.push({ row, reason: inBothLanguages(tableText, aside) })
       // An unquoted "1,200.50" pushes cells to the right, and would otherwise be read as ¥1.
       else if (cells.length > width || !isBlank(cells.slice(headings.length))) unreadable('extra_cells')
       else reading.rows.push({ row, ...format.readRow(cellsOf(cells)) })

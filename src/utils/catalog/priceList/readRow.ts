@@ -1,9 +1,9 @@
 import type { SentPriceListRow } from '../../callables/catalog'
 import { priceListText } from '../../locales/priceList'
+import { inBothLanguages } from '../../locales/translate'
 import type { Localized } from '../../model/stored'
 import { formatYuan } from '../../money/fen'
 import type { Cells } from '../../tables/cells'
-import { worded } from '../../tables/problem'
 import type { Choice, Numbered } from '../../tables/types'
 import {
   MAX_CATEGORY_CHARACTERS,
@@ -25,7 +25,7 @@ export function readPriceListRow(cells: Cells<PriceListColumn>): PriceListRow {
   const name = cells.text('name', MAX_PRODUCT_NAME_CHARACTERS)
   const supplierName = cells.text('supplierName')
   const unitPrice = cells.amount('unitPrice')
-  if (unitPrice === 0) cells.refuse(worded(priceListText, 'zeroPrice'))
+  if (unitPrice === 0) cells.refuse(inBothLanguages(priceListText, 'zeroPrice'))
   if (cells.has('currency')) cells.choice('currency', YUAN)
 
   const specs = [said('spec', MAX_SPEC_CHARACTERS - COLOUR_CHARACTERS - 1), said('colour', COLOUR_CHARACTERS)]
@@ -61,8 +61,8 @@ export function readPriceListRow(cells: Cells<PriceListColumn>): PriceListRow {
 export function conflictOf(row: PriceListRow, other: Numbered<PriceListRow>): Localized | null {
   if (row.unitPrice !== other.unitPrice) {
     const prices = { price: formatYuan(row.unitPrice), other: formatYuan(other.unitPrice) }
-    return worded(priceListText, 'twoPrices', { ...prices, row: other.row })
+    return inBothLanguages(priceListText, 'twoPrices', { ...prices, row: other.row })
   }
   const agree = (['stock', 'minQty', 'deliveryDays'] as const).every((term) => row[term] === other[term])
-  return agree ? null : worded(priceListText, 'twoTerms', { row: other.row })
+  return agree ? null : inBothLanguages(priceListText, 'twoTerms', { row: other.row })
 }

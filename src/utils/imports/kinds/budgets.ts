@@ -4,10 +4,10 @@ import { nameKey } from '../../budget/settings'
 import type { BudgetRow } from '../../callables/finance'
 import { budgetFieldText } from '../../locales/budgetFields'
 import { defineText } from '../../locales/text'
+import { inBothLanguages } from '../../locales/translate'
 import { formatYuan } from '../../money/fen'
 import type { Cells } from '../../tables/cells'
 import { YES_OR_NO } from '../../tables/columnReader'
-import { worded } from '../../tables/problem'
 import type { Column } from '../../tables/types'
 import type { Day } from '../../time/calendar'
 import type { ImportKind } from '../kind'
@@ -128,7 +128,7 @@ function readRow(cells: Cells<Key>): Row {
   const given = <Value>(key: Key, read: (key: Key) => Value): Value | null => (cells.has(key) ? read(key) : null)
   const yesOrNo = (key: Key): boolean => cells.choice(key, YES_OR_NO)
   const periodOf = (key: Key): Period =>
-    periodIn(cells.text(key)) ?? cells.refuse(worded(problems, 'notAPeriod', { value: cells.text(key) }))
+    periodIn(cells.text(key)) ?? cells.refuse(inBothLanguages(problems, 'notAPeriod', { value: cells.text(key) }))
   // "2027年3月" starts on its first day and ends on its last.
   const edge = (key: keyof Period): Day | null =>
     given(key, () => namedPeriod(cells.text(key))?.[key] ?? cells.day(key))

@@ -1,13 +1,14 @@
 import type { PersonRow } from '../../callables/organisation'
 import { commonText } from '../../locales/common'
 import { defineText } from '../../locales/text'
+import { inBothLanguages } from '../../locales/translate'
 import { ROLES, type Role } from '../../model/people'
 import type { Localized } from '../../model/stored'
 import { isEmail, plainEmail } from '../../people/email'
 import { MAX_EMAIL_CHARACTERS, PEOPLE_PER_CALL } from '../../people/limits'
 import type { Cells } from '../../tables/cells'
 import { wordKey } from '../../tables/headings'
-import { listed, worded } from '../../tables/problem'
+import { listed } from '../../tables/problem'
 import type { Choice, Column } from '../../tables/types'
 import type { ImportKind } from '../kind'
 
@@ -148,14 +149,15 @@ function nameIn(cells: Cells<Key>): string {
 function emailIn(cells: Cells<Key>): string {
   const value = cells.text('email', MAX_EMAIL_CHARACTERS)
   const email = plainEmail(value).replace(/^[^<>@]*<([^<>]*)>$|^mailto:/, '$1')
-  return isEmail(email) ? email : cells.refuse(worded(problems, 'notAnEmail', { value }))
+  return isEmail(email) ? email : cells.refuse(inBothLanguages(problems, 'notAnEmail', { value }))
 }
 
 function rolesIn(cells: Cells<Key>): Role[] {
   const rolesNamed = (value: string): Role[] =>
     (ROLES_BY_WORD.has(wordKey(value)) ? [value] : value.split(' ')).map(
       (word) =>
-        ROLES_BY_WORD.get(wordKey(word)) ?? cells.refuse(worded(problems, 'unknownRole', { value, roles: ROLE_LIST })),
+        ROLES_BY_WORD.get(wordKey(word)) ??
+        cells.refuse(inBothLanguages(problems, 'unknownRole', { value, roles: ROLE_LIST })),
     )
   const cell = cells.text('roles', 300)
   const names = cell.split(/[,;|/+&，；、和兼]| and /i).flatMap((name) => name.trim() || [])

@@ -1,7 +1,7 @@
 import { botText } from '../../locales/bot'
 import { topicText } from '../../locales/botTopics'
 import type { TextArea } from '../../locales/text'
-import { inBothLanguages, translate } from '../../locales/translate'
+import { inBothLanguages, type LocalizedParams } from '../../locales/translate'
 import type { Locale, Localized } from '../../model/stored'
 import type { ChatButton } from '../../model/support'
 import type { HelpTopic } from '../topics'
@@ -11,22 +11,12 @@ export interface Answer {
   buttons: ChatButton[]
 }
 
-type Values = Record<string, string | number | Localized>
-
 export function localized(wordingIn: (locale: Locale) => string): Localized {
   return { zh: wordingIn('zh'), en: wordingIn('en') }
 }
 
-/** Words an area's messages in both languages, with values that may themselves differ by language. */
-export function speakerOf<Key extends string>(area: TextArea<Key>): (key: Key, values?: Values) => Localized {
-  return (key, values = {}) =>
-    localized((locale) => {
-      const own = Object.entries(values).map(([name, value]) => [
-        name,
-        typeof value === 'object' ? value[locale] : value,
-      ])
-      return translate(area, locale, key, Object.fromEntries(own))
-    })
+export function speakerOf<Key extends string>(area: TextArea<Key>): (key: Key, values?: LocalizedParams) => Localized {
+  return (key, values) => inBothLanguages(area, key, values)
 }
 
 export const say = speakerOf(botText)
@@ -47,6 +37,6 @@ export function topicButton(topic: HelpTopic, orderId: string | null = null): Ch
     : { kind: 'ask', topic, orderId, label: inBothLanguages(topicText, topic) }
 }
 
-export function linkButton(label: Parameters<typeof say>[0], path: string, values?: Values): ChatButton {
+export function linkButton(label: Parameters<typeof say>[0], path: string, values?: LocalizedParams): ChatButton {
   return { kind: 'link', label: say(label, values), path }
 }
