@@ -1,11 +1,20 @@
 import type { QuerySpec } from '@/utils/data/query'
 import type { Write } from '@/utils/plans/plan'
 import { backend } from './backend'
-import type { Snapshot, Source } from './firebase/firestore'
+import type { Snapshot, Source } from './firebase/client'
 
 export type { Snapshot, Source }
 
 export type ListenFailure = 'forbidden' | 'failed'
+
+let turn: Promise<unknown> = Promise.resolve()
+
+/** Its cache answers without a pause, so listeners that start together are given a task each. */
+async function transientClient(): Promise<typeof import('./firebase/transient')> {
+  const client = await import('./firebase/transient')
+  await (turn = turn.then(() => new Promise((resolve) => setTimeout(resolve))))
+  return client
+}
 
 /** Returns the function that stops listening. After a failure no more snapshots come. */
 export function listen<Row>(
@@ -21,9 +30,11 @@ export function listen<Row>(
     if (error.code !== 'permission-denied') console.warn(error)
     onFailure(error.code === 'permission-denied' ? 'forbidden' : 'failed')
   }
-  backend()
-    .then(({ firestore }) => {
-      if (!stopped) stop = firestore.listen(source, onSnapshot, onError)
+  const isTransient = typeof source !== 'string' && source.transient
+  const loading = isTransient ? transientClient() : backend().then(({ firestore }) => firestore)
+  loading
+    .then((client) => {
+      if (!stopped) stop = client.listen(source, onSnapshot, onError)
     })
     .catch(onError)
   return () => {

@@ -1,14 +1,15 @@
 <script setup lang="ts">
 import type { Product } from '@/utils/model/catalog'
+import RowWindow from '../kit/RowWindow.vue'
 import ProductCell from './ProductCell.vue'
 
 defineProps<{ products: readonly Product[]; label: string; /** Tiles on a phone too. */ tiles?: boolean }>()
 </script>
 
 <template>
-  <ul class="grid" :class="{ tiles }" :aria-label="label">
-    <ProductCell v-for="product in products" :key="product.id" :product="product" />
-  </ul>
+  <RowWindow v-slot="{ drawn }" as="ul" :rows="products" class="grid" :class="{ tiles }" :aria-label="label">
+    <ProductCell v-for="product in drawn" :key="product.id" :product="product" />
+  </RowWindow>
 </template>
 
 <style scoped>

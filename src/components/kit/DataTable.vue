@@ -1,10 +1,11 @@
 <script setup lang="ts" generic="Row">
 import { useElementSize } from '@vueuse/core'
-import { computed, useTemplateRef } from 'vue'
+import { computed, normalizeClass, useTemplateRef } from 'vue'
 import { RouterLink, useRouter } from 'vue-router'
 import { commonText } from '@/utils/locales/common'
 import { useText } from '../useText'
 import DataCell from './DataCell.vue'
+import RowWindow from './RowWindow.vue'
 import type { Column } from './types'
 
 const props = defineProps<{
@@ -29,6 +30,13 @@ const cellsAcross = computed(() => Math.max(1, Math.floor(widthInRem.value / REM
 
 const keyOf = (row: Row): string => props.rowKey?.(row) ?? (row as { id: string }).id
 const isNumeric = (column: Column<Row>): boolean => Boolean(column.numeric ?? column.money)
+const cellAttributes = computed(() =>
+  props.columns.map((column) => ({
+    role: 'cell',
+    'data-label': column.label,
+    class: normalizeClass([column.stacked, { numeric: isNumeric(column) }]),
+  })),
+)
 
 function open(row: Row, event: MouseEvent): void {
   const onControl = (event.target as Element).closest('a, button, input, select, label')
@@ -47,30 +55,18 @@ function open(row: Row, event: MouseEvent): void {
           </th>
         </tr>
       </thead>
-      <tbody>
-        <tr v-for="row in rows" :key="keyOf(row)" role="row" :class="{ pressable: to }" @click="open(row, $event)">
-          <td
-            v-for="(column, index) in columns"
-            :key="column.key"
-            role="cell"
-            :data-label="column.label"
-            :class="[column.stacked, { numeric: isNumeric(column) }]"
-          >
+      <RowWindow v-slot="{ drawn }" as="tbody" :rows="rows">
+        <tr v-for="row in drawn" :key="keyOf(row)" role="row" :class="{ pressable: to }" @click="open(row, $event)">
+          <td v-for="(column, index) in columns" :key="column.key" v-bind="cellAttributes[index]">
             <component :is="to && index === 0 ? RouterLink : 'div'" class="cell" :to="index ? undefined : to?.(row)">
               <slot :name="column.key" :row="row"><DataCell :row="row" :column="column" /></slot>
             </component>
           </td>
         </tr>
-      </tbody>
+      </RowWindow>
       <tfoot v-if="totals">
         <tr role="row">
-          <td
-            v-for="(column, index) in columns"
-            :key="column.key"
-            role="cell"
-            :data-label="column.label"
-            :class="[column.stacked, { numeric: isNumeric(column) }]"
-          >
+          <td v-for="(column, index) in columns" :key="column.key" v-bind="cellAttributes[index]">
             <div class="cell" v-text="totals[column.key] ?? (index === 0 ? t('total') : '')" />
           </td>
         </tr>

@@ -21,13 +21,7 @@ const brokenSrc = ref<string>()
       referrerpolicy="no-referrer"
       @error="brokenSrc = src"
     />
-    <svg v-else viewBox="0 0 96 96" aria-hidden="true" stroke="#14201b" stroke-width="1.5" stroke-linejoin="round">
-      <path fill="#ead9b0" d="M48 22 74 34 48 46 22 34Z" />
-      <path fill="#d9bf85" d="M22 34 48 46V76L22 64Z" />
-      <path fill="#c4a565" d="M74 34 48 46V76L74 64Z" />
-      <path fill="#17553f" d="M32 29.4 38 26.6 64 38.6V49L58 51.8V41.4Z" />
-      <path fill="#fff" d="M27 54 37 58.6V65L27 60.4Z" />
-    </svg>
+    <img v-else src="./parcel.svg" alt="" />
   </span>
 </template>
 
@@ -46,8 +40,7 @@ const brokenSrc = ref<string>()
 [data-size='fill'] {
   width: 100%;
 }
-img,
-svg {
+img {
   display: block;
   width: 100%;
   height: 100%;

@@ -34,7 +34,6 @@ function start<Row>(listener: Listener<Row>, source: Source, route: PageRoute): 
   const kept = recallRows<Row>(route, key)
   const standIn = kept.length > 0 ? { rows: kept, fromCache: true, pendingIds: [] } : null
   snapshot.value ??= standIn
-  failed.value = false
   listener.stop = listen<Row>(
     source,
     (next) => {
@@ -56,13 +55,19 @@ function start<Row>(listener: Listener<Row>, source: Source, route: PageRoute): 
 function stop(listener: Listener<unknown>): void {
   listener.stop?.()
   listener.stop = null
+  listener.failed.value = false
 }
 
 /**
  * One listener for each source while the page is on screen, and their rows in order. A listener whose source stays
  * is left alone. While a new one waits, the earlier rows stay as long as `subject` does, so that a list does not blink.
+ * The sources at the `resting` places keep their rows, and are not listened to meanwhile.
  */
-export function useListeners<Row>(sources: () => Source[], subject: () => unknown): Listeners<Row> {
+export function useListeners<Row>(
+  sources: () => Source[],
+  subject: () => unknown,
+  resting: () => readonly number[] = () => [],
+): Listeners<Row> {
   const { online } = useConnection()
   const visible = usePageVisible()
   const route = usePageRoute()
@@ -72,11 +77,11 @@ export function useListeners<Row>(sources: () => Source[], subject: () => unknow
 
   function reconcile(): void {
     const next = new Map<string, Listener<Row>>()
-    for (const source of JSON.parse(wanted.value) as Source[]) {
+    for (const [place, source] of (JSON.parse(wanted.value) as Source[]).entries()) {
       const key = JSON.stringify(source)
       const listener = next.get(key) ??
         listeners.value.get(key) ?? { snapshot: shallowRef(null), failed: shallowRef(false), stop: null }
-      if (!visible.value) stop(listener)
+      if (!visible.value || (listener.snapshot.value && resting().includes(place))) stop(listener)
       else if (!listener.stop) start(listener, source, route)
       next.set(key, listener)
     }
@@ -91,7 +96,7 @@ export function useListeners<Row>(sources: () => Source[], subject: () => unknow
 
   const failed = computed(() => [...listeners.value.values()].some((listener) => listener.failed.value))
   // Synchronous, so that nothing ever sees one source's rows under another's name.
-  watch([wanted, visible], reconcile, { immediate: true, flush: 'sync' })
+  watch([wanted, visible, () => resting().join()], reconcile, { immediate: true, flush: 'sync' })
   watch(online, (back) => back && failed.value && retry())
   onScopeDispose(() => listeners.value.forEach(stop))
 

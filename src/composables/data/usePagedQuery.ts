@@ -1,5 +1,8 @@
-import { computed, shallowRef, type Ref } from 'vue'
-import { cursorOf, pagesOf, withinEnterprise, type Cursor, type QuerySpec } from '@/utils/data/query'
+import { injectLocal, provideLocal } from '@vueuse/core'
+import { computed, shallowRef, watch, type Ref } from 'vue'
+import { joinPages, pagesAmong, pagesOf, pinMoved, withNextPage, type PageEnd } from '@/utils/data/paging'
+import { withinEnterprise, type QuerySpec } from '@/utils/data/query'
+import { UNDRAWN_ROWS, type OnUndrawnRows } from '@/utils/data/rowWindow'
 import { useConnection } from '../session/useConnection'
 import { useSession } from '../session/useSession'
 import { useListeners, type LiveRows } from './useListeners'
@@ -10,7 +13,7 @@ export interface PagedQuery<Row> extends LiveRows<Row> {
   loadMore: () => void
 }
 
-/** A query within the reader's enterprise, a page at a time. Every page that has been loaded stays live. */
+/** A query within the reader's enterprise, a page at a time. A page is live unless a long list has left all its rows undrawn. */
 export function usePagedQuery<Row extends { id: string }>(
   query: () => QuerySpec | null,
   pageSize = 20,
@@ -20,31 +23,48 @@ export function usePagedQuery<Row extends { id: string }>(
   const spec = computed(query)
   const subject = computed(() => JSON.stringify(spec.value))
   // A new query starts from its first page again.
-  const paging = computed(() => ({ subject: subject.value, boundaries: shallowRef<Cursor[]>([]) }))
+  const paging = computed(() => ({
+    subject: subject.value,
+    ends: shallowRef<PageEnd[]>([]),
+    resting: shallowRef<number[]>([]),
+  }))
 
   const { snapshots, ...live } = useListeners<Row>(
     () => {
       if (!spec.value) return []
-      return pagesOf(withinEnterprise(spec.value, session.enterprise.id), paging.value.boundaries.value, pageSize)
+      return pagesOf(withinEnterprise(spec.value, session.enterprise.id), paging.value.ends.value, pageSize)
     },
     () => subject.value,
+    () => paging.value.resting.value,
   )
 
+  const pages = computed(() => snapshots.value.map((snapshot) => snapshot?.rows))
+  watch(
+    pages,
+    () => {
+      const { ends } = paging.value
+      if (spec.value) ends.value = pinMoved(spec.value, ends.value, pages.value)
+    },
+    { flush: 'sync' },
+  )
+
+  const reportFurther = injectLocal<OnUndrawnRows | null>(UNDRAWN_ROWS, null)
+  provideLocal<OnUndrawnRows>(UNDRAWN_ROWS, (undrawn) => {
+    paging.value.resting.value = pagesAmong(undrawn as Row[], pages.value)
+    reportFurther?.(undrawn)
+  })
+
   const waiting = computed(() => online.value && snapshots.value.includes(null))
-  const lastPage = computed(() => snapshots.value.at(-1))
   const page = computed<{ subject: string; rows: Row[]; hasMore: boolean }>((previous) => {
     if (waiting.value && previous?.subject === subject.value) return previous
-    const hasMore = (lastPage.value?.rows.length ?? 0) > pageSize
-    // A row that moves between pages is in both until both listeners have heard of it.
-    const rows = [...new Map(live.items.value.map((row) => [row.id, row])).values()]
-    return { subject: subject.value, rows: hasMore ? rows.slice(0, -1) : rows, hasMore }
+    return { subject: subject.value, ...joinPages(waiting.value ? [] : pages.value, paging.value.ends.value, pageSize) }
   })
 
   function loadMore(): void {
-    const lastShown = lastPage.value?.rows[pageSize - 1]
+    const lastShown = pages.value.at(-1)?.[pageSize - 1]
     if (waiting.value || !page.value.hasMore || !lastShown) return
-    const { boundaries } = paging.value
-    boundaries.value = [...boundaries.value, cursorOf(spec.value!, lastShown)]
+    const { ends } = paging.value
+    ends.value = withNextPage(spec.value!, ends.value, lastShown, pageSize)
   }
 
   return {

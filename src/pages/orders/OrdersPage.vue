@@ -37,9 +37,9 @@ const { remove, enabled } = useOrderDeletion()
       :empty-text="t(filter === 'all' ? 'noOrdersHint' : 'noneMatchHint')"
       @retry="retry"
     >
-      <RowList :label="t('orders')">
+      <RowList v-slot="{ drawn }" :label="t('orders')" :rows="items">
         <OrderRow
-          v-for="order in items"
+          v-for="order in drawn"
           :key="order.id"
           :order="order"
           :deletable="!obstacleTo('delete', order, session.user)"

@@ -1,0 +1,81 @@
+import type { FirebaseApp } from 'firebase/app'
+import * as sdk from 'firebase/firestore'
+import type { QuerySpec } from '@/utils/data/query'
+
+export interface Snapshot<Row> {
+  rows: Row[]
+  fromCache: boolean
+  /** Rows with a write that the server has not acknowledged. */
+  pendingIds: string[]
+}
+
+/** A document's path, or a query. */
+export type Source = string | QuerySpec
+
+export type OnSnapshot<Row> = (snapshot: Snapshot<Row>) => void
+export type OnError = (error: { code?: string }) => void
+
+const clients: sdk.Firestore[] = []
+
+export function openClient(app: FirebaseApp, localCache: sdk.FirestoreLocalCache): sdk.Firestore {
+  const db = sdk.initializeFirestore(app, { localCache })
+  if (import.meta.env.MODE === 'emulator') {
+    sdk.connectFirestoreEmulator(db, '127.0.0.1', Number(import.meta.env.VITE_EMULATOR_FIRESTORE_PORT))
+  }
+  clients.push(db)
+  return db
+}
+
+/** Skips the SDK's back-off, which grows to a minute. */
+export async function reconnect(): Promise<void> {
+  await Promise.all(clients.map((db) => sdk.disableNetwork(db).then(() => sdk.enableNetwork(db))))
+}
+
+export function queryOf(db: sdk.Firestore, spec: QuerySpec): sdk.Query {
+  const { where = [], orderBy = [], startAfter, endAt, limit } = spec
+  const constraints: sdk.QueryConstraint[] = [
+    ...where.map(([field, operator, value]) => sdk.where(field, operator, value)),
+    ...orderBy.map(([field, direction]) => sdk.orderBy(field, direction)),
+  ]
+  // Firestore breaks ties by id anyway; naming it lets a cursor carry one.
+  if (startAfter || endAt) constraints.push(sdk.orderBy(sdk.documentId(), orderBy.at(-1)?.[1]))
+  if (startAfter) constraints.push(sdk.startAfter(...startAfter))
+  if (endAt) constraints.push(sdk.endAt(...endAt))
+  if (limit) constraints.push(sdk.limit(limit))
+  return sdk.query(sdk.collection(db, spec.collection), ...constraints)
+}
+
+const WITH_METADATA = { includeMetadataChanges: true }
+
+export function listenOn<Row>(
+  db: sdk.Firestore,
+  source: Source,
+  onSnapshot: OnSnapshot<Row>,
+  onError: OnError,
+): () => void {
+  if (typeof source === 'string') {
+    const onDocument = (snapshot: sdk.DocumentSnapshot): void =>
+      onSnapshot({
+        rows: snapshot.exists() ? [snapshot.data() as Row] : [],
+        fromCache: snapshot.metadata.fromCache,
+        pendingIds: snapshot.metadata.hasPendingWrites ? [snapshot.id] : [],
+      })
+    return sdk.onSnapshot(sdk.doc(db, source), WITH_METADATA, onDocument, onError)
+  }
+
+  // Unchanged rows keep their identity, so a long list redraws only what changed.
+  const decoded = new Map<string, Row>()
+  const onQuery = (snapshot: sdk.QuerySnapshot): void => {
+    for (const { type, doc } of snapshot.docChanges()) {
+      if (type === 'removed') decoded.delete(doc.ref.path)
+      else decoded.set(doc.ref.path, doc.data() as Row)
+    }
+    const { docs, metadata } = snapshot
+    onSnapshot({
+      rows: docs.map((doc) => decoded.get(doc.ref.path)!),
+      fromCache: metadata.fromCache,
+      pendingIds: docs.filter((doc) => doc.metadata.hasPendingWrites).map((doc) => doc.id),
+    })
+  }
+  return sdk.onSnapshot(queryOf(db, source), WITH_METADATA, onQuery, onError)
+}

@@ -1,0 +1,84 @@
+import type { Locator } from '@playwright/test'
+import { remove, set } from '@/utils/plans/plan'
+import { commitWrites } from '../../functions/core/writer'
+import { expect, test } from './support/fixtures'
+import { button } from './support/locators'
+
+const COUNT = 340
+const labels = Array.from({ length: COUNT }, (_, index) => `Row ${index + 1}.`)
+
+/** Scrolls until `last` is on screen, and gives every label that was on screen on the way. */
+function scrollTo(list: Locator, last: string, step: number) {
+  return list.evaluate(
+    async (element, [last, step]) => {
+      const scroller = await element.closest('ion-content').getScrollElement()
+      const seen = new Set()
+      for (; !seen.has(last); await new Promise((resolve) => setTimeout(resolve, 20))) {
+        const onScreen = [...element.children].filter((row) => {
+          const { top, bottom } = row.getBoundingClientRect()
+          return bottom > 0 && top < innerHeight
+        })
+        const found = onScreen.map((row) => row.textContent.match(/Row \d+\./)?.[0])
+        // A gap on screen is about to be drawn.
+        if (onScreen.some((row) => row.ariaHidden)) continue
+        for (const label of step > 0 ? found : found.reverse()) if (label) seen.add(label)
+        if (!seen.has(last)) scroller.scrollTop += step
+      }
+      return [...seen]
+    },
+    [last, step],
+  )
+}
+
+test('Long list: every order is reached, few are drawn, and all stay live', async ({ page, world, signIn }) => {
+  const model = await world.submit([world.lineOf((await world.addProduct()).offer)])
+  const orderAt = (row, fields = {}) =>
+    set('orders', { ...model, id: `${model.id}-${row}`, number: `Row ${row}.`, createdAt: 1000 - row, ...fields })
+  await commitWrites([remove('orders', model.id), ...labels.map((_, index) => orderAt(index + 1))])
+  await signIn(world.buyer, '/orders')
+  const list = page.getByRole('list', { name: 'Orders' })
+  const row = (label) => list.getByRole('listitem').filter({ hasText: label })
+
+  expect(await scrollTo(list, labels.at(-1), 600)).toEqual(labels)
+  expect(await list.getByRole('listitem').count()).toBeLessThan(COUNT / 2)
+
+  // One on screen, and the others on pages that are far from it.
+  const cancelled = { status: 'cancelled' }
+  await commitWrites([orderAt(339, cancelled), orderAt(2, cancelled), remove('orders', `${model.id}-230`)])
+  await commitWrites([orderAt(901, { createdAt: 969.5 }), orderAt(902, { createdAt: 969.4 })])
+  await expect(row('Row 339.')).toContainText('Cancelled')
+  await row('Row 340.').getByRole('link').click()
+  await button(page, 'Back').click()
+  await expect(row('Row 340.')).toBeInViewport()
+
+  await scrollTo(list, 'Row 229.', -600)
+  await expect(row('Row 230.')).toHaveCount(0)
+  await scrollTo(list, 'Row 1.', -600)
+  await expect(row('Row 2.')).toContainText('Cancelled')
+  await expect(row('Row 902.')).toHaveCount(1)
+  const expected = [...labels.slice(0, 30), 'Row 901.', 'Row 902.', ...labels.slice(30, 60)]
+  expect((await scrollTo(list, 'Row 60.', 600)).slice(0, expected.length)).toEqual(expected)
+})
+
+test.describe('at a desk', () => {
+  test.use({ viewport: { width: 1280, height: 800 } })
+
+  test('Long grid: tiles keep their columns, there and back', async ({ page, world, signIn }) => {
+    const { product } = await world.addProduct()
+    const copy = (name, index) =>
+      set('products', { ...product, id: `${product.id}-${index}`, name, lowestPrice: index })
+    await commitWrites([remove('products', product.id), ...labels.map(copy)])
+    await signIn(world.buyer, '/scenario/office')
+    const grid = page.getByRole('list', { name: 'Products' })
+    const leftOf = async (label) => (await grid.getByRole('listitem').filter({ hasText: label }).boundingBox()).x
+
+    await scrollTo(grid, 'Row 190.', 700)
+    const left = await leftOf('Row 190.')
+    await scrollTo(grid, labels.at(-1), 700)
+    await expect(grid.getByText('Row 1.')).toHaveCount(0)
+    await scrollTo(grid, 'Row 190.', -700)
+    expect(await leftOf('Row 190.')).toBe(left)
+    const seen = await scrollTo(grid, 'Row 1.', -700)
+    expect(seen.slice(-190).reverse()).toEqual(labels.slice(0, 190))
+  })
+})
