@@ -64,7 +64,9 @@ export async function reconcileStep(context: ServerContext, reportId: string | n
     const inOrder = budgets.orderBy(FieldPath.documentId()).limit(BUDGETS_PER_STEP + 1)
     return report.lastBudgetId ? inOrder.startAfter(report.lastBudgetId) : inOrder
   })
-  const checked = await Promise.all(next.slice(0, BUDGETS_PER_STEP).map(({ id }) => readEvidence(enterprise.id, id)))
+  // In turn: a transaction expires, and one that waits behind other budgets' sums may not last.
+  const checked: BudgetEvidence[] = []
+  for (const { id } of next.slice(0, BUDGETS_PER_STEP)) checked.push(await readEvidence(enterprise.id, id))
   const finished = next.length <= BUDGETS_PER_STEP
   const financeIds = finished ? await readFinanceIds(read) : []
   return context.transact([], async () => planFindings(context, report, { checked, finished, financeIds }))
