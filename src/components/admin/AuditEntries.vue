@@ -3,6 +3,7 @@ import { auditText } from '@/utils/locales/audit'
 import { auditFieldText } from '@/utils/locales/auditFields'
 import type { AuditEntry } from '@/utils/model/records'
 import { auditFieldLabel, auditValueText } from '@/utils/people/auditWording'
+import RowWindow from '../kit/RowWindow.vue'
 import { useText } from '../useText'
 
 defineProps<{ label: string; entries: readonly AuditEntry[] }>()
@@ -11,8 +12,8 @@ const { t: field } = useText(auditFieldText)
 </script>
 
 <template>
-  <ol :aria-label="label">
-    <li v-for="entry in entries" :key="entry.id">
+  <RowWindow v-slot="{ drawn }" as="ol" :rows="entries" :aria-label="label">
+    <li v-for="entry in drawn" :key="entry.id">
       <div class="about">
         <p class="strong user-text">{{ entry.targetName }}</p>
         <p class="soft small">
@@ -37,7 +38,7 @@ const { t: field } = useText(auditFieldText)
         </template>
       </dl>
     </li>
-  </ol>
+  </RowWindow>
 </template>
 
 <style scoped>

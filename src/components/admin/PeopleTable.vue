@@ -41,9 +41,9 @@ const columns = computed((): Column<User>[] => [
   <DataTable v-if="atDesk" :label="label" :rows="people" :columns="columns" :to="pathOf">
     <template #standing="{ row }"><StandingTag :person="row" /></template>
   </DataTable>
-  <RowList v-else :label="label">
+  <RowList v-else v-slot="{ drawn }" :label="label" :rows="people">
     <ListRow
-      v-for="person in people"
+      v-for="person in drawn"
       :key="person.id"
       :title="person.name"
       :subtitle="person.email"

@@ -26,8 +26,7 @@ defineProps<{ products: readonly Product[]; label: string; /** Tiles on a phone 
 }
 li {
   box-shadow: 0 0 0 1px var(--rule);
-  content-visibility: auto;
-  contain-intrinsic-block-size: auto 17rem;
+  contain: content;
 }
 @media (max-width: 639.98px) {
   .grid:not(.tiles) {
@@ -41,7 +40,6 @@ li {
   }
   .grid:not(.tiles) li {
     box-shadow: none;
-    contain-intrinsic-block-size: auto 112px;
   }
 }
 </style>

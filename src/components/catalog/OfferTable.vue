@@ -45,9 +45,9 @@ const columns = computed((): Column<ManagedOffer>[] => [
       </AppButton>
     </template>
   </DataTable>
-  <RowList v-else :label="t('offers')">
+  <RowList v-else v-slot="{ drawn }" :label="t('offers')" :rows="offers">
     <ListRow
-      v-for="offer in offers"
+      v-for="offer in drawn"
       :key="offer.id"
       :title="titleOf(offer)"
       :subtitle="t('terms', { minQty: offer.minQty, count: offer.deliveryDays })"

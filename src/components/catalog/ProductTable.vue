@@ -48,9 +48,9 @@ const columns = computed((): Column<Product>[] => [
       <StatusTag v-else tone="warn">{{ t(row.quotes.length > 0 ? 'outOfStock' : 'noOffers') }}</StatusTag>
     </template>
   </DataTable>
-  <RowList v-else :label="t('products')">
+  <RowList v-else v-slot="{ drawn }" :label="t('products')" :rows="products">
     <ListRow
-      v-for="product in products"
+      v-for="product in drawn"
       :key="product.id"
       :title="wordingOf(product, 'name', locale)"
       :subtitle="detailOf(product)"

@@ -34,8 +34,8 @@ const rows = computed(() => props.reports.filter((report) => report.status === s
     :options="ROW_STATUSES.map((value) => ({ value, label: `${t(value)} ${counts[value].toLocaleString('en')}` }))"
   />
   <p v-if="rows.length === 0" class="soft">{{ t('noRows') }}</p>
-  <RowList v-else :label="t(status)">
-    <ListRow v-for="report in rows.slice(0, shown)" :key="report.row" :title="lineOf(report.row)" tall>
+  <RowList v-else v-slot="{ drawn }" :label="t(status)" :rows="rows.slice(0, shown)">
+    <ListRow v-for="report in drawn" :key="report.row" :title="lineOf(report.row)" tall>
       <template #trailing
         ><span class="soft small">{{ t('rowNumber', { row: report.row }) }}</span></template
       >

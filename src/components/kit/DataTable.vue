@@ -133,8 +133,7 @@ a.cell {
   flex-wrap: wrap;
   align-items: flex-start;
   padding-block: 12px;
-  content-visibility: auto;
-  contain-intrinsic-block-size: auto 7rem;
+  contain: content;
   overflow-clip-margin: 4px;
 }
 /* These end the title's line and the subtitle's. */

@@ -2,21 +2,24 @@
 import RowWindow from './RowWindow.vue'
 
 /** A list that can grow long gives its `rows`, and draws those that the slot hands back. */
-const { rows = [], label = undefined } = defineProps<{ label?: string; rows?: readonly Row[] }>()
+defineProps<{ label?: string; rows?: readonly Row[] }>()
 </script>
 
 <template>
-  <RowWindow v-slot="{ drawn }" as="ul" class="rows" :rows="rows" :aria-label="label">
+  <RowWindow v-slot="{ drawn }" as="ul" class="rows" :class="{ whole: !rows }" :rows="rows ?? []" :aria-label="label">
     <slot :drawn="drawn" />
   </RowWindow>
 </template>
 
 <style scoped>
 .rows > :deep(li) {
-  /* Rows out of sight are not laid out, so the first screenful shows sooner. */
+  contain: content;
+  overflow-clip-margin: 4px;
+}
+/* Rows out of sight are not laid out. In a window they must be, to be as tall as the gap that they replace. */
+.whole > :deep(li) {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 4.5rem;
-  overflow-clip-margin: 4px;
 }
 .rows > :deep(li + li) {
   border-top: var(--hairline);

@@ -3,18 +3,20 @@ import { computed, inject, onUnmounted, useTemplateRef, watch } from 'vue'
 import { UNDRAWN_ROWS, type OnUndrawnRows } from '@/utils/data/rowWindow'
 import { useRowWindow } from './useRowWindow'
 
-const props = defineProps<{ as: 'ul' | 'tbody'; rows: readonly Row[] }>()
+const props = defineProps<{ as: 'ul' | 'ol' | 'tbody'; rows: readonly Row[] }>()
 /** One element for each of `drawn`. */
 defineSlots<{ default(window: { drawn: readonly Row[] }): unknown }>()
 
-const { range, above, below } = useRowWindow(useTemplateRef<HTMLElement>('list'), () => props.rows.length)
-const gapTag = props.as === 'ul' ? 'li' : 'tr'
+const { isLong, range, above, below } = useRowWindow(useTemplateRef<HTMLElement>('list'), () => props.rows.length)
+const gapTag = props.as === 'tbody' ? 'tr' : 'li'
 const gapAttributes = (height: number): object => ({
-  class: 'row-gap',
+  class: 'gap',
   style: `--height: ${height}px`,
   'aria-hidden': true,
 })
-const undrawn = computed(() => [...props.rows.slice(0, range.value[0]), ...props.rows.slice(range.value[1])])
+const undrawn = computed(() =>
+  isLong.value ? [...props.rows.slice(0, range.value[0]), ...props.rows.slice(range.value[1])] : [],
+)
 
 const report = inject<OnUndrawnRows | null>(UNDRAWN_ROWS, null)
 // A short list says nothing, since a long one may share its page.
@@ -23,26 +25,21 @@ onUnmounted(() => undrawn.value.length > 0 && report?.([]))
 </script>
 
 <template>
-  <component :is="as" ref="list" :class="{ windowed: undrawn.length > 0 }">
+  <component :is="as" ref="list">
     <component :is="gapTag" v-for="gap in above" :key="gap.block" v-bind="gapAttributes(gap.height)" />
     <slot :drawn="rows.slice(...range)" />
     <component :is="gapTag" v-for="gap in below" :key="gap.block" v-bind="gapAttributes(gap.height)" />
   </component>
 </template>
 
-<style>
-/* A row that is drawn again must be as tall as it was measured, and not as tall as an estimate. */
-.windowed > * {
-  content-visibility: visible !important;
-  contain: content;
-}
-.windowed > .row-gap {
+<style scoped>
+.gap {
   grid-column: 1 / -1;
   padding: 0 !important;
   border: 0 !important;
 }
 /* A table row with no cell has no height. */
-.windowed > .row-gap::before {
+.gap::before {
   display: block;
   height: var(--height);
   content: '';

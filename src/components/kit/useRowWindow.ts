@@ -1,10 +1,12 @@
 import { useIntersectionObserver } from '@vueuse/core'
 import { computed, onMounted, onUpdated, ref, shallowRef, type Ref } from 'vue'
-import { REACH, stepToward, type Span } from '@/utils/data/rowWindow'
+import { stepToward, type Span } from '@/utils/data/rowWindow'
 
-/** Shorter lists are drawn whole, so that the browser can search and print them. */
+/** Shorter lists end up drawn whole, so that the browser can search and print them. */
 const WHOLE_UP_TO = 200
 const BLOCK_ROWS = 12
+/** In blocks: what is drawn at once, and then on each side of the one in view. */
+const [FIRST_DRAWN, REACH] = [2, 5]
 
 interface Gap {
   block: number
@@ -12,6 +14,8 @@ interface Gap {
 }
 
 interface RowWindow {
+  /** Rows far from the screen stay undrawn. */
+  isLong: Readonly<Ref<boolean>>
   /** The rows to draw. */
   range: Readonly<Ref<[start: number, end: number]>>
   above: Readonly<Ref<Gap[]>>
@@ -25,20 +29,25 @@ interface RowWindow {
 export function useRowWindow(list: Readonly<Ref<HTMLElement | null>>, rowCount: () => number): RowWindow {
   const blockRows = ref(BLOCK_ROWS)
   const blockCount = computed(() => Math.ceil(rowCount() / blockRows.value))
-  const [first, end] = [ref(0), ref(REACH + 1)]
+  const isLong = computed(() => rowCount() > WHOLE_UP_TO)
+  const [first, end] = [ref(0), ref(FIRST_DRAWN)]
   const heights: number[] = []
   let inView = 0
 
+  // A list that has shrunk away from what was drawn starts again from its top.
   const drawn = computed((): Span => {
-    const count = blockCount.value
-    if (rowCount() <= WHOLE_UP_TO) return { first: 0, end: count }
-    return { first: Math.min(first.value, count - 1), end: Math.min(end.value, count) }
+    const span =
+      first.value < blockCount.value ? { first: first.value, end: end.value } : { first: 0, end: FIRST_DRAWN }
+    // A few rows more are drawn at once, or one that a new row pushes down would be torn down for a frame.
+    const isNearlyAll = rowCount() <= (span.end + 0.5) * blockRows.value
+    return isNearlyAll ? { ...span, end: blockCount.value } : span
   })
+  function heightOf(block: number): number {
+    const share = Math.min(1, rowCount() / blockRows.value - block)
+    return share * (heights[block] ?? heights[0] ?? innerHeight)
+  }
   const gaps = (from: number, to: number): Gap[] =>
-    Array.from({ length: to - from }, (_, index) => from + index).map((block) => ({
-      block,
-      height: heights[block] ?? heights[0] ?? innerHeight,
-    }))
+    Array.from({ length: to - from }, (_, index) => ({ block: from + index, height: heightOf(from + index) }))
 
   /** Each block's first element: its gap, or its first row. */
   const starts = shallowRef<HTMLElement[]>([])
@@ -68,14 +77,16 @@ export function useRowWindow(list: Readonly<Ref<HTMLElement | null>>, rowCount: 
     const entered = entries.findLast((entry) => entry.isIntersecting)
     if (entered) inView = Math.max(0, starts.value.indexOf(entered.target as HTMLElement))
     measure(list.value)
-    const isWhole = rowCount() <= WHOLE_UP_TO
-    const from = isWhole ? drawn.value : { first: first.value, end: end.value }
-    ;({ first: first.value, end: end.value } = stepToward(inView, from, blockCount.value))
+    const reach = isLong.value ? REACH : Infinity
+    const next = stepToward(Math.min(inView, blockCount.value - 1), drawn.value, reach, blockCount.value)
+    first.value = next.first
+    end.value = next.end
   })
   onMounted(findStarts)
   onUpdated(findStarts)
 
   return {
+    isLong,
     range: computed(() => [drawn.value.first * blockRows.value, drawn.value.end * blockRows.value]),
     above: computed(() => gaps(0, drawn.value.first)),
     below: computed(() => gaps(drawn.value.end, blockCount.value)),

@@ -70,9 +70,9 @@ const shownState = computed(() =>
       @retry="(retry(), approvers.retry())"
     >
       <EmptyState v-if="rows.length === 0" :title="t('noMatch')" :text="t('noMatchHint')" />
-      <RowList v-else :label="t('departments')">
+      <RowList v-else v-slot="{ drawn }" :label="t('departments')" :rows="rows">
         <ListRow
-          v-for="{ department, route } in rows"
+          v-for="{ department, route } in drawn"
           :key="department.id"
           :title="department.name"
           :subtitle="route"

@@ -70,9 +70,9 @@ async function confirmAndApprove(orders: Order[]): Promise<void> {
         <template v-if="selectable.length > 1" #action
           ><CheckField v-model="allSelected" :label="t('selectAll')"
         /></template>
-        <RowList>
+        <RowList v-slot="{ drawn }" :rows="items">
           <ApprovalRow
-            v-for="order in items"
+            v-for="order in drawn"
             :key="order.id"
             :order="order"
             :budget="budgetOf(order)"

@@ -28,8 +28,8 @@ async function undo({ id }: CatalogMatch): Promise<void> {
 </script>
 
 <template>
-  <RowList :label="t('heading')">
-    <li v-for="match in matches" :key="match.id" class="match stack">
+  <RowList v-slot="{ drawn }" :label="t('heading')" :rows="matches">
+    <li v-for="match in drawn" :key="match.id" class="match stack">
       <MatchSides :match="match" />
       <p v-if="match.kind === 'link'" class="soft small">{{ t('linkHint') }}</p>
       <div class="cluster">

@@ -47,9 +47,9 @@ const declining = shallowRef<FundsRequest | null>(null)
       :empty-icon="handLeftOutline"
       @retry="retry"
     >
-      <RowList>
+      <RowList v-slot="{ drawn }" :rows="items">
         <ListRow
-          v-for="request in items"
+          v-for="request in drawn"
           :key="request.id"
           :title="request.requesterName"
           :subtitle="formatTime(request.at)"

@@ -55,8 +55,8 @@ async function complete({ id, amount }: GoodsReturn): Promise<void> {
       @retry="retry"
     >
       <NoticeBar v-if="!session.user.supplierId && !showEnded">{{ t('onBehalf') }}</NoticeBar>
-      <RowList>
-        <ReturnRow v-for="one in items" :key="one.id" :goods-return="one">
+      <RowList v-slot="{ drawn }" :rows="items">
+        <ReturnRow v-for="one in drawn" :key="one.id" :goods-return="one">
           <template v-if="mayBecome(one, 'refused')" #actions>
             <AppButton small :disabled="!enabled" @click="refusing = one.id">{{ t('refuse') }}</AppButton>
             <AppButton

@@ -40,9 +40,9 @@ const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Fu
       :empty-text="t('noneHint')"
       @retry="retry"
     >
-      <RowList :label="t('workbench')">
+      <RowList v-slot="{ drawn }" :label="t('workbench')" :rows="items">
         <ListRow
-          v-for="part in items"
+          v-for="part in drawn"
           :key="part.id"
           :title="part.orderNumber"
           :subtitle="part.supplierId === session.user.supplierId ? undefined : part.supplierName"

@@ -31,9 +31,9 @@ const answering = shallowRef<MissedQuestion | null>(null)
     :empty-icon="checkmarkDoneOutline"
     @retry="retry"
   >
-    <RowList :label="t('missed')">
+    <RowList v-slot="{ drawn }" :label="t('missed')" :rows="items">
       <ListRow
-        v-for="missed in items"
+        v-for="missed in drawn"
         :key="missed.id"
         :title="missed.text"
         :subtitle="t('asked', { count: missed.count, at: formatTime(missed.lastAskedAt) })"

@@ -4,23 +4,23 @@ export interface Span {
   end: number
 }
 
-/** How many blocks are drawn on each side of the one in view. */
-export const REACH = 5
 /** Blocks are let go later than they are drawn, so that a small scroll to and fro draws nothing. */
 const SLACK = 2
 
-/** One step from `drawn` towards the blocks around `inView`. It adds one block at most, which keeps each frame short. */
-export function stepToward(inView: number, drawn: Span, blockCount: number): Span {
-  const first = Math.max(drawn.first, inView - REACH - SLACK)
-  const end = Math.min(drawn.end, inView + 1 + REACH + SLACK)
-  if (inView < first - 1 || inView > end) return { first: inView, end: inView + 1 }
-  if (inView < first) return { first: inView, end }
+/**
+ * One step from `drawn` towards the `reach` blocks on each side of the one in view. It draws one more block at most and
+ * lets go of as few, which keeps each frame short.
+ */
+export function stepToward(inView: number, drawn: Span, reach: number, blockCount: number): Span {
+  if (inView < drawn.first - reach || inView >= drawn.end + reach) return { first: inView, end: inView + 1 }
 
-  const wantedEnd = inView + 1 + REACH
-  // Rows that have not arrived cost nothing yet, and are drawn as soon as they do.
-  const grownEnd = Math.max(end, end < blockCount ? Math.min(end + 1, wantedEnd) : wantedEnd)
-  if (Math.min(grownEnd, blockCount) > Math.min(end, blockCount)) return { first, end: grownEnd }
-  return { first: first > Math.max(0, inView - REACH) ? first - 1 : first, end: grownEnd }
+  const first = drawn.first < inView - reach - SLACK ? drawn.first + 1 : drawn.first
+  const end = drawn.end > inView + 1 + reach + SLACK ? drawn.end - 1 : drawn.end
+  const wantsBelow = end < Math.min(blockCount, inView + 1 + reach)
+  const wantsAbove = first > Math.max(0, inView - reach)
+  // The side with less drawn beyond the screen goes first.
+  if (wantsAbove && (!wantsBelow || inView - first < end - 1 - inView)) return { first: first - 1, end }
+  return { first, end: wantsBelow ? end + 1 : end }
 }
 
 /** Through this a long list tells the queries above it which rows it is not drawing. */
