@@ -12,6 +12,7 @@ let turn: Promise<unknown> = Promise.resolve()
 /** Its cache answers without a pause, so listeners that start together are given a task each. */
 async function transientClient(): Promise<typeof import('./firebase/transient')> {
   const client = await import('./firebase/transient')
+  await client.signedIn
   await (turn = turn.then(() => new Promise((resolve) => setTimeout(resolve))))
   return client
 }

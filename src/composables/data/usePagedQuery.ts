@@ -1,11 +1,10 @@
-import { injectLocal, provideLocal } from '@vueuse/core'
 import { computed, shallowRef, watch, type Ref } from 'vue'
-import { joinPages, pagesAmong, pagesOf, pinMoved, withNextPage, type PageEnd } from '@/utils/data/paging'
+import { joinPages, pagesOf, pinMoved, withNextPage, type PageEnd } from '@/utils/data/paging'
 import { withinEnterprise, type QuerySpec } from '@/utils/data/query'
-import { UNDRAWN_ROWS, type OnUndrawnRows } from '@/utils/data/rowWindow'
 import { useConnection } from '../session/useConnection'
 import { useSession } from '../session/useSession'
 import { useListeners, type LiveRows } from './useListeners'
+import { useRestingPages } from './useRestingPages'
 
 export interface PagedQuery<Row> extends LiveRows<Row> {
   hasMore: Readonly<Ref<boolean>>
@@ -48,11 +47,7 @@ export function usePagedQuery<Row extends { id: string }>(
     { flush: 'sync' },
   )
 
-  const reportFurther = injectLocal<OnUndrawnRows | null>(UNDRAWN_ROWS, null)
-  provideLocal<OnUndrawnRows>(UNDRAWN_ROWS, (undrawn) => {
-    paging.value.resting.value = pagesAmong(undrawn as Row[], pages.value)
-    reportFurther?.(undrawn)
-  })
+  useRestingPages(pages, () => paging.value.resting)
 
   const waiting = computed(() => online.value && snapshots.value.includes(null))
   const page = computed<{ subject: string; rows: Row[]; hasMore: boolean }>((previous) => {

@@ -7,7 +7,8 @@ import { listenOn, openClient, type OnError, type OnSnapshot, type Source } from
 // A Firebase app has one Firestore client and so one cache. This twin follows the same user, and keeps nothing on disk.
 const twin = initializeApp(app.options, 'transient')
 const twinAuth = openAuth(twin, inMemoryPersistence)
-await updateCurrentUser(twinAuth, auth.currentUser)
+/** A query made before this would be refused. */
+export const signedIn = updateCurrentUser(twinAuth, auth.currentUser)
 onAuthStateChanged(auth, (user) => updateCurrentUser(twinAuth, user))
 
 // Rows outlast their listener, so that coming back to a list asks only for what has changed.
