@@ -56,6 +56,7 @@ test('Long list: every order is reached, few are drawn, and all stay live', asyn
   await scrollTo(list, 'Row 1.', -600)
   await expect(row('Row 2.')).toContainText('Cancelled')
   await expect(row('Row 902.')).toHaveCount(1)
+  await expect.poll(() => list.getByRole('listitem').count()).toBeLessThan(COUNT / 2)
   const expected = [...labels.slice(0, 30), 'Row 901.', 'Row 902.', ...labels.slice(30, 60)]
   expect((await scrollTo(list, 'Row 60.', 600)).slice(0, expected.length)).toEqual(expected)
 })

@@ -38,8 +38,8 @@ export function useRowWindow(list: Readonly<Ref<HTMLElement | null>>, rowCount: 
   const drawn = computed((): Span => {
     const span =
       first.value < blockCount.value ? { first: first.value, end: end.value } : { first: 0, end: FIRST_DRAWN }
-    // A few rows more are drawn at once, or one that a new row pushes down would be torn down for a frame.
-    const isNearlyAll = rowCount() <= (span.end + 0.5) * blockRows.value
+    // A short list draws a few rows more at once, or one that a new row pushes down would be torn down for a frame.
+    const isNearlyAll = rowCount() <= (span.end + (isLong.value ? 0 : 0.5)) * blockRows.value
     return isNearlyAll ? { ...span, end: blockCount.value } : span
   })
   function heightOf(block: number): number {
