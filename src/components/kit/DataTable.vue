@@ -1,6 +1,6 @@
 <script setup lang="ts" generic="Row">
-import { useElementSize } from '@vueuse/core'
-import { computed, normalizeClass, useTemplateRef } from 'vue'
+import { createReusableTemplate, useElementSize } from '@vueuse/core'
+import { computed, normalizeClass, onBeforeUpdate, ref, useTemplateRef } from 'vue'
 import { RouterLink, useRouter } from 'vue-router'
 import { commonText } from '@/utils/locales/common'
 import { useText } from '../useText'
@@ -28,6 +28,11 @@ const widthInRem = computed(() => width.value / parseFloat(getComputedStyle(docu
 const stacked = computed(() => widthInRem.value < props.columns.length * REM_PER_COLUMN)
 const cellsAcross = computed(() => Math.max(1, Math.floor(widthInRem.value / REM_PER_STACKED_CELL)))
 
+// Each row is a component, so that scrolling redraws none. They all follow the table's own redraws, which bring new slots.
+const [DefineRow, DrawRow] = createReusableTemplate<{ row: unknown; redraws: number }>({ inheritAttrs: false })
+const redraws = ref(0)
+onBeforeUpdate(() => redraws.value++)
+
 const keyOf = (row: Row): string => props.rowKey?.(row) ?? (row as { id: string }).id
 const isNumeric = (column: Column<Row>): boolean => Boolean(column.numeric ?? column.money)
 const cellAttributes = computed(() =>
@@ -46,6 +51,19 @@ function open(row: Row, event: MouseEvent): void {
 
 <template>
   <div ref="box">
+    <DefineRow v-slot="{ row }">
+      <tr role="row" :class="{ pressable: to }" @click="open(row as Row, $event)">
+        <td v-for="(column, index) in columns" :key="column.key" v-bind="cellAttributes[index]">
+          <component
+            :is="to && index === 0 ? RouterLink : 'div'"
+            class="cell"
+            :to="index ? undefined : to?.(row as Row)"
+          >
+            <slot :name="column.key" :row="row as Row"><DataCell :row="row as Row" :column="column" /></slot>
+          </component>
+        </td>
+      </tr>
+    </DefineRow>
     <!-- The roles are spelled out because stacking changes `display`, which hides them from some screen readers. -->
     <table role="table" :aria-label="label" :class="stacked ? 'stacked' : 'ruled'" :style="{ '--across': cellsAcross }">
       <thead :class="{ 'visually-hidden': stacked }">
@@ -56,13 +74,7 @@ function open(row: Row, event: MouseEvent): void {
         </tr>
       </thead>
       <RowWindow v-slot="{ drawn }" as="tbody" :rows="rows">
-        <tr v-for="row in drawn" :key="keyOf(row)" role="row" :class="{ pressable: to }" @click="open(row, $event)">
-          <td v-for="(column, index) in columns" :key="column.key" v-bind="cellAttributes[index]">
-            <component :is="to && index === 0 ? RouterLink : 'div'" class="cell" :to="index ? undefined : to?.(row)">
-              <slot :name="column.key" :row="row"><DataCell :row="row" :column="column" /></slot>
-            </component>
-          </td>
-        </tr>
+        <DrawRow v-for="row in drawn" :key="keyOf(row)" :row="row" :redraws="redraws" />
       </RowWindow>
       <tfoot v-if="totals">
         <tr role="row">
