@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process'
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { promisify } from 'node:util'
 import { gzipSync } from 'node:zlib'
 import { afterAll, beforeAll, expect, it } from 'vitest'
-import { packageBin } from '../../scripts/lib/processes'
+import { viteBuild } from '../../scripts/lib/webApp'
 
 const folder = mkdtempSync(join(tmpdir(), 'procurement-build-'))
 afterAll(() => rmSync(folder, { recursive: true }))
@@ -13,12 +11,10 @@ afterAll(() => rmSync(folder, { recursive: true }))
 async function build(name, mode, config) {
   const [outDir, configFile] = [join(folder, name), join(folder, `${name}.json`)]
   if (config) writeFileSync(configFile, JSON.stringify(config))
-  const env = { ...process.env, NODE_ENV: 'production', PROCUREMENT_DEPLOY_CONFIG: configFile }
-  const vite = [packageBin('vite', 'vite'), 'build', '--mode', mode, '--outDir', outDir]
-  const { stderr } = await promisify(execFile)(process.execPath, vite, { env })
+  const warnings = await viteBuild(mode, outDir, { PROCUREMENT_DEPLOY_CONFIG: configFile })
   const read = (path) => readFileSync(join(outDir, path))
   const scripts = readdirSync(join(outDir, 'assets')).filter((file) => file.endsWith('.js'))
-  return { stderr, read, scripts, code: scripts.map((file) => read(`assets/${file}`)).join('\n') }
+  return { warnings, read, scripts, code: scripts.map((file) => read(`assets/${file}`)).join('\n') }
 }
 
 const firebase = {
@@ -57,5 +53,10 @@ it('leaves out of production all that the emulator build has for demo sign-in', 
 })
 
 it('says what is missing when there is no config', async () => {
-  expect((await build('unconfigured', 'production')).stderr).toContain('deploy.config.json is missing')
+  expect((await build('unconfigured', 'production')).warnings).toContain('deploy.config.json is missing')
+})
+
+it('lets two commands build at once, in turn', async () => {
+  const builds = await Promise.all(['first', 'second'].map((name) => build(name, 'production', { firebase })))
+  expect(builds.map(({ scripts }) => scripts)).toEqual([production.scripts, production.scripts])
 })
