@@ -18,7 +18,7 @@ function scrollTo(list: Locator, last: string, step: number) {
           const { top, bottom } = row.getBoundingClientRect()
           return bottom > 0 && top < innerHeight
         })
-        const found = onScreen.map((row) => row.textContent.match(/Row \d+\./)?.[0])
+        const found = onScreen.map((row) => row.textContent.match(/Row [\d.]+\./)?.[0])
         // A gap on screen is about to be drawn.
         if (onScreen.some((row) => row.ariaHidden)) continue
         for (const label of step > 0 ? found : found.reverse()) if (label) seen.add(label)
@@ -30,23 +30,31 @@ function scrollTo(list: Locator, last: string, step: number) {
   )
 }
 
-test('Long list: every order is reached, few are drawn, and all stay live', async ({ page, world, signIn }) => {
-  const model = await world.submit([world.lineOf((await world.addProduct()).offer)])
-  const orderAt = (row, fields = {}) =>
-    set('orders', { ...model, id: `${model.id}-${row}`, number: `Row ${row}.`, createdAt: 1000 - row, ...fields })
-  await commitWrites([remove('orders', model.id), ...labels.map((_, index) => orderAt(index + 1))])
-  await signIn(world.buyer, '/orders')
-  const list = page.getByRole('list', { name: 'Orders' })
+// A supplier's parts, because hundreds of new orders would queue their triggers before the other tests' calls.
+test('Long list: every row is reached, few are drawn, and all stay live', async ({ page, world, signIn }) => {
+  const order = await world.submit([world.lineOf((await world.addProduct()).offer)])
+  const [model] = await world.list('fulfilments', { orderId: order.id })
+  const partAt = (row, fields = {}) =>
+    set('fulfilments', {
+      ...model,
+      id: `${model.id}-${row}`,
+      orderNumber: `Row ${row}.`,
+      createdAt: row,
+      ...fields,
+    })
+  await commitWrites([remove('fulfilments', model.id), ...labels.map((_, index) => partAt(index + 1))])
+  await signIn(world.supplier, '/supplier')
+  const list = page.getByRole('list', { name: 'Orders to supply' })
   const row = (label) => list.getByRole('listitem').filter({ hasText: label })
 
   expect(await scrollTo(list, labels.at(-1), 600)).toEqual(labels)
   expect(await list.getByRole('listitem').count()).toBeLessThan(COUNT / 2)
 
   // One on screen, and the others on pages that are far from it.
-  const cancelled = { status: 'cancelled' }
-  await commitWrites([orderAt(339, cancelled), orderAt(2, cancelled), remove('orders', `${model.id}-230`)])
-  await commitWrites([orderAt(901, { createdAt: 969.5 }), orderAt(902, { createdAt: 969.4 })])
-  await expect(row('Row 339.')).toContainText('Cancelled')
+  const dearer = { total: 777_00 }
+  await commitWrites([partAt(339, dearer), partAt(2, dearer), remove('fulfilments', `${model.id}-230`)])
+  await commitWrites([partAt(30.25), partAt(30.5)])
+  await expect(row('Row 339.')).toContainText('¥777')
   await row('Row 340.').getByRole('link').click()
   await button(page, 'Back').click()
   await expect(row('Row 340.')).toBeInViewport()
@@ -54,20 +62,26 @@ test('Long list: every order is reached, few are drawn, and all stay live', asyn
   await scrollTo(list, 'Row 229.', -600)
   await expect(row('Row 230.')).toHaveCount(0)
   await scrollTo(list, 'Row 1.', -600)
-  await expect(row('Row 2.')).toContainText('Cancelled')
-  await expect(row('Row 902.')).toHaveCount(1)
+  await expect(row('Row 2.')).toContainText('¥777')
+  await expect(row('Row 30.5.')).toHaveCount(1)
   await expect.poll(() => list.getByRole('listitem').count()).toBeLessThan(COUNT / 2)
-  const expected = [...labels.slice(0, 30), 'Row 901.', 'Row 902.', ...labels.slice(30, 60)]
+  const expected = [...labels.slice(0, 30), 'Row 30.25.', 'Row 30.5.', ...labels.slice(30, 60)]
   expect((await scrollTo(list, 'Row 60.', 600)).slice(0, expected.length)).toEqual(expected)
 })
 
 test.describe('at a desk', () => {
   test.use({ viewport: { width: 1280, height: 800 } })
 
-  test('Long grid: tiles keep their columns, there and back', async ({ page, world, signIn }) => {
+  test('Long grid and table: rows keep their places, there and back', async ({ page, world, signIn }) => {
     const { product } = await world.addProduct()
     const copy = (name, index) =>
-      set('products', { ...product, id: `${product.id}-${index}`, name, lowestPrice: index })
+      set('products', {
+        ...product,
+        id: `${product.id}-${index}`,
+        name,
+        lowestPrice: index,
+        sortNames: { en: String(1000 + index), zh: '' },
+      })
     await commitWrites([remove('products', product.id), ...labels.map(copy)])
     await signIn(world.buyer, '/scenario/office')
     const grid = page.getByRole('list', { name: 'Products' })
@@ -81,5 +95,12 @@ test.describe('at a desk', () => {
     expect(await leftOf('Row 190.')).toBe(left)
     const seen = await scrollTo(grid, 'Row 1.', -700)
     expect(seen.slice(-190).reverse()).toEqual(labels.slice(0, 190))
+
+    await signIn(world.catalogAdmin, '/catalog')
+    const table = page.getByRole('table', { name: 'Products' }).locator('tbody')
+    expect(await scrollTo(table, labels.at(-1), 500)).toEqual(labels)
+    await expect(table.getByText('Row 1.')).toHaveCount(0)
+    const rowHeight = (await table.getByRole('row').last().boundingBox()).height
+    expect((await table.boundingBox()).height / rowHeight).toBeCloseTo(COUNT, -1)
   })
 })
