@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 import { seedDemo } from './demo/seedDemo'
 import { installChromiumIfMissing } from './lib/chromium'
+import { functionsUrl } from './lib/emulators/environment'
 import { withoutTriggers } from './lib/emulators/hub'
 import { requireIndexes } from './lib/indexes/requireIndexes'
 import { projectPath } from './lib/paths'
@@ -11,13 +12,14 @@ import { startStack } from './lib/stack'
 runCommand(async () => {
   await installChromiumIfMissing()
   const log: string[] = []
-  const { url, crashed } = await startStack({
+  const { url, ports, crashed } = await startStack({
     onLog: (line) => log.push(line),
     // Seeded by a test, the demo's triggers would hold up the other tests' calls.
     prepare: ({ ports }) => withoutTriggers(ports.hub, seedDemo),
   })
   const playwright = [packageBin('@playwright/test', 'playwright'), 'test', ...process.argv.slice(2)]
-  const { ok } = await Promise.race([runNode(playwright, { env: { PROCUREMENT_URL: url } }), crashed])
+  const env = { PROCUREMENT_URL: url, PROCUREMENT_FUNCTIONS_URL: functionsUrl(ports.functions) }
+  const { ok } = await Promise.race([runNode(playwright, { env }), crashed])
   if (ok) return requireIndexes()
   mkdirSync(projectPath('test-results'), { recursive: true })
   writeFileSync(projectPath('test-results', 'emulators.log'), log.join('\n'))

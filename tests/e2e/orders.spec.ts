@@ -1,6 +1,7 @@
 import { yuan } from '../support/world'
 import { expect, test } from './support/fixtures'
 import { button } from './support/locators'
+import { triggersRun } from './support/triggers'
 
 const summary = (page) => page.locator('.panel[role=status]:visible')
 const postings = async (world) => (await world.ledger()).map(({ kind, amount }) => `${kind} ${amount / 100}`)
@@ -128,8 +129,8 @@ test('The five filters each show their own statuses, and the list pages', async 
   await world.patch(`budgets/${world.budget.id}`, { allocated: yuan(100_000) })
   const line = world.lineOf((await world.addProduct({ prices: [600] })).offer)
   for (const status of ['received', 'rejected', 'cancelled', 'closed', 'approved', 'shipped'])
-    await world.advance(await world.submit([line]), status)
-  for (let count = 0; count < 16; count += 1) await world.submit([line])
+    await world.advance(await world.submit([line]), status).then(triggersRun)
+  for (let count = 0; count < 16; count += 1) await world.submit([line]).then(triggersRun)
 
   await signIn(world.buyer, '/orders')
   const rows = page.getByRole('link', { name: /^PO/ })
@@ -150,7 +151,7 @@ test('The five filters each show their own statuses, and the list pages', async 
 test('Approve ten: in four taps from Home, leaving the flagged one', async ({ page, world, signIn, taps }) => {
   await world.patch(`budgets/${world.budget.id}`, { allocated: yuan(100_000) })
   const { offers } = await world.addProduct({ prices: [600, 700] })
-  for (let count = 0; count < 10; count += 1) await world.submit([world.lineOf(offers[0])])
+  for (let count = 0; count < 10; count += 1) await world.submit([world.lineOf(offers[0])]).then(triggersRun)
   const flagged = await world.submit([world.lineOf(offers[1])])
 
   await signIn(world.approver, '/home')
