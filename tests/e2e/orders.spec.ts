@@ -172,7 +172,9 @@ test('Approve ten: in four taps from Home, leaving the flagged one', async ({ pa
 test('Order sheet: 100 lines print on A4, with markup as text', async ({ page, world, signIn }, testInfo) => {
   const markup = '<img src=x onerror=alert(1)><b>bold</b>'
   const names = Array.from({ length: 100 }, (_, index) => (index === 0 ? markup : `复印纸 Copy paper ${index}`))
-  const products = await Promise.all(names.map((name) => world.addProduct({ name, prices: [6, 7, 8] })))
+  // In turn: side by side they collide on the search shards, which stalls the emulator for every test.
+  const products = []
+  for (const name of names) products.push(await world.addProduct({ name, prices: [6, 7, 8] }))
   const order = await world.submit(
     products.map(({ offers }, index) => world.lineOf(offers[index === 1 ? 2 : 0])),
     { purpose: `</dd>${markup}` },
