@@ -59,7 +59,11 @@ test('Long list: every row is reached, few are drawn, and all stay live', async 
   await button(page, 'Back').click()
   await expect(row('Row 340.')).toBeInViewport()
 
+  // Elements are passed on from row to row, but never one that the user has touched.
+  const [touched, untouched] = await Promise.all(['Row 340.', 'Row 339.'].map((label) => row(label).elementHandle()))
   await scrollTo(list, 'Row 229.', -600)
+  expect(await touched.textContent()).toContain('Row 340.')
+  expect(await untouched.textContent()).not.toContain('Row 339.')
   await expect(row('Row 230.')).toHaveCount(0)
   await scrollTo(list, 'Row 1.', -600)
   await expect(row('Row 2.')).toContainText('¥777')

@@ -13,7 +13,7 @@ const { t: field } = useText(auditFieldText)
 
 <template>
   <RowWindow v-slot="{ drawn }" as="ol" :rows="entries" :aria-label="label">
-    <li v-for="entry in drawn" :key="entry.id">
+    <li v-for="[key, entry] in drawn" :key="key">
       <div class="about">
         <p class="strong user-text">{{ entry.targetName }}</p>
         <p class="soft small">

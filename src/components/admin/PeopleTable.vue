@@ -43,8 +43,8 @@ const columns = computed((): Column<User>[] => [
   </DataTable>
   <RowList v-else v-slot="{ drawn }" :label="label" :rows="people">
     <ListRow
-      v-for="person in drawn"
-      :key="person.id"
+      v-for="[key, person] in drawn"
+      :key="key"
       :title="person.name"
       :subtitle="person.email"
       :to="pathOf(person)"

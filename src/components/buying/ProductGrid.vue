@@ -8,7 +8,7 @@ defineProps<{ products: readonly Product[]; label: string; /** Tiles on a phone 
 
 <template>
   <RowWindow v-slot="{ drawn }" as="ul" :rows="products" class="grid" :class="{ tiles }" :aria-label="label">
-    <ProductCell v-for="product in drawn" :key="product.id" :product="product" />
+    <ProductCell v-for="[key, product] in drawn" :key="key" :product="product" />
   </RowWindow>
 </template>
 

@@ -47,8 +47,8 @@ const columns = computed((): Column<ManagedOffer>[] => [
   </DataTable>
   <RowList v-else v-slot="{ drawn }" :label="t('offers')" :rows="offers">
     <ListRow
-      v-for="offer in drawn"
-      :key="offer.id"
+      v-for="[key, offer] in drawn"
+      :key="key"
       :title="titleOf(offer)"
       :subtitle="t('terms', { minQty: offer.minQty, count: offer.deliveryDays })"
       button

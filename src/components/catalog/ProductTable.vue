@@ -50,8 +50,8 @@ const columns = computed((): Column<Product>[] => [
   </DataTable>
   <RowList v-else v-slot="{ drawn }" :label="t('products')" :rows="products">
     <ListRow
-      v-for="product in drawn"
-      :key="product.id"
+      v-for="[key, product] in drawn"
+      :key="key"
       :title="wordingOf(product, 'name', locale)"
       :subtitle="detailOf(product)"
       :to="pathOf(product)"

@@ -27,6 +27,7 @@ const verdict = computed((): { tone: Tone; title: string } => {
 // A figure that was edited by hand need not be whole fen, or a number at all.
 const shown = ({ check }: Difference, value: number): string =>
   check === 'entryCount' || !Number.isSafeInteger(value) ? String(value) : formatYuan(fen(value))
+const rows = computed(() => props.report.differences.map((row) => ({ ...row, id: row.budgetId + row.check })))
 const columns = computed((): Column<Difference>[] => [
   { key: 'budget', label: common('budget') },
   { key: 'check', label: t('check'), value: ({ check }) => t(check) },
@@ -48,9 +49,8 @@ const columns = computed((): Column<Difference>[] => [
     <DataTable
       v-if="listed"
       :label="verdict.title"
-      :rows="report.differences"
+      :rows="rows"
       :columns="columns"
-      :row-key="(row) => row.budgetId + row.check"
       :to="(row) => `/budgets/${row.budgetId}`"
     >
       <template #budget="{ row }"

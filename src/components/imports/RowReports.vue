@@ -25,6 +25,7 @@ const status = ref<RowStatus>(
 const shown = ref(PAGE_SIZE)
 watch(status, () => (shown.value = PAGE_SIZE))
 const rows = computed(() => props.reports.filter((report) => report.status === status.value))
+const listed = computed(() => rows.value.slice(0, shown.value).map((report) => ({ ...report, id: String(report.row) })))
 </script>
 
 <template>
@@ -34,8 +35,8 @@ const rows = computed(() => props.reports.filter((report) => report.status === s
     :options="ROW_STATUSES.map((value) => ({ value, label: `${t(value)} ${counts[value].toLocaleString('en')}` }))"
   />
   <p v-if="rows.length === 0" class="soft">{{ t('noRows') }}</p>
-  <RowList v-else v-slot="{ drawn }" :label="t(status)" :rows="rows.slice(0, shown)">
-    <ListRow v-for="report in drawn" :key="report.row" :title="lineOf(report.row)" tall>
+  <RowList v-else v-slot="{ drawn }" :label="t(status)" :rows="listed">
+    <ListRow v-for="[key, report] in drawn" :key="key" :title="lineOf(report.row)" tall>
       <template #trailing
         ><span class="soft small">{{ t('rowNumber', { row: report.row }) }}</span></template
       >

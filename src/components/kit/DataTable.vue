@@ -1,4 +1,4 @@
-<script setup lang="ts" generic="Row">
+<script setup lang="ts" generic="Row extends { id: string }">
 import { createReusableTemplate, useElementSize } from '@vueuse/core'
 import { computed, normalizeClass, onBeforeUpdate, ref, useTemplateRef } from 'vue'
 import { RouterLink, useRouter } from 'vue-router'
@@ -12,7 +12,6 @@ const props = defineProps<{
   label: string
   rows: readonly Row[]
   columns: readonly Column<Row>[]
-  rowKey?: (row: Row) => string
   to?: (row: Row) => string
   totals?: Record<string, string>
 }>()
@@ -24,7 +23,10 @@ const REM_PER_STACKED_CELL = 8.5
 const { t } = useText(commonText)
 const router = useRouter()
 const { width } = useElementSize(useTemplateRef<HTMLElement>('box'))
-const widthInRem = computed(() => width.value / parseFloat(getComputedStyle(document.documentElement).fontSize))
+// A hidden page has no width, and must come back laid out as it was left.
+const widthInRem = computed<number>(
+  (before = 0) => width.value / parseFloat(getComputedStyle(document.documentElement).fontSize) || before,
+)
 const stacked = computed(() => widthInRem.value < props.columns.length * REM_PER_COLUMN)
 const cellsAcross = computed(() => Math.max(1, Math.floor(widthInRem.value / REM_PER_STACKED_CELL)))
 
@@ -33,7 +35,6 @@ const [DefineRow, DrawRow] = createReusableTemplate<{ row: unknown; redraws: num
 const redraws = ref(0)
 onBeforeUpdate(() => redraws.value++)
 
-const keyOf = (row: Row): string => props.rowKey?.(row) ?? (row as { id: string }).id
 const isNumeric = (column: Column<Row>): boolean => Boolean(column.numeric ?? column.money)
 const cellAttributes = computed(() =>
   props.columns.map((column) => ({
@@ -74,7 +75,7 @@ function open(row: Row, event: MouseEvent): void {
         </tr>
       </thead>
       <RowWindow v-slot="{ drawn }" as="tbody" :rows="rows">
-        <DrawRow v-for="row in drawn" :key="keyOf(row)" :row="row" :redraws="redraws" />
+        <DrawRow v-for="[key, row] in drawn" :key="key" :row="row" :redraws="redraws" />
       </RowWindow>
       <tfoot v-if="totals">
         <tr role="row">

@@ -12,8 +12,10 @@ const brokenSrc = ref<string>()
 
 <template>
   <span class="plate" :data-size="size">
+    <!-- Keyed, since an image goes on showing its old picture until the new one has loaded. -->
     <img
       v-if="src && src !== brokenSrc"
+      :key="src"
       :src="src"
       :alt="alt"
       loading="lazy"

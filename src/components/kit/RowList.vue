@@ -1,4 +1,4 @@
-<script setup lang="ts" generic="Row">
+<script setup lang="ts" generic="Row extends { id: string }">
 import RowWindow from './RowWindow.vue'
 
 /** A list that can grow long gives its `rows`, and draws those that the slot hands back. */

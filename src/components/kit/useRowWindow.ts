@@ -5,8 +5,8 @@ import { stepToward, type Span } from '@/utils/data/rowWindow'
 /** Shorter lists end up drawn whole, so that the browser can search and print them. */
 const WHOLE_UP_TO = 200
 const BLOCK_ROWS = 12
-/** In blocks: what is drawn at once, and then on each side of the one in view. */
-const [FIRST_DRAWN, REACH] = [2, 5]
+/** The blocks that are drawn at once. */
+const FIRST_DRAWN = 2
 
 interface Gap {
   block: number
@@ -77,7 +77,7 @@ export function useRowWindow(list: Readonly<Ref<HTMLElement | null>>, rowCount: 
     const entered = entries.findLast((entry) => entry.isIntersecting)
     if (entered) inView = Math.max(0, starts.value.indexOf(entered.target as HTMLElement))
     measure(list.value)
-    const reach = isLong.value ? REACH : Infinity
+    const reach = isLong.value ? Math.ceil(innerHeight / heightOf(0)) + 1 : Infinity
     const next = stepToward(Math.min(inView, blockCount.value - 1), drawn.value, reach, blockCount.value)
     first.value = next.first
     end.value = next.end

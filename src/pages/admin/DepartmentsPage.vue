@@ -46,7 +46,7 @@ function routeOf(department: Department): string {
 const rows = computed(() =>
   tree.value
     .filter(({ name }) => nameKey(name).includes(nameKey(text.value)))
-    .map((department) => ({ department, route: routeOf(department) })),
+    .map((department) => ({ id: department.id, department, route: routeOf(department) })),
 )
 // The dialog saves the approvers that it was given, so it must not open before they have loaded.
 const shownState = computed(() =>
@@ -72,8 +72,8 @@ const shownState = computed(() =>
       <EmptyState v-if="rows.length === 0" :title="t('noMatch')" :text="t('noMatchHint')" />
       <RowList v-else v-slot="{ drawn }" :label="t('departments')" :rows="rows">
         <ListRow
-          v-for="{ department, route } in drawn"
-          :key="department.id"
+          v-for="[key, { department, route }] in drawn"
+          :key="key"
           :title="department.name"
           :subtitle="route"
           button

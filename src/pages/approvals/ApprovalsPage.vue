@@ -72,8 +72,8 @@ async function confirmAndApprove(orders: Order[]): Promise<void> {
         /></template>
         <RowList v-slot="{ drawn }" :rows="items">
           <ApprovalRow
-            v-for="order in drawn"
-            :key="order.id"
+            v-for="[key, order] in drawn"
+            :key="key"
             :order="order"
             :budget="budgetOf(order)"
             :decider-id="session.user.id"

@@ -29,7 +29,7 @@ async function undo({ id }: CatalogMatch): Promise<void> {
 
 <template>
   <RowList v-slot="{ drawn }" :label="t('heading')" :rows="matches">
-    <li v-for="match in drawn" :key="match.id" class="match stack">
+    <li v-for="[key, match] in drawn" :key="key" class="match stack">
       <MatchSides :match="match" />
       <p v-if="match.kind === 'link'" class="soft small">{{ t('linkHint') }}</p>
       <div class="cluster">

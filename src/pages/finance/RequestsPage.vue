@@ -49,8 +49,8 @@ const declining = shallowRef<FundsRequest | null>(null)
     >
       <RowList v-slot="{ drawn }" :rows="items">
         <ListRow
-          v-for="request in drawn"
-          :key="request.id"
+          v-for="[key, request] in drawn"
+          :key="key"
           :title="request.requesterName"
           :subtitle="formatTime(request.at)"
           :to="`/budgets/${request.budgetId}`"

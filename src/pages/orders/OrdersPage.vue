@@ -39,8 +39,8 @@ const { remove, enabled } = useOrderDeletion()
     >
       <RowList v-slot="{ drawn }" :label="t('orders')" :rows="items">
         <OrderRow
-          v-for="order in drawn"
-          :key="order.id"
+          v-for="[key, order] in drawn"
+          :key="key"
           :order="order"
           :deletable="!obstacleTo('delete', order, session.user)"
           :disabled="!enabled"

@@ -56,7 +56,7 @@ async function complete({ id, amount }: GoodsReturn): Promise<void> {
     >
       <NoticeBar v-if="!session.user.supplierId && !showEnded">{{ t('onBehalf') }}</NoticeBar>
       <RowList v-slot="{ drawn }" :rows="items">
-        <ReturnRow v-for="one in drawn" :key="one.id" :goods-return="one">
+        <ReturnRow v-for="[key, one] in drawn" :key="key" :goods-return="one">
           <template v-if="mayBecome(one, 'refused')" #actions>
             <AppButton small :disabled="!enabled" @click="refusing = one.id">{{ t('refuse') }}</AppButton>
             <AppButton

@@ -42,8 +42,8 @@ const { items, state, retry, hasMore, loadingMore, loadMore } = usePagedQuery<Fu
     >
       <RowList v-slot="{ drawn }" :label="t('workbench')" :rows="items">
         <ListRow
-          v-for="part in drawn"
-          :key="part.id"
+          v-for="[key, part] in drawn"
+          :key="key"
           :title="part.orderNumber"
           :subtitle="part.supplierId === session.user.supplierId ? undefined : part.supplierName"
           :to="`/supplier/orders/${part.id}`"

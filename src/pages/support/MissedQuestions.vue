@@ -33,8 +33,8 @@ const answering = shallowRef<MissedQuestion | null>(null)
   >
     <RowList v-slot="{ drawn }" :label="t('missed')" :rows="items">
       <ListRow
-        v-for="missed in drawn"
-        :key="missed.id"
+        v-for="[key, missed] in drawn"
+        :key="key"
         :title="missed.text"
         :subtitle="t('asked', { count: missed.count, at: formatTime(missed.lastAskedAt) })"
       >
