@@ -138,7 +138,8 @@ test('Race: the second of two ¥600 orders is told that it exceeds by ¥200', as
 })
 
 test('A long order is folded at checkout, and opens when a line runs out of stock', async ({ page, world, signIn }) => {
-  const goods = await Promise.all(Array.from({ length: 13 }, () => world.addProduct({ prices: [10] })))
+  const goods = []
+  while (goods.length < 13) goods.push(await world.addProduct({ prices: [10] }))
   for (const { offer } of goods) await world.addToCart(offer, 2)
   await signIn(world.buyer, '/checkout')
   await expect(button(page, 'Show all 13 lines')).toBeVisible()

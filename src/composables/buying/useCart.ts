@@ -2,11 +2,12 @@ import { computed, type Ref } from 'vue'
 import { available } from '@/utils/budget/decideCharge'
 import { cheaperQuotes, internalTwinOf, savingFor, type Saving } from '@/utils/buying/advice'
 import { checkLocally } from '@/utils/buying/checkLocally'
-import { totalOf, wantedLine, type ReviewedLine, type WantedLine } from '@/utils/buying/lines'
+import { totalOf, wantedLine, type ReviewedLine } from '@/utils/buying/lines'
 import type { BudgetCheck } from '@/utils/callables/orders'
 import type { LoadState } from '@/utils/data/query'
 import { PROCUREMENT_TYPES, type ProcurementType, type Product } from '@/utils/model/catalog'
 import { fen, type Fen } from '@/utils/money/fen'
+import { useHeld } from '../data/useHeld'
 import { usePageVisible } from '../navigation/usePageVisible'
 import { useBudgetStore } from './useBudgetStore'
 import { useCartStore } from './useCartStore'
@@ -45,7 +46,10 @@ export function useCart(): Cart {
   const budgets = useBudgetStore()
   const visible = usePageVisible()
   // An order can take its lines one at a time, and the page behind Checkout would be redrawn for each.
-  const wanted = computed<WantedLine[]>((last) => (visible.value || !last ? cart.lines : last))
+  const wanted = useHeld(
+    () => cart.lines,
+    () => !visible.value,
+  )
   const { lines, ...review } = useReviewedLines(() => wanted.value)
   const rivals = useCatalogDocuments('offers', () =>
     lines.value.flatMap((line) => cheaperQuotes(line).slice(0, RIVALS_PER_LINE)).map((quote) => quote.offerId),

@@ -7,6 +7,7 @@ import type { BudgetCheck, OrderResult } from '@/utils/callables/orders'
 import type { Refusal } from '@/utils/callables/refusal'
 import type { LoadState } from '@/utils/data/query'
 import type { Fen } from '@/utils/money/fen'
+import { useHeld } from '../data/useHeld'
 import { usePageVisible } from '../navigation/usePageVisible'
 import { useConnection } from '../session/useConnection'
 import { useSession } from '../session/useSession'
@@ -57,7 +58,7 @@ export function useCheckout(submittedUnseen: (order: OrderResult) => void): Chec
   const errors = shallowRef<Checkout['errors']>({})
 
   /** An order empties the cart and moves the budget before its reply arrives, so the screen holds still meanwhile. */
-  const held = <Value>(read: () => Value) => computed<Value>((last) => (busy.value && last ? last : read()))
+  const held = <Value>(read: () => Value) => useHeld(read, () => busy.value)
   const wanted = held(() => source.lines.value)
   const review = useReviewedLines(() => wanted.value)
   const lines = held(() => review.lines.value)

@@ -5,6 +5,7 @@ import { usePageRoute, usePageVisible, type PageRoute } from '../navigation/useP
 import { useConnection } from '../session/useConnection'
 import { firstDataShown } from '../shell/deviceState'
 import { keepRows, recallRows } from './keptRows'
+import { useHeld } from './useHeld'
 
 export interface Live {
   state: Readonly<Ref<LoadState>>
@@ -102,11 +103,14 @@ export function useListeners<Row>(
 
   const snapshots = computed(() => [...listeners.value.values()].map((listener) => listener.snapshot.value))
   const waiting = computed(() => snapshots.value.includes(null))
-  const shown = computed<{ subject: unknown; rows: Row[] }>((previous) => {
-    if (waiting.value && online.value)
-      return previous && previous.subject === subject() ? previous : { subject: subject(), rows: [] }
-    return { subject: subject(), rows: snapshots.value.flatMap((snapshot) => snapshot?.rows ?? []) }
-  })
+  const isDue = computed(() => waiting.value && online.value)
+  const shown = useHeld(
+    () => ({
+      subject: subject(),
+      rows: isDue.value ? [] : snapshots.value.flatMap((snapshot) => snapshot?.rows ?? []),
+    }),
+    (last) => isDue.value && last.subject === subject(),
+  )
   const items = computed(() => shown.value.rows)
   const state = computed((): LoadState => {
     if (failed.value) return 'error'

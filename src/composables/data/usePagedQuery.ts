@@ -3,6 +3,7 @@ import { joinPages, pagesOf, pinMoved, withNextPage, type PageEnd } from '@/util
 import { withinEnterprise, type QuerySpec } from '@/utils/data/query'
 import { useConnection } from '../session/useConnection'
 import { useSession } from '../session/useSession'
+import { useHeld } from './useHeld'
 import { useListeners, type LiveRows } from './useListeners'
 import { useRestingPages } from './useRestingPages'
 
@@ -50,10 +51,13 @@ export function usePagedQuery<Row extends { id: string }>(
   useRestingPages(pages, () => paging.value.resting)
 
   const waiting = computed(() => online.value && snapshots.value.includes(null))
-  const page = computed<{ subject: string; rows: Row[]; hasMore: boolean }>((previous) => {
-    if (waiting.value && previous?.subject === subject.value) return previous
-    return { subject: subject.value, ...joinPages(waiting.value ? [] : pages.value, paging.value.ends.value, pageSize) }
-  })
+  const page = useHeld(
+    () => ({
+      subject: subject.value,
+      ...joinPages(waiting.value ? [] : pages.value, paging.value.ends.value, pageSize),
+    }),
+    (last) => waiting.value && last.subject === subject.value,
+  )
 
   function loadMore(): void {
     const lastShown = pages.value.at(-1)?.[pageSize - 1]

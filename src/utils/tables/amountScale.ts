@@ -3,13 +3,15 @@ import { plainDecimal } from './decimal'
 const inBrackets = (words: string): RegExp =>
   new RegExp(`\\((?:in |cny ?|rmb ?|¥ ?)*(?:${words})(?: of)?(?: cny| rmb| yuan)?\\)`, 'i')
 
+type Scale = [unit: RegExp, exponent: number]
+
+const MULTIPLES = { 亿: 8, 千万: 7, 百万: 6, 万: 4, 千: 3 }
+/** A pattern for 万元 and its like. */
+export const YUAN_MULTIPLE = `(?:${Object.keys(MULTIPLES).join('|')})元`
+
 /** The units that a heading can give its amounts, as powers of ten yuan. The first that matches wins. */
-const SCALES: [unit: RegExp, exponent: number][] = [
-  [/亿元|\(亿\)/, 8],
-  [/千万元|\(千万\)/, 7],
-  [/百万元|\(百万\)/, 6],
-  [/万元|\(万\)/, 4],
-  [/千元|\(千\)/, 3],
+const SCALES: Scale[] = [
+  ...Object.entries(MULTIPLES).map(([word, exponent]): Scale => [new RegExp(`${word}元|\\(${word}\\)`), exponent]),
   [inBrackets('millions?'), 6],
   [inBrackets('10k|10,?000s?|ten thousands?'), 4],
   [inBrackets("thousands?|k|['’]?000s?"), 3],

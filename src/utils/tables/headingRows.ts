@@ -1,9 +1,12 @@
+import { YUAN_MULTIPLE } from './amountScale'
 import { wordKey } from './headings'
 import { isBlank } from './rows'
 
 const SAYS_YUAN = /元|[¥￥]|cny|rmb|yuan/i
-const UNIT_NOTE =
-  /(?:单位|币种)[\s:：]*(?:人民币)?\s*((?:[百千]万|[亿万千美欧港日])元|港币)|^\S+[(（]((?:[百千]万|[亿万千])元)[)）]$|\bin (thousands|millions)\b/i
+const UNIT_NOTE = new RegExp(
+  String.raw`(?:单位|币种)[\s:：]*(?:人民币)?\s*(${YUAN_MULTIPLE}|[美欧港日]元|港币)|^\S+[(（](${YUAN_MULTIPLE})[)）]$|\bin (thousands|millions)\b`,
+  'i',
+)
 
 /** "(元)" or a dash, as in a row of units under the headings. */
 export function isUnit(cell: string): boolean {
