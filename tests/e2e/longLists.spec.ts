@@ -55,9 +55,11 @@ test('Long list: every row is reached, few are drawn, and all stay live', async 
   await commitWrites([partAt(339, dearer), partAt(2, dearer), remove('fulfilments', `${model.id}-230`)])
   await commitWrites([partAt(30.25), partAt(30.5)])
   await expect(row('Row 339.')).toContainText('¥777')
+  const { height } = await list.boundingBox()
   await row('Row 340.').getByRole('link').click()
   await button(page, 'Back').click()
   await expect(row('Row 340.')).toBeInViewport()
+  expect((await list.boundingBox()).height).toBeCloseTo(height, 0)
 
   // Elements are passed on from row to row, but never one that the user has touched.
   const [touched, untouched] = await Promise.all(['Row 340.', 'Row 339.'].map((label) => row(label).elementHandle()))

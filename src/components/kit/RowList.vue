@@ -16,10 +16,9 @@ defineProps<{ label?: string; rows?: readonly Row[] }>()
   contain: content;
   overflow-clip-margin: 4px;
 }
-/* Rows out of sight are not laid out. In a window they must be, to be as tall as the gap that they replace. */
+/* With no gap whose height they must match, rows out of sight need never be laid out. */
 .whole > :deep(li) {
   content-visibility: auto;
-  contain-intrinsic-block-size: auto 4.5rem;
 }
 .rows > :deep(li + li) {
   border-top: var(--hairline);

@@ -1,6 +1,7 @@
 <script setup lang="ts" generic="Row extends { id: string }">
 import { computed, inject, onUnmounted, useTemplateRef, watch } from 'vue'
-import { keysFor, UNDRAWN_ROWS, type ElementKeys, type OnUndrawnRows } from '@/utils/data/rowWindow'
+import { UNDRAWN_ROWS, type OnUndrawnRows } from '@/utils/data/rowWindow'
+import { useRowElements } from './useRowElements'
 import { useRowWindow } from './useRowWindow'
 
 const props = defineProps<{ as: 'ul' | 'ol' | 'tbody'; rows: readonly Row[] }>()
@@ -9,26 +10,8 @@ defineSlots<{ default(window: { drawn: [key: symbol, row: Row][] }): unknown }>(
 
 const list = useTemplateRef<HTMLElement>('list')
 const { isLong, range, above, below } = useRowWindow(list, () => props.rows.length)
-
-// Making elements anew for each row leaves so much garbage that collecting it stalls a scroll. One that the user has
-// touched is never passed on: it may hold typed text, the focus, an open swipe or half a click.
-const touched = new Set<symbol>()
 const inWindow = computed(() => props.rows.slice(...range.value))
-const keys = computed<ElementKeys>((before = new Map()) =>
-  keysFor(
-    inWindow.value.map(({ id }) => id),
-    before,
-    (key) => isLong.value && !touched.has(key),
-  ),
-)
-const drawn = computed(() => inWindow.value.map((row): [symbol, Row] => [keys.value.get(row.id)!, row]))
-
-function noteTouch({ target }: Event): void {
-  const place = [...list.value!.children].findIndex((child) => child.contains(target as Node))
-  const [key] = drawn.value[place - above.value.length] ?? []
-  if (key) touched.add(key)
-}
-
+const drawn = useRowElements(list, inWindow, isLong)
 const gapTag = props.as === 'tbody' ? 'tr' : 'li'
 const gapAttributes = (height: number): object => ({
   class: 'gap',
@@ -46,7 +29,7 @@ onUnmounted(() => undrawn.value.length > 0 && report?.([]))
 </script>
 
 <template>
-  <component :is="as" ref="list" @pointerdown.capture.passive="noteTouch" @focusin="noteTouch">
+  <component :is="as" ref="list" class="window">
     <component :is="gapTag" v-for="gap in above" :key="gap.block" v-bind="gapAttributes(gap.height)" />
     <slot :drawn="drawn" />
     <component :is="gapTag" v-for="gap in below" :key="gap.block" v-bind="gapAttributes(gap.height)" />
@@ -54,6 +37,12 @@ onUnmounted(() => undrawn.value.length > 0 && report?.([]))
 </template>
 
 <style scoped>
+.window > :deep(*) {
+  contain-intrinsic-block-size: auto 4.5rem;
+}
+.window > :deep([data-skippable]) {
+  content-visibility: auto;
+}
 .gap {
   grid-column: 1 / -1;
   padding: 0 !important;

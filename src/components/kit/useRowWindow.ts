@@ -42,10 +42,8 @@ export function useRowWindow(list: Readonly<Ref<HTMLElement | null>>, rowCount: 
     const isNearlyAll = rowCount() <= (span.end + (isLong.value ? 0 : 0.5)) * blockRows.value
     return isNearlyAll ? { ...span, end: blockCount.value } : span
   })
-  function heightOf(block: number): number {
-    const share = Math.min(1, rowCount() / blockRows.value - block)
-    return share * (heights[block] ?? heights[0] ?? innerHeight)
-  }
+  const fullHeightOf = (block: number): number => heights[block] ?? heights[0] ?? innerHeight
+  const heightOf = (block: number): number => Math.min(1, rowCount() / blockRows.value - block) * fullHeightOf(block)
   const gaps = (from: number, to: number): Gap[] =>
     Array.from({ length: to - from }, (_, index) => ({ block: from + index, height: heightOf(from + index) }))
 
@@ -77,7 +75,8 @@ export function useRowWindow(list: Readonly<Ref<HTMLElement | null>>, rowCount: 
     const entered = entries.findLast((entry) => entry.isIntersecting)
     if (entered) inView = Math.max(0, starts.value.indexOf(entered.target as HTMLElement))
     measure(list.value)
-    const reach = isLong.value ? Math.ceil(innerHeight / heightOf(0)) + 1 : Infinity
+    // A screenful and a block more, going by the block before, since the last one is never measured.
+    const reach = isLong.value ? Math.ceil(innerHeight / fullHeightOf(inView - 1)) + 1 : Infinity
     const next = stepToward(Math.min(inView, blockCount.value - 1), drawn.value, reach, blockCount.value)
     first.value = next.first
     end.value = next.end
