@@ -84,7 +84,7 @@ test.describe('at a desk', () => {
       set('products', {
         ...product,
         id: `${product.id}-${index}`,
-        name,
+        name: index !== 330 ? name : `${name} A name that would widen its column`,
         lowestPrice: index,
         sortNames: { en: String(1000 + index), zh: '' },
       })
@@ -104,9 +104,32 @@ test.describe('at a desk', () => {
 
     await signIn(world.catalogAdmin, '/catalog')
     const table = page.getByRole('table', { name: 'Products' }).locator('tbody')
-    expect(await scrollTo(table, labels.at(-1), 500)).toEqual(labels)
+    const firstColumn = async () => (await page.getByRole('columnheader').first().boundingBox()).width
+    const upper = await scrollTo(table, 'Row 240.', 500)
+    const width = await firstColumn()
+    expect([...new Set([...upper, ...(await scrollTo(table, labels.at(-1), 500))])]).toEqual(labels)
+    expect(await firstColumn()).toBeCloseTo(width, 0)
     await expect(table.getByText('Row 1.')).toHaveCount(0)
     const rowHeight = (await table.getByRole('row').last().boundingBox()).height
     expect((await table.boundingBox()).height / rowHeight).toBeCloseTo(COUNT, -1)
+  })
+
+  test('Long form: what is typed stays with its own row', async ({ page, world, signIn }) => {
+    const names = Array.from({ length: 220 }, (_, index) => `Row ${100 + index}.`)
+    const copy = (name, index) =>
+      set('budgets', { ...world.budget, id: `${world.budget.id}-${100 + index}`, name, allocated: (100 + index) * 100 })
+    await commitWrites([remove('budgets', world.budget.id), ...names.map(copy)])
+    await signIn(world.finance, '/finance/year-end')
+    const table = page.getByRole('table').first().locator('tbody')
+    const amountIn = (row) => table.getByRole('row', { name: `Row ${row}.` }).getByLabel(/^New allocation/)
+
+    await amountIn(101).fill('lots')
+    await scrollTo(table, 'Row 250.', 600)
+    await amountIn(250).fill('7')
+    await scrollTo(table, 'Row 100.', -600)
+    await scrollTo(table, 'Row 260.', 600)
+    for (let row = 245; row <= 260; row++) await expect(amountIn(row)).toHaveValue(row === 250 ? '7' : String(row))
+    await scrollTo(table, 'Row 100.', -600)
+    for (let row = 100; row <= 115; row++) await expect(amountIn(row)).toHaveValue(row === 101 ? '' : String(row))
   })
 })

@@ -2,11 +2,13 @@
 import { createReusableTemplate, useElementSize } from '@vueuse/core'
 import { computed, normalizeClass, onBeforeUpdate, ref, useTemplateRef } from 'vue'
 import { RouterLink, useRouter } from 'vue-router'
+import { WHOLE_UP_TO } from '@/utils/data/rowWindow'
 import { commonText } from '@/utils/locales/common'
 import { useText } from '../useText'
 import DataCell from './DataCell.vue'
 import RowWindow from './RowWindow.vue'
 import type { Column } from './types'
+import { useColumnShares } from './useColumnShares'
 
 const props = defineProps<{
   label: string
@@ -29,6 +31,8 @@ const widthInRem = computed<number>(
 )
 const stacked = computed(() => widthInRem.value < props.columns.length * REM_PER_COLUMN)
 const cellsAcross = computed(() => Math.max(1, Math.floor(widthInRem.value / REM_PER_STACKED_CELL)))
+// A long table's columns would otherwise shift with whichever rows are drawn.
+const shares = useColumnShares(useTemplateRef('headings'), () => props.rows.length > WHOLE_UP_TO && !stacked.value)
 
 // Each row is a component, so that scrolling redraws none. They all follow the table's own redraws, which bring new slots.
 const [DefineRow, DrawRow] = createReusableTemplate<{ row: unknown; redraws: number }>({ inheritAttrs: false })
@@ -68,8 +72,14 @@ function open(row: Row, event: MouseEvent): void {
     <!-- The roles are spelled out because stacking changes `display`, which hides them from some screen readers. -->
     <table role="table" :aria-label="label" :class="stacked ? 'stacked' : 'ruled'" :style="{ '--across': cellsAcross }">
       <thead :class="{ 'visually-hidden': stacked }">
-        <tr role="row">
-          <th v-for="column in columns" :key="column.key" scope="col" :class="{ numeric: isNumeric(column) }">
+        <tr ref="headings" role="row">
+          <th
+            v-for="(column, index) in columns"
+            :key="column.key"
+            scope="col"
+            :class="{ numeric: isNumeric(column) }"
+            :style="{ width: shares[index] }"
+          >
             {{ column.label }}
           </th>
         </tr>

@@ -1,9 +1,7 @@
 import { useIntersectionObserver } from '@vueuse/core'
 import { computed, onMounted, onUpdated, ref, shallowRef, type Ref } from 'vue'
-import { stepToward, type Span } from '@/utils/data/rowWindow'
+import { stepToward, WHOLE_UP_TO, type Span } from '@/utils/data/rowWindow'
 
-/** Shorter lists end up drawn whole, so that the browser can search and print them. */
-const WHOLE_UP_TO = 200
 const BLOCK_ROWS = 12
 /** The blocks that are drawn at once. */
 const FIRST_DRAWN = 2

@@ -1,3 +1,6 @@
+/** Shorter lists end up drawn whole, so that the browser can search and print them. */
+export const WHOLE_UP_TO = 200
+
 /** Blocks of rows, from `first` up to but not including `end`. */
 export interface Span {
   first: number
