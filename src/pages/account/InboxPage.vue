@@ -7,7 +7,6 @@ import LoadMore from '@/components/kit/LoadMore.vue'
 import LoadState from '@/components/kit/LoadState.vue'
 import NoticeBar from '@/components/kit/NoticeBar.vue'
 import PageFrame from '@/components/kit/PageFrame.vue'
-import PageSection from '@/components/kit/PageSection.vue'
 import RowList from '@/components/kit/RowList.vue'
 import { useText } from '@/components/useText'
 import { useInbox } from '@/composables/account/useInbox'
@@ -16,7 +15,6 @@ import { useNavigation } from '@/composables/navigation/useNavigation'
 import { useSession } from '@/composables/session/useSession'
 import { inboxText } from '@/utils/locales/inbox'
 import type { Notice } from '@/utils/model/records'
-import type { Day } from '@/utils/time/calendar'
 
 const { t, dayOf, formatDay } = useText(inboxText)
 const session = useSession()
@@ -24,11 +22,14 @@ const navigation = useNavigation()
 const push = usePush()
 const { items, state, retry, hasMore, loadingMore, loadMore, markRead, markAllRead } = useInbox()
 
-const days = computed(() => {
-  const byDay = new Map<Day, Notice[]>()
-  for (const notice of items.value) byDay.set(dayOf(notice.at), [...(byDay.get(dayOf(notice.at)) ?? []), notice])
-  return byDay
-})
+const indexOf = computed(() => new Map(items.value.map(({ id }, index) => [id, index])))
+
+/** The day's name, if the notice is the first of its day. */
+function headingOf({ id, at }: Notice): string | undefined {
+  const [day, before] = [dayOf(at), items.value[indexOf.value.get(id)! - 1]]
+  if (before && dayOf(before.at) === day) return undefined
+  return day === session.today ? t('today') : formatDay(day)
+}
 </script>
 
 <template>
@@ -52,15 +53,15 @@ const days = computed(() => {
       :empty-icon="notificationsOutline"
       @retry="retry"
     >
-      <PageSection
-        v-for="[day, notices] in days"
-        :key="day"
-        :title="day === session.today ? t('today') : formatDay(day)"
-      >
-        <RowList>
-          <NoticeRow v-for="notice in notices" :key="notice.id" :notice="notice" @open="markRead(notice)" />
-        </RowList>
-      </PageSection>
+      <RowList v-slot="{ drawn }" :label="t('inbox')" :rows="items">
+        <NoticeRow
+          v-for="[key, notice] in drawn"
+          :key="key"
+          :notice="notice"
+          :heading="headingOf(notice)"
+          @open="markRead(notice)"
+        />
+      </RowList>
       <LoadMore :has-more="hasMore" :loading="loadingMore" @more="loadMore" />
     </LoadState>
   </PageFrame>

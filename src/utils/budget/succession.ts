@@ -19,9 +19,9 @@ export function nextName(budget: Budget): string {
 /** The budget that follows this one: its copy, or its namesake in the next period if someone made that by hand. */
 export function successorOf(budget: Budget, budgets: readonly Budget[]): Budget | undefined {
   const siblings = budgets.filter((other) => other.departmentId === budget.departmentId)
+  const { periodStart } = nextPeriod(budget)
   const isNamesake = (other: Budget): boolean =>
-    other.periodStart === nextPeriod(budget).periodStart &&
-    [budget.name, nextName(budget)].some((name) => isSameName(name, other.name))
+    other.periodStart === periodStart && [budget.name, nextName(budget)].some((name) => isSameName(name, other.name))
   return siblings.find((other) => other.copiedFromId === budget.id) ?? siblings.find(isNamesake)
 }
 
@@ -32,7 +32,9 @@ export function canTakeOver(from: Budget, to: Budget): boolean {
 /** The department's budgets in the next period that follow none of `ending`: a copy might double their money. */
 export function unmatchedNextBudgets(budget: Budget, ending: readonly Budget[], budgets: readonly Budget[]): Budget[] {
   const ofDepartment = (one: Budget): boolean => one.departmentId === budget.departmentId
-  const next = budgets.filter((other) => ofDepartment(other) && other.periodStart === nextPeriod(budget).periodStart)
+  const { periodStart } = nextPeriod(budget)
+  const next = budgets.filter((other) => ofDepartment(other) && other.periodStart === periodStart)
+  if (next.length === 0) return []
   const successors = ending.filter(ofDepartment).map((one) => successorOf(one, next))
   return next.filter((other) => !successors.includes(other))
 }
