@@ -112,6 +112,15 @@ test.describe('at a desk', () => {
     await expect(table.getByText('Row 1.')).toHaveCount(0)
     const rowHeight = (await table.getByRole('row').last().boundingBox()).height
     expect((await table.boundingBox()).height / rowHeight).toBeCloseTo(COUNT, -1)
+
+    // As by dragging the scroll bar, into the gap above and then the one below.
+    for (const row of [60, 270]) {
+      await table.evaluate(async (element, offset) => {
+        const scroller = await element.closest('ion-content').getScrollElement()
+        scroller.scrollTop += element.getBoundingClientRect().top + offset - innerHeight / 2
+      }, row * rowHeight)
+      for (const near of [row - 3, row + 3]) await expect(table.getByText(`Row ${near}.`)).toBeInViewport()
+    }
   })
 
   test('Long form: what is typed stays with its own row', async ({ page, world, signIn }) => {

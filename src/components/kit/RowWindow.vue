@@ -30,9 +30,9 @@ onUnmounted(() => undrawn.value.length > 0 && report?.([]))
 
 <template>
   <component :is="as" ref="list" class="window">
-    <component :is="gapTag" v-for="gap in above" :key="gap.block" v-bind="gapAttributes(gap.height)" />
+    <component :is="gapTag" v-if="above !== null" v-bind="gapAttributes(above)" />
     <slot :drawn="drawn" />
-    <component :is="gapTag" v-for="gap in below" :key="gap.block" v-bind="gapAttributes(gap.height)" />
+    <component :is="gapTag" v-if="below !== null" v-bind="gapAttributes(below)" />
   </component>
 </template>
 
@@ -47,6 +47,8 @@ onUnmounted(() => undrawn.value.length > 0 && report?.([]))
   grid-column: 1 / -1;
   padding: 0 !important;
   border: 0 !important;
+  /* Its edges move as rows are drawn, so the browser must not hold the scroll to it. */
+  overflow-anchor: none;
 }
 /* A table row with no cell has no height. */
 .gap::before {

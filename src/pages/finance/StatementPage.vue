@@ -24,7 +24,6 @@ import ExportButton from './ExportButton.vue'
 import InvoiceList from './InvoiceList.vue'
 
 const InvoiceDialog = defineAsyncComponent(() => import('./InvoiceDialog.vue'))
-const LINES_PER_PAGE = 100
 
 const props = defineProps<{ id: string }>()
 const { t, locale, dayOf } = useText(statementText)
@@ -47,7 +46,7 @@ const query = computed(
       orderBy: [['at', 'asc']],
     },
 )
-const lines = usePagedQuery<SpendLine>(() => query.value, LINES_PER_PAGE)
+const lines = usePagedQuery<SpendLine>(() => query.value)
 const { items, hasMore, loadingMore } = lines
 const recording = ref(false)
 
